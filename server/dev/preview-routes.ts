@@ -1,0 +1,40 @@
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { Router } from 'express';
+import type { Fakes } from './fakes.js';
+import { COLLABORATOR_EMAIL, DEMO_EMAIL, SeedClient } from './seed/seed-client.js';
+
+const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
+const TEST_LOGINS = [DEMO_EMAIL, COLLABORATOR_EMAIL];
+
+/** What the browser preview needs: cross-origin access, the test logins and the latest sign-in code. */
+export function addPreviewRoutes(
+  app: NestExpressApplication,
+  fakes: Fakes,
+  serverUrl: string,
+): void {
+  app.enableCors({ origin: LOOPBACK_ORIGIN, maxAge: 3600 });
+  const router = Router();
+  router.use((_request, response, next) => {
+    response.setHeader('Cross-Origin-Resource-Policy', 'cross-origin');
+    next();
+  });
+  router.get('/dev/status', (request, response) => {
+    response.json({
+      testLogins: TEST_LOGINS,
+      latestCode: fakes.smtp.findLatestCode(request.query.email?.toString()) ?? null,
+      isAiFake: 'AI_BASE_URL' in fakes.settings,
+    });
+  });
+  router.post('/dev/sessions/:email', async (request, response) => {
+    if (!TEST_LOGINS.includes(request.params.email)) {
+      response.sendStatus(404);
+      return;
+    }
+    const client = await SeedClient.signIn(
+      { app, url: serverUrl },
+      { email: request.params.email },
+    );
+    response.json(client.session);
+  });
+  app.use(router);
+}

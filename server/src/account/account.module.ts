@@ -1,0 +1,11 @@
+import { Module } from '@nestjs/common';
+import { AccountController } from './account.controller.js';
+import { AccountRepository } from './account.repository.js';
+import { AccountService } from './account.service.js';
+
+@Module({
+  controllers: [AccountController],
+  providers: [AccountService, AccountRepository],
+  exports: [AccountService, AccountRepository],
+})
+export class AccountModule {}

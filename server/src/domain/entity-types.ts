@@ -1,0 +1,4 @@
+/** Every kind of record that syncs to devices. */
+export const ENTITY_TYPES = ['user', 'usage', 'project', 'task', 'share'] as const;
+
+export type EntityType = (typeof ENTITY_TYPES)[number];

@@ -1,0 +1,6 @@
+import { Module } from '@nestjs/common';
+import { DiscoveryModule } from '@nestjs/core';
+import { JobRunner } from './job-runner.js';
+
+@Module({ imports: [DiscoveryModule], providers: [JobRunner] })
+export class JobsModule {}

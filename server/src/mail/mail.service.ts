@@ -1,0 +1,47 @@
+import { Inject, Injectable, Logger } from '@nestjs/common';
+import { createTransport, type Transporter } from 'nodemailer';
+import { ApiError } from '../common/api-error.js';
+import { CONFIG, type Config } from '../config/config.js';
+import type { Transaction } from '../database/transaction.js';
+import { Job, OnJob } from '../jobs/job.js';
+
+/** Plain text only, so that users' text can never become markup. */
+export interface MailMessage {
+  to: string;
+  subject: string;
+  text: string;
+  attachments?: { filename: string; contentType: string; content: string }[];
+}
+
+const SMTP_TIMEOUT_MS = 10_000;
+const SEND_MAIL_JOB = new Job<MailMessage>('send_mail', 12);
+
+@Injectable()
+export class MailService {
+  private readonly logger = new Logger(MailService.name);
+  private readonly transport: Transporter;
+
+  constructor(@Inject(CONFIG) config: Config) {
+    // Nodemailer ignores an options object beside a URL, and reads the options from its query instead.
+    const smtpUrl = new URL(config.SMTP_URL);
+    for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
+      smtpUrl.searchParams.set(option, String(SMTP_TIMEOUT_MS));
+    }
+    this.transport = createTransport(smtpUrl.href, { from: config.MAIL_FROM });
+  }
+
+  @OnJob(SEND_MAIL_JOB)
+  async sendMail(message: MailMessage): Promise<void> {
+    try {
+      await this.transport.sendMail(message);
+    } catch (error) {
+      this.logger.warn(`SMTP delivery failed with code ${(error as NodeJS.ErrnoException).code}`);
+      throw new ApiError('mail_unavailable', 'The SMTP server did not accept the message');
+    }
+  }
+
+  /** Sends `message` from the worker after `transaction` commits, with retries. */
+  enqueueMail(transaction: Transaction, message: MailMessage): Promise<void> {
+    return SEND_MAIL_JOB.enqueue(transaction, message);
+  }
+}

@@ -1,0 +1,100 @@
+import { Injectable } from '@nestjs/common';
+import { ApiError, createValidationError } from '../common/api-error.js';
+import { idSchema } from '../common/schemas.js';
+import { Database } from '../database/database.js';
+import type { Transaction } from '../database/transaction.js';
+import { OnSchedule } from '../jobs/job.js';
+import { MutationDispatcher } from './mutation-dispatcher.js';
+import { RecordLoader } from './record-loader.js';
+import {
+  mutationSchema,
+  type PushRequest,
+  type PushResponse,
+  type RecordState,
+} from './sync.dto.js';
+import { SyncRepository } from './sync.repository.js';
+
+type ReceivedMutation = PushRequest['mutations'][number];
+
+@Injectable()
+export class PushService {
+  constructor(
+    private readonly database: Database,
+    private readonly repository: SyncRepository,
+    private readonly dispatcher: MutationDispatcher,
+    private readonly recordLoader: RecordLoader,
+  ) {}
+
+  async pushMutations(userId: string, mutations: ReceivedMutation[]): Promise<PushResponse> {
+    const entityIds = mutations.flatMap(
+      mutation => idSchema.safeParse(mutation.entityId).data ?? [],
+    );
+    const rejections = await this.database.runTransaction(async transaction => {
+      // Two batches that edit the same records in different orders would otherwise deadlock.
+      await transaction.lockKeys(entityIds);
+      const errors: (ApiError | undefined)[] = [];
+      for (const mutation of mutations) {
+        errors.push(await this.applyMutation(transaction, userId, mutation));
+      }
+      return errors;
+    });
+    const states = await this.loadRecordStates(userId, entityIds);
+    return {
+      results: mutations.map((mutation, index) => ({
+        id: mutation.id,
+        status: rejections[index] ? 'rejected' : 'applied',
+        code: rejections[index]?.code,
+        detail: rejections[index]?.message,
+        ...(states.get(`${mutation.entityType}:${mutation.entityId}`) ?? {
+          record: null,
+          sequence: 0,
+        }),
+      })),
+    };
+  }
+
+  @OnSchedule('delete_old_applied_mutations', '30 3 * * *')
+  deleteOldAppliedMutations(): Promise<void> {
+    return this.repository.deleteOldAppliedMutations(this.database);
+  }
+
+  /** Returns the reason for a rejection. An unexpected error fails the request, so that the client retries. */
+  private async applyMutation(
+    transaction: Transaction,
+    userId: string,
+    received: ReceivedMutation,
+  ): Promise<ApiError | undefined> {
+    const { data: mutation, error: validationError } = mutationSchema.safeParse(received);
+    if (validationError) {
+      return createValidationError(validationError.issues);
+    }
+    try {
+      await transaction.runSavepoint(async () => {
+        if (await this.repository.insertAppliedMutation(transaction, userId, mutation.id)) {
+          await this.dispatcher.dispatchMutation(transaction, userId, mutation);
+        }
+      });
+      return undefined;
+    } catch (error) {
+      if (error instanceof ApiError && error.status < 500) {
+        return error;
+      }
+      throw error;
+    }
+  }
+
+  private async loadRecordStates(
+    userId: string,
+    entityIds: string[],
+  ): Promise<Map<string, RecordState>> {
+    const changes = await this.database.readSnapshot(async snapshot =>
+      this.recordLoader.loadChanges(
+        snapshot,
+        await this.repository.findEntriesByEntityIds(snapshot, userId, entityIds),
+      ),
+    );
+    return new Map(
+      changes.map(({ entityType, entityId, ...state }) => [`${entityType}:${entityId}`, state]),
+    );
+  }
+}

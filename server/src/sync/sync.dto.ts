@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { userFieldsSchema, userSchema } from '../account/account.dto.js';
+import { problemSchema } from '../common/problem.filter.js';
+import { idSchema, instantSchema } from '../common/schemas.js';
+import { ENTITY_TYPES, type EntityType } from '../domain/entity-types.js';
+import { MAX_MUTATIONS_PER_PUSH } from '../domain/limits.js';
+import { projectFieldsSchema, projectSchema } from '../projects/projects.dto.js';
+import { shareSchema } from '../shares/shares.dto.js';
+import { taskFieldsSchema, taskSchema } from '../tasks/tasks.dto.js';
+import { usageSchema } from '../usage/usage.dto.js';
+
+const MAX_POLL_TIMEOUT_SEC = 60;
+
+const recordSchemas = {
+  user: userSchema,
+  usage: usageSchema,
+  project: projectSchema,
+  task: taskSchema,
+  share: shareSchema,
+} satisfies Record<EntityType, z.ZodType>;
+
+const recordSchema = z.union(Object.values(recordSchemas));
+export type SyncedRecord = z.infer<typeof recordSchema>;
+
+const envelopeSchema = z.object({
+  id: idSchema,
+  entityId: idSchema,
+  updatedAt: instantSchema,
+  isUpdate: z.boolean().optional(),
+});
+
+export const mutationSchema = z
+  .discriminatedUnion('entityType', [
+    envelopeSchema.extend({ entityType: z.literal('user'), fields: userFieldsSchema.partial() }),
+    envelopeSchema.extend({
+      entityType: z.literal('project'),
+      fields: projectFieldsSchema.partial(),
+    }),
+    envelopeSchema.extend({ entityType: z.literal('task'), fields: taskFieldsSchema.partial() }),
+  ])
+  .meta({ id: 'Mutation' });
+export type Mutation = z.infer<typeof mutationSchema>;
+
+/** A mutation that fails `mutationSchema` is rejected alone, so the request requires only its id. */
+const invalidMutationSchema = z.looseObject({ id: z.string() });
+
+export const pushRequestSchema = z.object({
+  mutations: z.array(z.union([mutationSchema, invalidMutationSchema])).max(MAX_MUTATIONS_PER_PUSH),
+});
+export type PushRequest = z.infer<typeof pushRequestSchema>;
+
+const recordStateSchema = z.object({
+  record: recordSchema.nullable(),
+  sequence: z.int().describe('Orders the states of one record across push and pull responses'),
+});
+export type RecordState = z.infer<typeof recordStateSchema>;
+
+export const pushResponseSchema = z.object({
+  results: z.array(
+    recordStateSchema
+      .extend({
+        id: z.string(),
+        status: z.enum(['applied', 'rejected']),
+        code: problemSchema.shape.code.optional(),
+        detail: z.string().optional(),
+      })
+      .meta({ id: 'MutationResult' }),
+  ),
+});
+export type PushResponse = z.infer<typeof pushResponseSchema>;
+
+export const pullQuerySchema = z.object({
+  since: z
+    .string()
+    .regex(/^[0-9a-f]+\.\d{1,15}$/, 'must be the cursor of an earlier response')
+    .optional(),
+  timeoutSec: z.coerce.number().int().min(0).max(MAX_POLL_TIMEOUT_SEC).default(0),
+});
+export type PullQuery = z.infer<typeof pullQuerySchema>;
+
+export const pullResponseSchema = z
+  .object({
+    changes: z.array(
+      recordStateSchema
+        .extend({ entityType: z.enum(ENTITY_TYPES), entityId: idSchema })
+        .meta({ id: 'Change' }),
+    ),
+    cursor: z.string(),
+    hasMore: z.boolean(),
+    isReset: z
+      .boolean()
+      .describe(
+        'The database was restored after `since` was issued, so this page starts a full sync',
+      ),
+  })
+  .meta({ id: 'ChangePage' });
+export type PullResponse = z.infer<typeof pullResponseSchema>;

@@ -1,0 +1,7 @@
+import { startWorker } from './bootstrap.js';
+import { runEntryPoint } from './common/run-entry-point.js';
+
+await runEntryPoint(async config => {
+  const worker = await startWorker(config);
+  worker.enableShutdownHooks();
+});

@@ -1,0 +1,167 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { useTestServer } from './support/test-server.js';
+import { buildMutation } from './support/test-user.js';
+
+const server = useTestServer();
+let user, task;
+beforeEach(async () => {
+  user = await server.createUser();
+  task = await user.createRecord('/tasks', {
+    title: 'Original',
+    dueDate: '2027-02-01',
+    updatedAt: '2026-01-01T09:00:00Z',
+  });
+});
+
+const buildEdit = (time, fields) =>
+  buildMutation('task', task.id, fields, { updatedAt: `2026-01-01T${time}:00Z`, isUpdate: true });
+
+describe('conflicts', () => {
+  it('keeps both a rename and a later completion', async () => {
+    await user.pushMutations(buildEdit('10:05', { status: 'done' }));
+
+    const [result] = await user.pushMutations(buildEdit('10:00', { title: 'Renamed' }));
+
+    expect(result.record).toMatchObject({ title: 'Renamed', status: 'done' });
+  });
+
+  it('keeps the later edit of a field when the earlier one arrives last', async () => {
+    await user.pushMutations(buildEdit('10:05', { title: 'Later' }));
+
+    const [result] = await user.pushMutations(buildEdit('10:00', { title: 'Earlier' }));
+
+    expect(result.record.title).toBe('Later');
+  });
+
+  it('gives a tie to the later arrival', async () => {
+    await user.pushMutations(buildEdit('10:00', { title: 'First' }));
+
+    const [result] = await user.pushMutations(buildEdit('10:00', { title: 'Second' }));
+
+    expect(result.record.title).toBe('Second');
+  });
+
+  it('clamps a future updatedAt so that later edits win', async () => {
+    await user.updateRecord('/tasks', task.id, {
+      title: 'Skewed clock',
+      updatedAt: '2099-01-01T00:00:00Z',
+    });
+
+    const [result] = await user.pushMutations(
+      buildMutation('task', task.id, { title: 'Correct clock' }),
+    );
+
+    expect(result.record.title).toBe('Correct clock');
+  });
+
+  it.each(['edit first', 'deletion first'])(
+    'keeps a deletion that follows an edit: %s',
+    async order => {
+      const mutations = [
+        buildEdit('10:00', { title: 'Edited' }),
+        buildEdit('10:05', { deletedAt: '2026-01-01T10:05:00Z' }),
+      ];
+
+      await user.pushMutations(...(order === 'edit first' ? mutations : mutations.reverse()));
+
+      expect(await user.listRecords('/tasks')).toEqual([]);
+    },
+  );
+
+  it('takes date and time together from the later edit', async () => {
+    await user.pushMutations(
+      buildEdit('10:00', { dueDate: '2027-02-05', dueTime: null, repeatRule: null }),
+    );
+
+    const [result] = await user.pushMutations(
+      buildEdit('10:05', { dueDate: '2027-02-01', dueTime: '15:00', repeatRule: null }),
+    );
+
+    expect(result.record).toMatchObject({ dueDate: '2027-02-01', dueTime: '15:00' });
+  });
+
+  it('drops an earlier edit of one field of a group that changed later', async () => {
+    await user.pushMutations(buildEdit('10:05', { dueDate: null }));
+
+    const [result] = await user.pushMutations(buildEdit('10:00', { dueTime: '15:00' }));
+
+    expect(result).toMatchObject({ status: 'applied', record: { dueDate: null, dueTime: null } });
+  });
+});
+
+describe('replay', () => {
+  it('writes nothing for a batch that is sent again', async () => {
+    const mutation = buildMutation('task', randomUUID(), { title: 'Once' });
+    await user.pushMutations(mutation);
+    const { cursor } = await user.pullChanges();
+
+    await user.pushMutations(mutation);
+
+    expect((await user.pullChanges({ since: cursor })).changes).toEqual([]);
+  });
+
+  it('reports a replayed mutation as applied', async () => {
+    const mutation = buildEdit('10:00', { title: 'Once' });
+    await user.pushMutations(mutation);
+
+    expect(await user.pushMutations(mutation)).toMatchObject([
+      { status: 'applied', record: { title: 'Once' } },
+    ]);
+  });
+
+  it('applies batches that lock the same tasks in opposite orders', async () => {
+    const ids = Array.from({ length: 20 }, () => randomUUID());
+    const pushEdits = taskIds =>
+      user.pushMutations(...taskIds.map(id => buildMutation('task', id, { priority: 1 })));
+
+    const results = await Promise.all([pushEdits(ids), pushEdits([...ids].reverse())]);
+
+    expect(results.flat().filter(result => result.status === 'applied')).toHaveLength(40);
+  });
+});
+
+describe('rejection', () => {
+  it.each([
+    ['validation_failed', { priority: 9 }],
+    ['not_found', { projectId: randomUUID() }],
+  ])('applies the mutations around one that fails with %s', async (code, invalidFields) => {
+    const results = await user.pushMutations(
+      buildMutation('task', randomUUID(), { title: 'First' }),
+      buildMutation('task', randomUUID(), invalidFields),
+      buildMutation('task', randomUUID(), { title: 'Third' }),
+    );
+
+    expect(results).toMatchObject([
+      { status: 'applied' },
+      { status: 'rejected', code, record: null },
+      { status: 'applied' },
+    ]);
+  });
+
+  it("returns the server's record for a rejected update", async () => {
+    const [result] = await user.pushMutations(buildEdit('10:00', { title: 'x'.repeat(501) }));
+
+    expect(result).toMatchObject({ status: 'rejected', record: { title: 'Original' } });
+  });
+
+  it('never inserts for a mutation marked isUpdate', async () => {
+    const [result] = await user.pushMutations(
+      buildMutation('task', randomUUID(), { title: 'Edit' }, { isUpdate: true }),
+    );
+
+    expect(result).toMatchObject({ status: 'rejected', code: 'not_found' });
+  });
+
+  it('rejects an unknown entityType', async () => {
+    const [result] = await user.pushMutations(buildMutation('invoice', randomUUID(), {}));
+
+    expect(result.code).toBe('validation_failed');
+  });
+
+  it('returns 400 for more than 200 mutations', async () => {
+    const mutations = Array.from({ length: 201 }, () => buildEdit('10:00', {}));
+
+    expect((await user.http.post('/sync').send({ mutations })).status).toBe(400);
+  });
+});
