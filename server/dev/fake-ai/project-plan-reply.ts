@@ -1,4 +1,4 @@
-import * as chrono from 'chrono-node';
+import { en, es, ru } from 'chrono-node';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
@@ -18,7 +18,7 @@ export function buildProjectPlanReply({
   locale,
   today,
 }: FakePrompt<{ goal: string; existingTasks?: string[] }>): ProjectPlanResult {
-  const deadlineMatch = chrono[locale]
+  const deadlineMatch = { en, es, ru }[locale]
     .parse(data.goal, parseISO(today), { forwardDate: true })
     .at(-1);
   const deadline = deadlineMatch?.date();

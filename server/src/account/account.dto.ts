@@ -8,10 +8,11 @@ import {
   timeSchema,
   timeZoneSchema,
 } from '../common/schemas.js';
+import { CONSENT_CATEGORIES } from '../domain/consent.js';
 import { MAX_NAME_LENGTH } from '../domain/limits.js';
 import { TIERS } from '../domain/tiers.js';
 
-const consentCategorySchema = z.enum(['tasks', 'calendar', 'notes', 'knowledge', 'audio']);
+const consentCategorySchema = z.enum(CONSENT_CATEGORIES);
 export type ConsentCategory = z.infer<typeof consentCategorySchema>;
 
 export const userFieldsSchema = z.object({

@@ -43,6 +43,7 @@ export class SignInCodesService {
         `An address gets one code per ${SIGN_IN_CODE_RESEND_INTERVAL_SEC} s`,
         {
           retryAfterSec: SIGN_IN_CODE_RESEND_INTERVAL_SEC,
+          isCodePending: true,
         },
       );
     }

@@ -30,7 +30,7 @@ export class ApiError extends Error {
   constructor(
     readonly code: ErrorCode,
     detail: string,
-    readonly extensions: Record<string, string | number> = {},
+    readonly extensions: Record<string, string | number | boolean> = {},
   ) {
     super(detail);
   }

@@ -12,6 +12,7 @@ export const problemSchema = z.object({
   detail: z.string(),
   limit: z.enum(['aiRequests', 'transcriptionMinutes', 'storageMb']).optional(),
   retryAfterSec: z.int().optional(),
+  isCodePending: z.boolean().optional().describe('The address already has a recent sign-in code'),
 });
 
 /** Renders every error as an RFC 9457 problem document. */

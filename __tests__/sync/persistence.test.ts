@@ -1,0 +1,104 @@
+import { createTask, updateTask } from '../../src/store/tasks/taskActions';
+import { createFakeApi } from '../../test-support/createFakeApi';
+import { buildTask, OTHER_USER_ID } from '../../test-support/factories';
+import { openTestWorkspace, runSync } from '../../test-support/openTestWorkspace';
+
+const task = buildTask();
+
+async function openOfflineDevice(tasks = [task]) {
+  const device = await openTestWorkspace(createFakeApi({ records: { task: tasks } }));
+  device.services.connectivity.setOnline(false);
+  return device;
+}
+
+function corruptEntry({ services: { storage } }, keyPart) {
+  const key = [...storage.values.keys()].find(storageKey => storageKey.includes(keyPart));
+  storage.values.set(key, storage.values.get(key).slice(0, -10));
+}
+
+it('restores 3,000 tasks of 1 kB and the queue after a restart', async () => {
+  const device = await openOfflineDevice(
+    Array.from({ length: 3000 }, () => buildTask({ notes: 'x'.repeat(1000) })),
+  );
+  createTask(device.store, { title: 'Queued' });
+
+  const restartedDevice = await device.restartApp();
+
+  expect(restartedDevice.listRecords('task')).toHaveLength(3001);
+  expect(restartedDevice.store.getState().pendingMutations).toHaveLength(1);
+});
+
+it('restores the order of the queue', async () => {
+  const device = await openOfflineDevice();
+  Array.from({ length: 12 }, (_, index) =>
+    updateTask(device.store, task.id, { title: `Edit ${index}` }),
+  );
+
+  expect((await device.restartApp()).listRecords('task')).toMatchObject([{ title: 'Edit 11' }]);
+});
+
+it('writes one entry for an edit', async () => {
+  const device = await openOfflineDevice(
+    Array.from({ length: 100 }, () => buildTask()).concat(task),
+  );
+  const setMany = jest.spyOn(device.services.storage, 'setMany');
+
+  updateTask(device.store, task.id, { status: 'done' });
+  await runSync();
+
+  expect(setMany.mock.calls.flatMap(([entries]) => Object.keys(entries))).toHaveLength(1);
+});
+
+it("does not show one user's cache to another", async () => {
+  const device = await openOfflineDevice();
+  await device.close();
+
+  const otherDevice = await openTestWorkspace(
+    createFakeApi({ user: { id: OTHER_USER_ID } }),
+    device.services,
+  );
+
+  expect(otherDevice.listRecords('task')).toEqual([]);
+});
+
+it('refetches a corrupt record without losing the queue', async () => {
+  const device = await openOfflineDevice();
+  createTask(device.store, { title: 'Queued' });
+  corruptEntry(device, `task:${task.id}`);
+
+  const restartedDevice = await device.restartApp();
+  restartedDevice.services.connectivity.setOnline(true);
+  await runSync();
+
+  expect(
+    restartedDevice
+      .listRecords('task')
+      .map(({ title }) => title)
+      .sort(),
+  ).toEqual(['Buy milk', 'Queued']);
+});
+
+it('keeps the text of a corrupt mutation', async () => {
+  const device = await openOfflineDevice();
+  createTask(device.store, { title: 'Queued' });
+  await runSync();
+  corruptEntry(device, 'mutation:');
+
+  const { store } = await device.restartApp();
+
+  expect(store.getState().rejectedChanges).toMatchObject([
+    { reason: 'unreadable', text: expect.stringContaining('Queued') },
+  ]);
+});
+
+it('writes an edit that failed on full storage with the next save', async () => {
+  const device = await openOfflineDevice([]);
+  device.services.storage.isFull = true;
+  createTask(device.store, { title: 'Queued' });
+  await runSync();
+
+  device.services.storage.isFull = false;
+  await device.persister.saveChanges();
+
+  expect((await device.restartApp()).listRecords('task')).toMatchObject([{ title: 'Queued' }]);
+});

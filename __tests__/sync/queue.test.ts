@@ -1,0 +1,148 @@
+import { buildProblemResponse } from '../../dev/fakes/FakeApi';
+import { createTask, createTasks, updateTask } from '../../src/store/tasks/taskActions';
+import { createFakeApi } from '../../test-support/createFakeApi';
+import { buildTask } from '../../test-support/factories';
+import { openTestWorkspace, runSync } from '../../test-support/openTestWorkspace';
+
+const task = buildTask({ dueDate: '2027-02-01' });
+let api, device;
+beforeEach(async () => {
+  api = createFakeApi({ records: { task: [task] } });
+  device = await openTestWorkspace(api);
+});
+
+const listPushedBatches = () =>
+  api.listRequests('POST /sync').map(request => request.body.mutations);
+const listTitles = source => source.listRecords('task').map(record => record.title);
+
+describe('push', () => {
+  it('shows an edit before the server has it', () => {
+    updateTask(device.store, task.id, { title: 'Renamed' });
+
+    expect([listTitles(device), listTitles(api)]).toEqual([['Renamed'], ['Buy milk']]);
+  });
+
+  it('replays offline edits in order on reconnect', async () => {
+    device.services.connectivity.setOnline(false);
+    updateTask(device.store, createTask(device.store, { title: 'Draft' }), { title: 'Final' });
+
+    device.services.connectivity.setOnline(true);
+    await runSync();
+
+    expect(listTitles(api)).toEqual(['Buy milk', 'Final']);
+  });
+
+  it('sends at most 200 mutations per request', async () => {
+    createTasks(device.store, Array(450).fill({ title: 'Task' }));
+    await runSync();
+
+    expect(listPushedBatches().map(batch => batch.length)).toEqual([200, 200, 50]);
+  });
+
+  it('sends at most 1 MB per request', async () => {
+    createTasks(device.store, Array(40).fill({ notes: '語'.repeat(20_000) }));
+    await runSync();
+
+    const byteCounts = listPushedBatches().map(batch => Buffer.byteLength(JSON.stringify(batch)));
+    expect(byteCounts.map(byteCount => byteCount <= 1_000_000)).toEqual([true, true, true]);
+  });
+
+  it('collapses consecutive autosaves of one field', async () => {
+    ['B', 'Br', 'Bread'].forEach(title =>
+      updateTask(device.store, task.id, { title }, { isAutosave: true }),
+    );
+    await runSync();
+
+    expect(listPushedBatches()).toMatchObject([[{ fields: { title: 'Bread' } }]]);
+  });
+
+  it('keeps autosaves of different fields', async () => {
+    updateTask(device.store, task.id, { title: 'Bread' }, { isAutosave: true });
+    updateTask(device.store, task.id, { notes: 'Rye' }, { isAutosave: true });
+    await runSync();
+
+    expect(api.listRecords('task')).toMatchObject([{ title: 'Bread', notes: 'Rye' }]);
+  });
+
+  it('sends dependent fields together', async () => {
+    updateTask(device.store, task.id, { dueTime: '15:00' });
+    await runSync();
+
+    expect(listPushedBatches()[0][0].fields).toEqual({
+      dueDate: '2027-02-01',
+      dueTime: '15:00',
+      repeatRule: null,
+    });
+  });
+
+  it("stamps an edit later than the record when the device's clock is behind", async () => {
+    jest.setSystemTime(new Date('2020-01-01T00:00:00Z'));
+
+    updateTask(device.store, task.id, { title: 'Renamed' });
+    await runSync();
+
+    expect(listPushedBatches()[0][0].updatedAt).toBe('2027-01-10T12:00:00.001Z');
+  });
+});
+
+describe('failure', () => {
+  it.each([
+    ['a lost response', () => Promise.reject(new TypeError('Network request failed'))],
+    ['status 500', () => buildProblemResponse(500, 'internal_error')],
+    ['status 400', () => buildProblemResponse(400, 'validation_failed')],
+    ['status 429', () => buildProblemResponse(429, 'rate_limited')],
+    ["a captive portal's page", () => new Response('<html>Sign in to Wi-Fi</html>')],
+  ])('resends the same mutation after %s', async (_description, buildReply) => {
+    const stopFailing = api.scriptReply('POST /sync', buildReply);
+    createTask(device.store, { title: 'Once' });
+    await runSync(120_000);
+
+    stopFailing();
+    await runSync(30_000);
+
+    expect(listTitles(api)).toEqual(['Buy milk', 'Once']);
+    expect(
+      new Set(
+        listPushedBatches()
+          .flat()
+          .map(mutation => mutation.id),
+      ).size,
+    ).toBe(1);
+  });
+
+  it('keeps the queue through a 401 for the next sign-in', async () => {
+    const stopFailing = api.scriptReply('POST /sync', () =>
+      buildProblemResponse(401, 'unauthorized'),
+    );
+    createTask(device.store, { title: 'Queued' });
+    await runSync(0);
+    stopFailing();
+
+    await device.restartApp();
+
+    expect(device.onUnauthorized).toHaveBeenCalled();
+    expect(listTitles(api)).toEqual(['Buy milk', 'Queued']);
+  });
+});
+
+describe('rejection', () => {
+  beforeEach(async () => {
+    api.getRejectionCode = mutation => (mutation.entityId === task.id ? 'forbidden' : undefined);
+    createTask(device.store, { title: 'First' });
+    updateTask(device.store, task.id, { title: 'Second' });
+    createTask(device.store, { title: 'Third' });
+    await runSync();
+  });
+
+  it("returns the record to the server's state and applies the other mutations", () => {
+    expect(listTitles(device)).toEqual(['Buy milk', 'First', 'Third']);
+  });
+
+  it("keeps the user's text across a restart", async () => {
+    const { store } = await device.restartApp();
+
+    expect(store.getState().rejectedChanges).toMatchObject([
+      { recordTitle: 'Buy milk', text: 'Second', reason: 'forbidden' },
+    ]);
+  });
+});

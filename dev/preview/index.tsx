@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { AppRegistry, TextInput } from 'react-native';
+import { App } from '../../App';
+import { createBrowserServices } from '../browser/createBrowserServices';
+
+declare const apiUrl: string;
+
+// The bottom sheet calls this on blur; react-native-web has it only under its former name.
+Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+const services = createBrowserServices(apiUrl);
+// Browser tests reach the fakes through this.
+Object.assign(window, { services });
+
+function PreviewApp(): ReactNode {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent('Daykeel', () => PreviewApp);
+// react-native-web takes a DOM element where React Native's types expect a root tag.
+AppRegistry.runApplication('Daykeel', {
+  rootTag: document.getElementById('root') as never,
+  initialProps: {},
+});

@@ -1,0 +1,27 @@
+const STATUS_POLL_INTERVAL_MS = 1000;
+
+async function fetchJson(path, options) {
+  return (await fetch(window.apiUrl + path, options)).json();
+}
+
+async function signInAs(email) {
+  const session = await fetchJson(`/dev/sessions/${email}`, { method: 'POST' });
+  window.localStorage.setItem('session', JSON.stringify({ ...session, serverUrl: window.apiUrl }));
+  document.querySelector('iframe').contentWindow.location.reload();
+}
+
+async function refreshStatus() {
+  const status = await fetchJson('/dev/status');
+  document.getElementById('latest-code').textContent = status.latestCode ?? 'none yet';
+  document.getElementById('fake-ai-notice').hidden = !status.isAiFake;
+  return status;
+}
+
+document.querySelector('details').open = window.innerWidth > 760;
+for (const email of (await refreshStatus()).testLogins) {
+  const button = document.createElement('button');
+  button.textContent = `Sign in as ${email}`;
+  button.addEventListener('click', () => signInAs(email));
+  document.getElementById('test-logins').append(button);
+}
+setInterval(refreshStatus, STATUS_POLL_INTERVAL_MS);

@@ -1,0 +1,15 @@
+// Polyfills that Hermes needs before uuid and i18next load.
+import 'react-native-get-random-values';
+import 'intl-pluralrules';
+import { AppRegistry } from 'react-native';
+import { App } from './App';
+import { name as appName } from './app.json';
+import { createNativeServices } from './src/services/native/createNativeServices';
+
+const services = createNativeServices();
+
+function PhoneApp() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -1,0 +1,24 @@
+// A zone behind UTC, with DST, exposes code that confuses local and UTC dates.
+process.env.TZ = 'America/New_York';
+
+const PACKAGES_TO_TRANSFORM = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  'standard-navigation',
+  'react-freeze',
+  '@gorhom',
+  '@shopify/flash-list',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/__tests__'],
+  testMatch: ['**/*.test.ts?(x)'],
+  testTimeout: 120_000,
+  resolver: '<rootDir>/test-support/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test-support/setup.js'],
+  transformIgnorePatterns: [`node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')})/)`],
+};

@@ -1,0 +1,35 @@
+// Builds the iOS and Android release bundles and compiles them to Hermes bytecode. Needs no SDK.
+import { execFileSync } from 'node:child_process';
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+const HERMESC_PATHS = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+const hermescPath = join('node_modules/hermes-compiler/hermesc', HERMESC_PATHS[process.platform]);
+
+for (const platform of ['ios', 'android']) {
+  const outputDirectory = join('build', platform);
+  const bundlePath = join(outputDirectory, 'index.bundle');
+  mkdirSync(outputDirectory, { recursive: true });
+  execFileSync(
+    process.execPath,
+    [
+      'node_modules/react-native/cli.js',
+      'bundle',
+      `--platform=${platform}`,
+      '--dev=false',
+      '--minify=false',
+      '--entry-file=index.js',
+      `--bundle-output=${bundlePath}`,
+      `--sourcemap-output=${bundlePath}.map`,
+    ],
+    { stdio: ['ignore', 'ignore', 'inherit'] },
+  );
+  execFileSync(hermescPath, ['-emit-binary', '-O', '-w', `-out=${bundlePath}.hbc`, bundlePath], {
+    stdio: 'inherit',
+  });
+  console.log(`Compiled ${bundlePath}.hbc`);
+}

@@ -1,0 +1,1 @@
+export const CONSENT_CATEGORIES = ['tasks', 'calendar', 'notes', 'knowledge', 'audio'] as const;

@@ -1,0 +1,89 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SIZES } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface FormRowLayoutProps extends PropsWithChildren {
+  label: string;
+  icon?: IconName;
+  iconTint?: string;
+  description?: string;
+  isDestructive?: boolean;
+}
+
+/** An icon and a label, followed by controls. */
+export function FormRowLayout({
+  label,
+  icon,
+  iconTint,
+  description,
+  isDestructive,
+  children,
+}: FormRowLayoutProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      {icon && (
+        <Icon
+          name={icon}
+          size={22}
+          color={isDestructive ? 'danger' : 'mutedText'}
+          tint={iconTint}
+        />
+      )}
+      <View style={styles.labels}>
+        <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
+        {description ? (
+          <Text variant="subtitle" color="mutedText">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+interface FormRowProps extends Omit<FormRowLayoutProps, 'children'> {
+  value?: string;
+  /** Without it the row is read-only. */
+  onPress?: () => void;
+}
+
+/** A row that shows a value and opens its picker or screen. */
+export function FormRow({ value, onPress, ...layoutProps }: FormRowProps): ReactNode {
+  const content = (
+    <FormRowLayout {...layoutProps}>
+      {value ? (
+        <Text variant="control" color="mutedText" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {onPress && !layoutProps.isDestructive && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" color="mutedText" />
+        </View>
+      )}
+    </FormRowLayout>
+  );
+  if (!onPress) {
+    return content;
+  }
+  return (
+    <Touchable
+      aria-label={value ? `${layoutProps.label}: ${value}` : layoutProps.label}
+      accessibilityHint={layoutProps.description}
+      onPress={() => onPress()}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: SIZES.formRow, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  labels: { flexGrow: 1, flexShrink: 1, paddingVertical: 10, gap: 1 },
+  value: { maxWidth: '50%' },
+  chevron: { marginLeft: -8, marginRight: -4 },
+});

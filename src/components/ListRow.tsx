@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GUTTERS, SIZES } from '../theme/tokens';
+import { Icon } from './Icon';
+import { getMetaLabel, MetaLine, type MetaPart } from './MetaLine';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  meta?: MetaPart[];
+  leading?: ReactNode;
+  /** Shown before the chevron, as part of the pressable area. */
+  badge?: ReactNode;
+  /** A separate control that replaces the chevron. */
+  control?: ReactNode;
+  onPress?: () => void;
+  onLongPress?: () => void;
+}
+
+/** A flat, full-width row of a list. */
+export function ListRow({
+  title,
+  meta = [],
+  leading,
+  badge,
+  control,
+  onPress,
+  onLongPress,
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.labels}>
+        <Text numberOfLines={2}>{title}</Text>
+        <MetaLine parts={meta} />
+      </View>
+      {badge}
+      {onPress && !control && <Icon name="chevron-right" color="mutedText" />}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          aria-label={title}
+          accessibilityHint={getMetaLabel(meta)}
+          onPress={onPress}
+          onLongPress={onLongPress}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {control}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: GUTTERS.list },
+  content: {
+    flex: 1,
+    minHeight: SIZES.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 10,
+  },
+  labels: { flex: 1, gap: 1 },
+});

@@ -1,0 +1,43 @@
+import { Fragment, type ReactNode } from 'react';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface VisibleMetaPart {
+  text: string;
+  icon?: IconName;
+  iconTint?: string;
+  isDanger?: boolean;
+}
+
+/** False, null and undefined parts are skipped, so callers can write `condition && { text }`. */
+export type MetaPart = VisibleMetaPart | false | null | undefined;
+
+const isVisible = (part: MetaPart): part is VisibleMetaPart => Boolean(part);
+
+export function getMetaLabel(parts: MetaPart[]): string {
+  return parts
+    .filter(isVisible)
+    .map(part => part.text)
+    .join(', ');
+}
+
+/** The grey line under a row's title. */
+export function MetaLine({ parts }: { parts: MetaPart[] }): ReactNode {
+  const visibleParts = parts.filter(isVisible);
+  if (visibleParts.length === 0) {
+    return null;
+  }
+  return (
+    <Text variant="subtitle" color="mutedText" numberOfLines={2}>
+      {visibleParts.map(({ text, icon, iconTint, isDanger }, index) => (
+        <Fragment key={index}>
+          {index > 0 && ' · '}
+          {icon && <Icon name={icon} size={13} color="mutedText" tint={iconTint} />}
+          <Text variant="subtitle" color={isDanger ? 'danger' : 'mutedText'}>
+            {icon ? `\u00a0${text}` : text}
+          </Text>
+        </Fragment>
+      ))}
+    </Text>
+  );
+}

@@ -1,0 +1,56 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import { createStyles } from '../theme/createStyles';
+import { GUTTERS, RADII, SIZES } from '../theme/tokens';
+
+const TITLE_WIDTHS = ['72%', '48%', '86%', '60%'] as const;
+
+/** Placeholders in the shape of list rows. */
+export function SkeletonRows(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 700 }), -1, true)), [opacity]);
+
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={pulseStyle}
+    >
+      {TITLE_WIDTHS.map(width => (
+        <View key={width} style={styles.row}>
+          <View style={[styles.shape, styles.ring]} />
+          <View style={styles.lines}>
+            <View style={[styles.shape, styles.title, { width }]} />
+            <View style={[styles.shape, styles.subtitle]} />
+          </View>
+        </View>
+      ))}
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyles(palette => ({
+  row: {
+    height: SIZES.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: GUTTERS.list,
+  },
+  lines: { flex: 1, gap: 8 },
+  shape: { borderRadius: RADII.capsule, backgroundColor: palette.selectedFill },
+  ring: { width: SIZES.ring, height: SIZES.ring },
+  title: { height: 13 },
+  subtitle: { width: 104, height: 10 },
+}));

@@ -1,0 +1,95 @@
+import { createContext, type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { createStyles } from '../theme/createStyles';
+import { GUTTERS, RADII, SHADOWS, SIZES } from '../theme/tokens';
+import { useAnnouncement } from '../utils/useAnnouncement';
+import { useRequiredContext } from '../utils/useRequiredContext';
+import { useBottomBarOffset } from './screen/screenInsets';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TOAST_DURATION_MS = 5000;
+
+export interface Toast {
+  message: string;
+  actions?: { label: string; onPress: () => void }[];
+}
+
+const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
+
+export function useShowToast(): (toast: Toast) => void {
+  return useRequiredContext(ShowToastContext, 'ToastProvider');
+}
+
+/** Shows one toast at a time, above the tab bar. */
+export function ToastProvider({ children }: PropsWithChildren): ReactNode {
+  const [toast, setToast] = useState<Toast | null>(null);
+  useEffect(() => {
+    if (toast) {
+      const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [toast]);
+
+  return (
+    <ShowToastContext value={setToast}>
+      {children}
+      {toast && <ToastView {...toast} onDismiss={() => setToast(null)} />}
+    </ShowToastContext>
+  );
+}
+
+function ToastView({
+  message,
+  actions = [],
+  onDismiss,
+}: Toast & { onDismiss: () => void }): ReactNode {
+  const styles = useStyles();
+  const bottom = useBottomBarOffset() + SIZES.tabBar + 12;
+  useAnnouncement(message);
+  return (
+    <KeyboardStickyView style={[styles.container, { bottom }]}>
+      <Animated.View entering={FadeInDown.duration(180)} style={styles.toast}>
+        <Text role="status" variant="control" color="onPrimary" style={styles.message}>
+          {message}
+        </Text>
+        <View style={styles.actions}>
+          {actions.map(({ label, onPress }) => (
+            <Touchable
+              key={label}
+              onPress={() => {
+                onDismiss();
+                onPress();
+              }}
+              style={styles.action}
+            >
+              <Text variant="button" color="onPrimary">
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      </Animated.View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStyles(palette => ({
+  container: { position: 'absolute', left: GUTTERS.card, right: GUTTERS.card },
+  toast: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingLeft: 20,
+    paddingRight: 10,
+    borderRadius: RADII.card,
+    backgroundColor: palette.primary,
+    boxShadow: SHADOWS.floating,
+  },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 14 },
+  actions: { flexDirection: 'row' },
+  action: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingHorizontal: 10 },
+}));

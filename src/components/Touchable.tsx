@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import { PRESSED_OPACITY } from '../theme/tokens';
+
+const LONG_PRESS_DELAY_MS = 400;
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control: a button role and pressed feedback. */
+export function Touchable({ style, ...props }: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      delayLongPress={LONG_PRESS_DELAY_MS}
+      {...props}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: PRESSED_OPACITY } });

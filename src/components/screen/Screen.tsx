@@ -1,0 +1,56 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type PropsWithChildren, type ReactNode, use, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles } from '../../theme/createStyles';
+import { GUTTERS, SIZES } from '../../theme/tokens';
+import { CanvasFade } from './CanvasFade';
+import { HEADER_HEIGHT, ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ContentInsetsContext, useBottomBarOffset } from './screenInsets';
+
+interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
+  /** A row of controls that floats at the bottom and rises with the keyboard. */
+  footer?: ReactNode;
+}
+
+const FOOTER_GAP = 12;
+
+/** The frame of every screen. Its child is a ScreenList or a ScreenScrollView. */
+export function Screen({ footer, children, ...headerProps }: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const [footerHeight, setFooterHeight] = useState(SIZES.button);
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const footerOffset = useBottomBarOffset() + (hasTabBar ? SIZES.tabBar + FOOTER_GAP : 0);
+  const top = useSafeAreaInsets().top + HEADER_HEIGHT + 8;
+  const bottom = footerOffset + (footer ? footerHeight + FOOTER_GAP : 0) + 8;
+  const contentInsets = useMemo(() => ({ top, bottom }), [top, bottom]);
+
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader {...headerProps} />
+      <ContentInsetsContext value={contentInsets}>{children}</ContentInsetsContext>
+      <CanvasFade edge="top" height={top} />
+      {hasTabBar || footer ? <CanvasFade edge="bottom" height={bottom} /> : null}
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: footerOffset - FOOTER_GAP }}
+          style={[styles.footerContainer, { bottom: footerOffset }]}
+        >
+          <View
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            style={styles.footer}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(palette => ({
+  screen: { flex: 1, backgroundColor: palette.canvas },
+  footerContainer: { position: 'absolute', left: GUTTERS.card, right: GUTTERS.card },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+}));

@@ -1,0 +1,132 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles } from '../../theme/createStyles';
+import { RADII } from '../../theme/tokens';
+import { useBottomBarOffset } from '../screen/screenInsets';
+import { CloseSheetContext } from './sheetContexts';
+
+const ANIMATION = { duration: 240, easing: Easing.out(Easing.cubic) };
+
+interface SheetFrameProps extends PropsWithChildren {
+  isCovered: boolean;
+  onClosed: () => void;
+}
+
+/** One bottom sheet, as high as its content. */
+export function SheetFrame({ isCovered, onClosed, children }: SheetFrameProps): ReactNode {
+  const styles = useStyles();
+  const sheet = useRef<BottomSheet>(null);
+  const [isClosing, setIsClosing] = useState(false);
+  const { top } = useSafeAreaInsets();
+  const bottomOffset = useBottomBarOffset();
+  const paddingBottom = useKeyboardState(keyboard => keyboard.isVisible) ? 8 : bottomOffset;
+
+  const closeSheet = useCallback(() => {
+    Keyboard.dismiss();
+    setIsClosing(true);
+    sheet.current?.forceClose();
+    // The library ignores a close that arrives before its first layout, and then never calls onClose.
+    setTimeout(onClosed, ANIMATION.duration);
+  }, [onClosed]);
+
+  useEffect(() => {
+    if (Platform.OS === 'android' && !isCovered) {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        closeSheet();
+        return true;
+      });
+      return () => subscription.remove();
+    }
+  }, [closeSheet, isCovered]);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal={!isCovered}
+      aria-hidden={isCovered}
+      onAccessibilityEscape={closeSheet}
+      style={StyleSheet.absoluteFill}
+    >
+      <BottomSheet
+        ref={sheet}
+        onClose={onClosed}
+        topInset={top + 12}
+        animationConfigs={ANIMATION}
+        enablePanDownToClose
+        enableBlurKeyboardOnGesture
+        keyboardBlurBehavior="restore"
+        backdropComponent={Backdrop}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          {/* A closing sheet ignores touches, so that a double tap cannot run its action twice. */}
+          <View style={[styles.content, { paddingBottom }, isClosing && touchStyles.ignored]}>
+            <CloseSheetContext value={closeSheet}>{children}</CloseSheetContext>
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.4}
+      accessibilityLabel={t('common.dismiss')}
+      accessibilityHint=""
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles().background, touchStyles.ignored]} />;
+}
+
+function Handle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
+const touchStyles = StyleSheet.create({ ignored: { pointerEvents: 'none' } });
+
+const useStyles = createStyles(palette => ({
+  background: {
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: palette.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginVertical: 9,
+    borderRadius: RADII.capsule,
+    backgroundColor: palette.border,
+  },
+  content: { paddingHorizontal: 20, paddingTop: 4, gap: 12 },
+}));

@@ -1,0 +1,35 @@
+import { startOfDay } from 'date-fns/startOfDay';
+import type { Task } from '../../api/types';
+import { toDateString } from '../dates';
+import { compareByDueTime, compareByLatestCompletion } from './order';
+import { isOverdue } from './schedule';
+
+export interface TodaySections {
+  overdueTasks: Task[];
+  dueTasks: Task[];
+  doneTasks: Task[];
+}
+
+export function getTodaySections(
+  openTasks: Task[],
+  completedTasks: Task[],
+  now: Date,
+): TodaySections {
+  const today = toDateString(now);
+  const dayStart = startOfDay(now).toISOString();
+  return {
+    overdueTasks: openTasks.filter(task => isOverdue(task, now)).sort(compareByDueTime),
+    dueTasks: openTasks
+      .filter(task => task.dueDate === today && !isOverdue(task, now))
+      .sort(compareByDueTime),
+    doneTasks: completedTasks
+      .filter(task => (task.completedAt ?? '') >= dayStart)
+      .sort(compareByLatestCompletion),
+  };
+}
+
+export function getUpcomingTasks(openTasks: Task[], today: string): Task[] {
+  return openTasks
+    .filter(task => task.dueDate !== null && task.dueDate > today)
+    .sort(compareByDueTime);
+}

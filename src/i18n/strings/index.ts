@@ -1,0 +1,13 @@
+export { ai } from './ai';
+export { capture } from './capture';
+export { common } from './common';
+export { dates } from './dates';
+export { errors } from './errors';
+export { plans } from './plans';
+export { projectPlan } from './projectPlan';
+export { projects } from './projects';
+export { settings } from './settings';
+export { signIn } from './signIn';
+export { sync } from './sync';
+export { tasks } from './tasks';
+export { today } from './today';

@@ -1,0 +1,32 @@
+export const today = {
+  en: {
+    title: 'Today',
+    overdue: 'Overdue',
+    due: 'Due today',
+    done: 'Done today',
+    emptyTitle: 'Nothing planned yet',
+    emptyMessage: 'Today’s tasks and meetings will show up here.',
+    allDoneTitle: 'All done for today',
+    allDoneMessage: 'Nothing else is due. Enjoy the rest of your day.',
+  },
+  ru: {
+    title: 'Сегодня',
+    overdue: 'Просрочено',
+    due: 'На сегодня',
+    done: 'Сделано сегодня',
+    emptyTitle: 'Пока ничего не запланировано',
+    emptyMessage: 'Здесь появятся задачи и встречи на сегодня.',
+    allDoneTitle: 'На сегодня всё',
+    allDoneMessage: 'Задач больше нет. Хорошего дня!',
+  },
+  es: {
+    title: 'Hoy',
+    overdue: 'Atrasadas',
+    due: 'Para hoy',
+    done: 'Hechas hoy',
+    emptyTitle: 'Aún no hay nada planeado',
+    emptyMessage: 'Aquí verás las tareas y reuniones de hoy.',
+    allDoneTitle: 'Todo listo por hoy',
+    allDoneMessage: 'No queda nada pendiente. Disfruta del día.',
+  },
+};

@@ -1,0 +1,88 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FloatingButton } from '../components/FloatingButton';
+import { Icon } from '../components/Icon';
+import { useBottomBarOffset } from '../components/screen/screenInsets';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { useOpenCapture } from '../screens/capture/useOpenCapture';
+import { createStyles } from '../theme/createStyles';
+import { GUTTERS, RADII, SHADOWS, SIZES } from '../theme/tokens';
+import { useToday } from '../utils/useNow';
+
+const TABS = [
+  { name: 'Today', icon: 'white-balance-sunny', labelKey: 'today.title' },
+  { name: 'Projects', icon: 'folder-outline', labelKey: 'projects.title' },
+] as const;
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const bottom = useBottomBarOffset();
+  const today = useToday();
+  const openCapture = useOpenCapture();
+  const selectedName = state.routeNames[state.index];
+
+  return (
+    <View style={[styles.bar, { bottom }]}>
+      <View role="tablist" style={styles.capsule}>
+        {TABS.map(({ name, icon, labelKey }) => {
+          const isSelected = name === selectedName;
+          const color = isSelected ? 'text' : 'mutedText';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={t(labelKey)}
+              aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={t(labelKey)}
+              onPress={() => navigation.navigate(name)}
+              style={[styles.tab, isSelected && styles.selectedTab]}
+            >
+              <Icon name={icon} size={22} color={color} />
+              <Text variant="tab" color={color} numberOfLines={1} allowFontScaling={false}>
+                {t(labelKey)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+      <FloatingButton
+        icon="plus"
+        label={t('capture.title')}
+        size={SIZES.tabBar}
+        onPress={() => openCapture({ dueDate: selectedName === 'Today' ? today : null })}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(palette => ({
+  bar: {
+    position: 'absolute',
+    left: GUTTERS.card,
+    right: GUTTERS.card,
+    flexDirection: 'row',
+    gap: 10,
+  },
+  capsule: {
+    flex: 1,
+    height: SIZES.tabBar,
+    flexDirection: 'row',
+    padding: 4,
+    borderRadius: RADII.capsule,
+    backgroundColor: palette.surface,
+    boxShadow: SHADOWS.floating,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    borderRadius: RADII.capsule,
+  },
+  selectedTab: { backgroundColor: palette.selectedFill },
+}));

@@ -1,0 +1,52 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { PlansScreen } from '../screens/plans/PlansScreen';
+import { ProjectPlanScreen } from '../screens/project-plan/ProjectPlanScreen';
+import { NewProjectScreen } from '../screens/projects/NewProjectScreen';
+import { ProjectScreen } from '../screens/projects/ProjectScreen';
+import { RecentlyDeletedScreen } from '../screens/recently-deleted/RecentlyDeletedScreen';
+import { AiConsentScreen } from '../screens/settings/AiConsentScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { RejectedChangesScreen } from '../screens/sync/RejectedChangesScreen';
+import { CompletedScreen } from '../screens/task-lists/CompletedScreen';
+import { InboxScreen } from '../screens/task-lists/InboxScreen';
+import { ReorderTasksScreen } from '../screens/task-lists/ReorderTasksScreen';
+import { UpcomingScreen } from '../screens/task-lists/UpcomingScreen';
+import { TaskScreen } from '../screens/tasks/TaskScreen';
+import { NavigationRoot, renderInErrorBoundary } from './NavigationRoot';
+import type { WorkspaceRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+import { WorkspaceEffects } from './WorkspaceEffects';
+
+const Stack = createNativeStackNavigator<WorkspaceRoutes>();
+
+export function WorkspaceNavigator(): ReactNode {
+  return (
+    <NavigationRoot>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderInErrorBoundary}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Task" component={TaskScreen} getId={({ params }) => params.taskId} />
+        <Stack.Screen
+          name="Project"
+          component={ProjectScreen}
+          getId={({ params }) => params.projectId}
+        />
+        <Stack.Screen name="Inbox" component={InboxScreen} />
+        <Stack.Screen name="Upcoming" component={UpcomingScreen} />
+        <Stack.Screen name="Completed" component={CompletedScreen} />
+        <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+        <Stack.Screen name="RejectedChanges" component={RejectedChangesScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="AiConsent" component={AiConsentScreen} />
+        {/* These only animate like modals: a native iOS modal would cover sheets and toasts. */}
+        <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
+          <Stack.Screen name="NewProject" component={NewProjectScreen} />
+          <Stack.Screen name="ProjectPlan" component={ProjectPlanScreen} />
+          <Stack.Screen name="ReorderTasks" component={ReorderTasksScreen} />
+          <Stack.Screen name="Plans" component={PlansScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+      <WorkspaceEffects />
+    </NavigationRoot>
+  );
+}

@@ -1,0 +1,47 @@
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { LimitName } from '../../server/src/domain/tiers';
+
+export type SignInRoutes = {
+  Email: undefined;
+  Code: { email: string };
+};
+
+export type TabRoutes = {
+  Today: undefined;
+  Projects: undefined;
+};
+
+/** Routes take ids, never records, so that a screen always shows the store's current state. */
+export type WorkspaceRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Task: { taskId: string };
+  Project: { projectId: string; highlightedTaskId?: string };
+  NewProject: undefined;
+  ProjectPlan: { projectId?: string };
+  ReorderTasks: { projectId: string | null };
+  Inbox: undefined;
+  Upcoming: undefined;
+  Completed: undefined;
+  RecentlyDeleted: undefined;
+  RejectedChanges: undefined;
+  Settings: undefined;
+  AiConsent: undefined;
+  Plans: { reachedLimit?: LimitName };
+};
+
+export type ScreenProps<Name extends keyof WorkspaceRoutes> = NativeStackScreenProps<
+  WorkspaceRoutes,
+  Name
+>;
+
+/** Inside a sheet there is no enclosing screen, so only these methods are available everywhere. */
+export function useWorkspaceNavigation(): Pick<
+  NativeStackNavigationProp<WorkspaceRoutes>,
+  'navigate' | 'goBack' | 'dispatch'
+> {
+  return useNavigation<NativeStackNavigationProp<WorkspaceRoutes>>();
+}

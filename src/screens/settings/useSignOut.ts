@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from '../../components/sheet/useConfirm';
+import { useSession } from '../../context/SessionProvider';
+import { useWorkspace } from '../../context/WorkspaceProvider';
+
+/** Returns a function that signs out and clears the device, after asking if that would lose changes. */
+export function useSignOut(): () => Promise<void> {
+  const { t } = useTranslation();
+  const { store, api, eraseData } = useWorkspace();
+  const { endSession } = useSession();
+  const confirm = useConfirm();
+
+  return async () => {
+    const { pendingMutations, rejectedChanges } = store.getState();
+    const count = pendingMutations.length + rejectedChanges.length;
+    const confirmation = {
+      title: t('settings.signOutTitle'),
+      message: t('settings.signOutMessage', { count }),
+      confirmLabel: t('settings.signOut'),
+      isDestructive: true,
+    };
+    if (count > 0 && !(await confirm(confirmation))) {
+      return;
+    }
+    // Signing out works offline too; the server's session then expires by itself.
+    await Promise.allSettled([
+      eraseData(),
+      endSession(),
+      api.sendRequest((client, signal) => client.POST('/auth/sign-out', { signal })),
+    ]);
+  };
+}

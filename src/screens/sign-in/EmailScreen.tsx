@@ -1,0 +1,79 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ApiError } from '../../api/ApiError';
+import { Button } from '../../components/Button';
+import { ErrorText } from '../../components/ErrorText';
+import { FormField } from '../../components/FormField';
+import { Screen } from '../../components/screen/Screen';
+import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
+import { useOpenSheet } from '../../components/sheet/sheetContexts';
+import { TextButton } from '../../components/TextButton';
+import { usePreferences } from '../../context/PreferencesProvider';
+import { isEmailAddress } from '../../domain/email';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import type { SignInRoutes } from '../../navigation/routes';
+import { ServerAddressSheet } from './ServerAddressSheet';
+import { SignInHeading } from './SignInHeading';
+import { useSignInApi } from './useSignInApi';
+
+export function EmailScreen({
+  navigation,
+}: NativeStackScreenProps<SignInRoutes, 'Email'>): ReactNode {
+  const { t } = useTranslation();
+  const { serverUrl } = usePreferences();
+  const openSheet = useOpenSheet();
+  const { requestCode } = useSignInApi();
+  const { control, handleSubmit } = useForm({ defaultValues: { email: '' } });
+
+  const codeRequest = useAsyncAction(async (signal, email: string) => {
+    try {
+      await requestCode(email, signal);
+    } catch (error) {
+      // A code that was sent moments ago is still valid, so the user can go on and enter it.
+      if (!(error instanceof ApiError && error.problem?.isCodePending)) {
+        throw error;
+      }
+    }
+    navigation.navigate('Code', { email });
+  });
+  const editServerAddress = (): Promise<void> => openSheet(<ServerAddressSheet />);
+  const submitForm = handleSubmit(({ email }) =>
+    serverUrl ? codeRequest.run(email.trim().toLowerCase()) : editServerAddress(),
+  );
+
+  return (
+    <Screen leading="none">
+      <ScreenScrollView>
+        <SignInHeading title={t('signIn.title')}>{t('signIn.tagline')}</SignInHeading>
+        <FormField
+          control={control}
+          name="email"
+          rules={{ validate: email => isEmailAddress(email) || t('signIn.invalidEmail') }}
+          label={t('signIn.email')}
+          placeholder={t('signIn.emailPlaceholder')}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="go"
+          onSubmitEditing={() => submitForm()}
+        />
+        <ErrorText
+          message={
+            codeRequest.errorCode === 'validation_failed'
+              ? t('signIn.invalidEmail')
+              : codeRequest.errorMessage
+          }
+        />
+        <Button
+          label={t('signIn.sendCode')}
+          isLoading={codeRequest.isRunning}
+          onPress={submitForm}
+        />
+        <TextButton label={t('signIn.server')} color="mutedText" onPress={editServerAddress} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { FormField } from '../../components/FormField';
+import { useCloseSheet } from '../../components/sheet/sheetContexts';
+import { Text } from '../../components/Text';
+import { usePreferences } from '../../context/PreferencesProvider';
+import { normalizeServerUrl } from '../../domain/serverUrl';
+
+export function ServerAddressSheet(): ReactNode {
+  const { t } = useTranslation();
+  const closeSheet = useCloseSheet();
+  const { serverUrl, updatePreferences } = usePreferences();
+  const { control, handleSubmit } = useForm({ defaultValues: { address: serverUrl } });
+  const submitForm = handleSubmit(({ address }) => {
+    updatePreferences({ serverUrl: normalizeServerUrl(address) ?? serverUrl });
+    closeSheet();
+  });
+
+  return (
+    <>
+      <FormField
+        control={control}
+        name="address"
+        rules={{
+          validate: address => normalizeServerUrl(address) !== null || t('signIn.invalidServer'),
+        }}
+        label={t('signIn.server')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+        onSubmitEditing={() => submitForm()}
+      />
+      <Text variant="subtitle" color="mutedText">
+        {t('signIn.serverHint')}
+      </Text>
+      <Button label={t('common.save')} onPress={submitForm} />
+    </>
+  );
+}

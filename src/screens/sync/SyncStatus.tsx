@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { Notice } from '../../components/Notice';
+import { useSelector, useWorkspace } from '../../context/WorkspaceProvider';
+import { useWorkspaceNavigation } from '../../navigation/routes';
+import { usePalette } from '../../theme/ThemeProvider';
+import { GUTTERS } from '../../theme/tokens';
+
+/** Renders nothing while everything syncs. */
+export function SyncStatus(): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const navigation = useWorkspaceNavigation();
+  const { syncEngine, persister } = useWorkspace();
+  const { connection, queuedCount, rejectedCount, hasStorageError } = useSelector(state => ({
+    connection: state.connection,
+    queuedCount: state.connection === 'online' ? 0 : state.pendingMutations.length,
+    rejectedCount: state.rejectedChanges.length,
+    hasStorageError: state.hasStorageError,
+  }));
+
+  if (connection === 'online' && rejectedCount === 0 && !hasStorageError) {
+    return null;
+  }
+  return (
+    <View style={styles.status}>
+      {hasStorageError && (
+        <Notice
+          message={t('sync.storageError')}
+          action={{ label: t('common.retry'), onPress: () => persister.saveChanges() }}
+        />
+      )}
+      <View style={styles.capsules}>
+        {connection !== 'online' && (
+          <Chip
+            icon="cloud-off-outline"
+            label={
+              queuedCount > 0
+                ? `${t(`sync.${connection}`)} · ${t('sync.queued', { count: queuedCount })}`
+                : t(`sync.${connection}`)
+            }
+            onPress={() => syncEngine.syncNow()}
+          />
+        )}
+        {rejectedCount > 0 && (
+          <Chip
+            icon="alert-circle-outline"
+            iconTint={palette.danger}
+            trailingIcon="chevron-right"
+            label={`${t('sync.rejectedTitle')} · ${rejectedCount}`}
+            onPress={() => navigation.navigate('RejectedChanges')}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { paddingHorizontal: GUTTERS.card, paddingBottom: 6 },
+  capsules: { alignItems: 'center' },
+});

@@ -1,0 +1,66 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Task } from '../../api/types';
+import { Badge } from '../../components/Badge';
+import { getMetaLabel } from '../../components/MetaLine';
+import type { ListItem } from '../../components/screen/ScreenList';
+import { TaskRow } from '../../components/TaskRow';
+import { useSelector } from '../../context/WorkspaceProvider';
+import { useWorkspaceNavigation } from '../../navigation/routes';
+import { selectRole } from '../../store/access';
+import { useDescribePriority } from './pickers/useDescribePriority';
+import { useTaskCompletion } from './useTaskCompletion';
+import { type TaskListContext, useTaskMeta } from './useTaskMeta';
+import { useTaskRowActions } from './useTaskRowActions';
+
+const ROW_EXIT_DELAY_MS = 400;
+
+interface TaskListRowProps extends TaskListContext {
+  task: Task;
+  isHighlighted: boolean;
+}
+
+const TaskListRow = memo(function TaskListRowContent({
+  task,
+  isHighlighted,
+  ...listContext
+}: TaskListRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useWorkspaceNavigation();
+  const role = useSelector(state => selectRole(state, task));
+  const meta = useTaskMeta(task, listContext);
+  const priority = useDescribePriority()(task.priority);
+  const { status, toggleTask } = useTaskCompletion(task, ROW_EXIT_DELAY_MS);
+  const { swipeActions, openMenu } = useTaskRowActions(task, role);
+
+  return (
+    <TaskRow
+      title={task.title || t('common.untitled')}
+      status={status}
+      ringTint={priority.iconTint}
+      meta={meta}
+      accessibilityHint={getMetaLabel([
+        task.status === 'in_progress' && { text: t('tasks.statuses.in_progress') },
+        task.priority > 0 && { text: `${t('tasks.priority')}: ${priority.label}` },
+        ...meta,
+      ])}
+      badge={isHighlighted && <Badge label={t('projects.startHere')} hue="amber" />}
+      swipeActions={swipeActions}
+      onPress={() => navigation.navigate('Task', { taskId: task.id })}
+      onToggle={role === 'viewer' ? undefined : toggleTask}
+      onLongPress={openMenu}
+    />
+  );
+});
+
+export function buildTaskItems(
+  tasks: Task[],
+  { highlightedTaskId, ...listContext }: TaskListContext & { highlightedTaskId?: string } = {},
+): ListItem[] {
+  return tasks.map(task => ({
+    key: task.id,
+    element: (
+      <TaskListRow task={task} isHighlighted={task.id === highlightedTaskId} {...listContext} />
+    ),
+  }));
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowCard } from '../../components/Card';
+import { FormRow } from '../../components/FormRow';
+import { MissingRecordScreen } from '../../components/screen/MissingRecordScreen';
+import { Screen } from '../../components/screen/Screen';
+import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
+import { ViewOnlyBadge } from '../../components/ViewOnlyBadge';
+import { useSelector } from '../../context/WorkspaceProvider';
+import { useDeleteRecord } from '../../hooks/useDeleteRecord';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectRole } from '../../store/access';
+import { selectTask } from '../../store/tasks/taskSelectors';
+import { SubtasksSection } from './SubtasksSection';
+import { TaskFieldsCard } from './TaskFieldsCard';
+import { TaskTitleCard } from './TaskTitleCard';
+
+export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactNode {
+  const { t } = useTranslation();
+  const deleteRecord = useDeleteRecord();
+  const task = useSelector(state => selectTask(state, route.params.taskId));
+  const role = useSelector(state => task && selectRole(state, task));
+  if (!task || !role) {
+    return <MissingRecordScreen />;
+  }
+
+  const canEdit = role !== 'viewer';
+  const deleteTask = (): void => {
+    navigation.goBack();
+    deleteRecord('task', task.id);
+  };
+
+  return (
+    <Screen title={t(task.parentTaskId ? 'tasks.subtask' : 'tasks.task')}>
+      <ScreenScrollView>
+        {!canEdit && <ViewOnlyBadge />}
+        <TaskTitleCard task={task} canEdit={canEdit} />
+        <TaskFieldsCard task={task} role={role} />
+        {task.parentTaskId === null && <SubtasksSection parent={task} canEdit={canEdit} />}
+        {role === 'owner' && (
+          <RowCard>
+            <FormRow
+              icon="trash-can-outline"
+              label={t('tasks.delete')}
+              isDestructive
+              onPress={deleteTask}
+            />
+          </RowCard>
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../../components/Chip';
+import type { IconName } from '../../../components/Icon';
+import { useSelector } from '../../../context/WorkspaceProvider';
+import { useFormatters } from '../../../i18n/LocaleProvider';
+import { selectProject } from '../../../store/projects/projectSelectors';
+import { useDescribePriority } from './useDescribePriority';
+import { type PickedFields, useTaskPickers } from './useTaskPickers';
+
+type ChipName = 'due' | 'project' | 'priority' | 'estimate';
+
+interface FieldChip {
+  icon: IconName;
+  iconTint?: string;
+  /** Without a value, the chip shows the field's name. */
+  value?: string;
+  openPicker: () => Promise<void>;
+}
+
+interface TaskFieldChipsProps {
+  names: ChipName[];
+  fields: PickedFields;
+  onChange: (fields: PickedFields) => void;
+  onPickerClosed?: () => void;
+}
+
+/** Chips that edit the fields of a task that is not saved yet. Place them in a ChipRow. */
+export function TaskFieldChips({
+  names,
+  fields,
+  onChange,
+  onPickerClosed,
+}: TaskFieldChipsProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDue, formatDuration } = useFormatters();
+  const project = useSelector(state => selectProject(state, fields.projectId));
+  const pickers = useTaskPickers(fields, onChange);
+  const priority = useDescribePriority()(fields.priority ?? 0);
+
+  const chips: Record<ChipName, FieldChip> = {
+    due: {
+      icon: 'calendar-blank-outline',
+      value: formatDue(fields),
+      openPicker: pickers.pickSchedule,
+    },
+    project: {
+      icon: project ? 'folder-outline' : 'inbox-outline',
+      value: project?.title ?? t('projects.inbox'),
+      openPicker: pickers.pickProject,
+    },
+    priority: {
+      ...priority,
+      value: fields.priority ? priority.label : undefined,
+      openPicker: pickers.pickPriority,
+    },
+    estimate: {
+      icon: 'timer-outline',
+      value: fields.estimateMin ? formatDuration(fields.estimateMin) : undefined,
+      openPicker: pickers.pickEstimate,
+    },
+  };
+
+  return names.map(name => {
+    const { icon, iconTint, value, openPicker } = chips[name];
+    const fieldLabel = t(`tasks.${name}`);
+    return (
+      <Chip
+        key={name}
+        icon={icon}
+        iconTint={iconTint}
+        label={value || fieldLabel}
+        accessibilityLabel={value ? `${fieldLabel}: ${value}` : fieldLabel}
+        onPress={() => openPicker().then(onPickerClosed)}
+      />
+    );
+  });
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import type { Task } from '../../api/types';
+import { useOpenSheet } from '../../components/sheet/sheetContexts';
+import { useShowToast } from '../../components/ToastProvider';
+import { useWorkspace } from '../../context/WorkspaceProvider';
+import { rescheduleTasks } from '../../store/tasks/taskActions';
+import { DateSheet } from './pickers/ScheduleSheet';
+
+/** Returns a function that asks for a day, moves the tasks to it and offers Undo. */
+export function useRescheduleTasks(): (tasks: Task[]) => void {
+  const { t } = useTranslation();
+  const { store } = useWorkspace();
+  const openSheet = useOpenSheet();
+  const showToast = useShowToast();
+
+  return tasks => {
+    const moveTasks = (dueDate: string | null): void => {
+      const undoMove = rescheduleTasks(store, tasks, dueDate);
+      showToast({
+        message: t('tasks.rescheduled', { count: tasks.length }),
+        actions: [{ label: t('common.undo'), onPress: undoMove }],
+      });
+    };
+    openSheet(<DateSheet title={t('tasks.reschedule')} date={null} onSelect={moveTasks} />);
+  };
+}

@@ -1,0 +1,28 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import { Platform } from 'react-native';
+import { serverUrl as releaseServerUrl } from '../../../app.json';
+import type { Services } from '../Services';
+import { createNativeConnectivity } from './nativeConnectivity';
+import { nativeDeviceSettings } from './nativeDeviceSettings';
+import { nativeHaptics } from './nativeHaptics';
+import { createNativeSecureStorage } from './nativeSecureStorage';
+import { NativeTimePicker } from './NativeTimePicker';
+
+// The Android emulator reaches the development machine's loopback interface at 10.0.2.2.
+const DEVELOPMENT_SERVER_URL =
+  Platform.OS === 'android' ? 'http://10.0.2.2:3000' : 'http://localhost:3000';
+
+export function createNativeServices(): Services {
+  const storage = createAsyncStorage('daykeel');
+  return {
+    defaultServerUrl: __DEV__ ? DEVELOPMENT_SERVER_URL : releaseServerUrl,
+    storage,
+    secureStorage: createNativeSecureStorage(storage),
+    connectivity: createNativeConnectivity(),
+    deviceSettings: nativeDeviceSettings,
+    haptics: nativeHaptics,
+    clipboard: { copyText: text => Clipboard.setString(text) },
+    TimePicker: NativeTimePicker,
+  };
+}

@@ -1,0 +1,11 @@
+import { Appearance } from 'react-native';
+import { getCountry, getLocales, getTimeZone, uses24HourClock } from 'react-native-localize';
+import type { DeviceSettings } from '../DeviceSettings';
+
+export const nativeDeviceSettings: DeviceSettings = {
+  getLanguageCodes: () => getLocales().map(locale => locale.languageCode),
+  getCountry,
+  getTimeZone,
+  uses24HourClock,
+  setColorScheme: colorScheme => Appearance.setColorScheme(colorScheme ?? 'auto'),
+};

@@ -1,0 +1,42 @@
+import { type EntityRecord, type Tables, TablesDraft } from './records';
+import { applyTaskEffects } from './tasks/applyTaskEffects';
+import type { PendingMutation } from './workspaceStore';
+
+/** Predicts what the server will make of a mutation, so that screens show it at once. */
+export function applyMutation(
+  draft: TablesDraft,
+  { mutation, localFields }: Pick<PendingMutation, 'mutation' | 'localFields'>,
+  userId: string,
+): void {
+  const { entityType, entityId, fields, updatedAt } = mutation;
+  const previousTask = draft.tables.task.get(entityId);
+  const previousRecord = draft.tables[entityType].get(entityId);
+  if (!previousRecord && mutation.isUpdate) {
+    return;
+  }
+  const baseRecord = previousRecord ?? {
+    id: entityId,
+    ownerId: userId,
+    createdAt: updatedAt,
+    deletedAt: null,
+  };
+  draft.setRecord(entityType, entityId, {
+    ...baseRecord,
+    ...localFields,
+    ...fields,
+    updatedAt,
+  } as EntityRecord);
+  if (entityType === 'task') {
+    applyTaskEffects(draft, entityId, previousTask);
+  }
+}
+
+export function applyPendingMutations(
+  confirmedRecords: Tables,
+  pendingMutations: PendingMutation[],
+  userId: string,
+): Tables {
+  const draft = new TablesDraft(confirmedRecords);
+  pendingMutations.forEach(pending => applyMutation(draft, pending, userId));
+  return draft.tables;
+}

@@ -1,0 +1,60 @@
+import { compareStrings } from '../domain/collections';
+import { memoizeLatest } from './memoizeLatest';
+import { buildUpdate, enqueueChanges } from './mutations';
+import type { Tables } from './records';
+import { getRecordTitle } from './recordText';
+import type { WorkspaceState, WorkspaceStore } from './workspaceStore';
+
+/** The types that appear in Recently deleted. */
+const RESTORABLE_TYPES = ['project', 'task'] as const;
+
+export type RestorableType = (typeof RESTORABLE_TYPES)[number];
+
+export interface DeletedRecord {
+  entityType: RestorableType;
+  id: string;
+  title: string;
+  deletedAt: string;
+}
+
+const listDeletedRecords = memoizeLatest((records: Tables, userId: string): DeletedRecord[] =>
+  RESTORABLE_TYPES.flatMap(entityType =>
+    [...records[entityType].values()].flatMap(record =>
+      record.deletedAt !== null && record.ownerId === userId
+        ? [
+            {
+              entityType,
+              id: record.id,
+              title: getRecordTitle(record),
+              deletedAt: record.deletedAt,
+            },
+          ]
+        : [],
+    ),
+  ).sort((left, right) => compareStrings(right.deletedAt, left.deletedAt)),
+);
+
+export function selectDeletedRecords(state: WorkspaceState): DeletedRecord[] {
+  return listDeletedRecords(state.records, state.userId);
+}
+
+export function deleteRecord(store: WorkspaceStore, entityType: RestorableType, id: string): void {
+  enqueueChanges(store, [buildUpdate(entityType, id, { deletedAt: new Date().toISOString() })]);
+}
+
+/** Also restores a deleted project or parent task, without which the record would stay hidden. */
+export function restoreRecord(store: WorkspaceStore, entityType: RestorableType, id: string): void {
+  const record = store.getState().records[entityType].get(id);
+  if (!record) {
+    return;
+  }
+  if ('projectId' in record && record.projectId !== null) {
+    restoreRecord(store, 'project', record.projectId);
+  }
+  if ('parentTaskId' in record && record.parentTaskId !== null) {
+    restoreRecord(store, 'task', record.parentTaskId);
+  }
+  if (record.deletedAt !== null) {
+    enqueueChanges(store, [buildUpdate(entityType, id, { deletedAt: null })]);
+  }
+}

@@ -1,0 +1,79 @@
+import type { Task } from '../../api/types';
+import { groupByKey } from '../../domain/collections';
+import { compareBySortOrder } from '../../domain/tasks/order';
+import { memoizeLatest } from '../memoizeLatest';
+import type { Tables } from '../records';
+import type { WorkspaceState } from '../workspaceStore';
+
+interface TaskIndex {
+  openTasks: Task[];
+  completedTasks: Task[];
+  tasksByProjectId: Map<string | null, Task[]>;
+  subtasksByParentId: Map<string | null, Task[]>;
+}
+
+const NO_TASKS: Task[] = [];
+
+/** Deleting a project or a parent task hides the tasks beneath it without marking them. */
+function isTaskLive(task: Task, tasks: Tables['task'], projects: Tables['project']): boolean {
+  return (
+    task.deletedAt === null &&
+    !(task.parentTaskId !== null && tasks.get(task.parentTaskId)?.deletedAt) &&
+    !(task.projectId !== null && projects.get(task.projectId)?.deletedAt)
+  );
+}
+
+const buildTaskIndex = memoizeLatest(
+  (tasks: Tables['task'], projects: Tables['project']): TaskIndex => {
+    const liveTasks = [...tasks.values()].filter(task => isTaskLive(task, tasks, projects));
+    const subtasks = liveTasks.filter(task => task.parentTaskId !== null).sort(compareBySortOrder);
+    return {
+      openTasks: liveTasks.filter(
+        task => task.status !== 'done' && projects.get(task.projectId ?? '')?.status !== 'archived',
+      ),
+      completedTasks: liveTasks.filter(
+        task => task.status === 'done' && task.parentTaskId === null,
+      ),
+      tasksByProjectId: groupByKey(liveTasks, task => task.projectId),
+      subtasksByParentId: groupByKey(subtasks, task => task.parentTaskId),
+    };
+  },
+);
+
+function selectTaskIndex({ records }: WorkspaceState): TaskIndex {
+  return buildTaskIndex(records.task, records.project);
+}
+
+export function selectTask(
+  { records }: WorkspaceState,
+  taskId: string | null | undefined,
+): Task | undefined {
+  const task = records.task.get(taskId ?? '');
+  return task && isTaskLive(task, records.task, records.project) ? task : undefined;
+}
+
+/** Unsorted. Includes subtasks and excludes the tasks of archived projects. */
+export function selectOpenTasks(state: WorkspaceState): Task[] {
+  return selectTaskIndex(state).openTasks;
+}
+
+/** Unsorted, without subtasks. */
+export function selectCompletedTasks(state: WorkspaceState): Task[] {
+  return selectTaskIndex(state).completedTasks;
+}
+
+/** Unsorted, with subtasks and completed tasks. A null `projectId` selects the Inbox. */
+export function selectProjectTasks(state: WorkspaceState, projectId: string | null): Task[] {
+  return selectTaskIndex(state).tasksByProjectId.get(projectId) ?? NO_TASKS;
+}
+
+/** The open top-level tasks in the user's order. A null `projectId` selects the Inbox. */
+export function selectOrderedOpenTasks(state: WorkspaceState, projectId: string | null): Task[] {
+  return selectProjectTasks(state, projectId)
+    .filter(task => task.status !== 'done' && task.parentTaskId === null)
+    .sort(compareBySortOrder);
+}
+
+export function selectSubtasks(state: WorkspaceState, parentTaskId: string): Task[] {
+  return selectTaskIndex(state).subtasksByParentId.get(parentTaskId) ?? NO_TASKS;
+}

@@ -1,0 +1,89 @@
+import { ENTITY_TYPES } from '../../server/src/domain/entity-types';
+import type { Capabilities } from '../api/types';
+import { type EntityRecord, TablesDraft } from '../store/records';
+import {
+  createEmptyPersistedState,
+  type PendingMutation,
+  type PersistedState,
+  type RejectedChange,
+} from '../store/workspaceStore';
+import type { WorkspaceStorage } from './WorkspaceStorage';
+
+/** Reads the keys that StatePersister writes. A corrupt entry never prevents the others from loading. */
+export async function loadPersistedState(storage: WorkspaceStorage): Promise<PersistedState> {
+  const collections = new Map<string, Map<string, unknown>>();
+  const corruptEntries: [key: string, json: string][] = [];
+  for (const [key, json] of await storage.readEntries()) {
+    const separatorIndex = key.indexOf(':');
+    const [name, id] = [key.slice(0, separatorIndex), key.slice(separatorIndex + 1)];
+    const value = parseEntry(name, id, json);
+    if (value === undefined) {
+      corruptEntries.push([key, json]);
+    } else {
+      collections.set(name, (collections.get(name) ?? new Map()).set(id, value));
+    }
+  }
+  const state = buildState(collections);
+  return corruptEntries.length === 0
+    ? state
+    : recoverFromCorruption(storage, state, corruptEntries);
+}
+
+/** Returns undefined for text that is not JSON, and for a record or mutation whose id differs from its key. */
+function parseEntry(collectionName: string, id: string, json: string): unknown {
+  try {
+    const value = JSON.parse(json);
+    const hasId = collectionName !== 'meta' && collectionName !== 'local';
+    return !hasId || (value.mutation ?? value).id === id ? value : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+function buildState(collections: Map<string, Map<string, unknown>>): PersistedState {
+  const listValues = <Value>(name: string): Value[] =>
+    [...(collections.get(name)?.values() ?? [])] as Value[];
+  const draft = new TablesDraft(createEmptyPersistedState().confirmedRecords);
+  for (const entityType of ENTITY_TYPES) {
+    listValues<EntityRecord>(entityType).forEach(record =>
+      draft.setRecord(entityType, record.id, record),
+    );
+  }
+  const meta = collections.get('meta');
+  return {
+    confirmedRecords: draft.tables,
+    pendingMutations: listValues<PendingMutation>('mutation')
+      // A mutation may have been sent just before the app was terminated.
+      .map(pending => ({ ...pending, isCollapsible: false }))
+      .sort((left, right) => left.queueIndex - right.queueIndex),
+    rejectedChanges: listValues<RejectedChange>('rejected'),
+    localValues: collections.get('local') ?? new Map(),
+    capabilities: (meta?.get('capabilities') as Capabilities | undefined) ?? null,
+    cursor: (meta?.get('cursor') as string | undefined) ?? null,
+  };
+}
+
+/** Drops the cursor, so that a full sync refetches the records, and keeps the text of unreadable edits. */
+async function recoverFromCorruption(
+  storage: WorkspaceStorage,
+  state: PersistedState,
+  corruptEntries: [key: string, json: string][],
+): Promise<PersistedState> {
+  const unreadableChanges = corruptEntries
+    .filter(([key]) => key.startsWith('mutation:'))
+    .map(([key, text]): RejectedChange => ({
+      id: key,
+      entityType: null,
+      recordTitle: '',
+      text,
+      reason: 'unreadable',
+      rejectedAt: new Date().toISOString(),
+    }));
+  await storage.writeEntries(unreadableChanges.map(change => [`rejected:${change.id}`, change]));
+  await storage.removeKeys(['meta:cursor', ...corruptEntries.map(([key]) => key)]);
+  return {
+    ...state,
+    cursor: null,
+    rejectedChanges: [...state.rejectedChanges, ...unreadableChanges],
+  };
+}

@@ -1,0 +1,12 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+export function useAppStateChange(listener: (isActive: boolean) => void): void {
+  const handleChange = useEffectEvent(listener);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state =>
+      handleChange(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+}
