@@ -9,6 +9,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// The bottom sheet prints these on every mount: Jest has no native views, and it predates Reanimated 4.9.
+const IGNORED_WARNINGS = /scrollable node handle|Dependencies should only be used on the web/;
+const printWarning = console.warn;
+console.warn = (...parameters) =>
+  IGNORED_WARNINGS.test(parameters[0]) || printWarning(...parameters);
+
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 

@@ -47,7 +47,7 @@ export function Button({
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.target, isWide && styles.wide, isDisabled && styles.disabled]}
     >
       <View style={[styles.capsule, styles[size], styles[variant]]}>

@@ -35,7 +35,7 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.target}
     >
       <View style={[styles.capsule, isSelected && styles.selected]}>

@@ -23,7 +23,9 @@ export function FloatingButton({
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={() => {
+        onPress();
+      }}
       onPressIn={() => scale.set(withSpring(PRESSED_SCALE, PRESS_SPRING))}
       onPressOut={() => scale.set(withSpring(1, RELEASE_SPRING))}
     >

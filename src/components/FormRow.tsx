@@ -74,7 +74,7 @@ export function FormRow({ value, onPress, ...layoutProps }: FormRowProps): React
     <Touchable
       aria-label={value ? `${layoutProps.label}: ${value}` : layoutProps.label}
       accessibilityHint={layoutProps.description}
-      onPress={() => onPress()}
+      onPress={onPress}
     >
       {content}
     </Touchable>

@@ -34,7 +34,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.target, isDisabled && styles.disabled]}
     >
       <View style={[styles.circle, styles[variant]]}>

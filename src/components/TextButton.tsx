@@ -15,7 +15,7 @@ export interface TextButtonProps {
 
 export function TextButton({ label, onPress, icon, color = 'link' }: TextButtonProps): ReactNode {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       {icon && <Icon name={icon} size={17} color={color} />}
       <Text variant="chip" color={color} style={styles.label}>
         {label}

@@ -10,18 +10,23 @@ import { PRESSED_OPACITY } from '../theme/tokens';
 
 const LONG_PRESS_DELAY_MS = 400;
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  /** Receives no event, and its result is ignored. */
+  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** The base of every control: a button role and pressed feedback. */
-export function Touchable({ style, ...props }: TouchableProps): ReactNode {
+export function Touchable({ style, onPress, ...props }: TouchableProps): ReactNode {
   return (
     <Pressable
       role="button"
       delayLongPress={LONG_PRESS_DELAY_MS}
       {...props}
+      onPress={() => {
+        onPress?.();
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />
   );

@@ -34,7 +34,11 @@
       #root textarea {
         field-sizing: content;
       }
-      /* A covered screen must keep its size, or FlashList mounts all of its rows. */
+      /* Focusing an input of a sheet that is still sliding in must not scroll its container. */
+      [role='dialog'] > div {
+        overflow: clip;
+      }
+      /* As on a phone, a covered screen keeps its size and so its scroll position. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
         visibility: hidden;

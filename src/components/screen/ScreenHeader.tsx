@@ -88,12 +88,7 @@ function HeaderActions({ actions }: { actions: Action[] }): ReactNode {
   return (
     <View style={styles.capsule}>
       {actions.map(({ icon, label, onPress }) => (
-        <Touchable
-          key={label}
-          aria-label={label}
-          onPress={() => onPress()}
-          style={styles.capsuleButton}
-        >
+        <Touchable key={label} aria-label={label} onPress={onPress} style={styles.capsuleButton}>
           <Icon name={icon} size={22} />
         </Touchable>
       ))}

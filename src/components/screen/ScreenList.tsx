@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { FlatList, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { GUTTERS } from '../../theme/tokens';
 import { SectionHeader, type SectionHeaderProps } from '../SectionHeader';
 import { useContentInsets } from './screenInsets';
@@ -29,12 +28,15 @@ export function buildInsetItem(key: string, content: ReactNode): ListItem {
   return { key, element: <View style={styles.inset}>{content}</View> };
 }
 
-// The key stops a recycled cell from carrying one item's state, such as typed text, over to another.
-const renderItem = ({ item }: { item: ListItem }): ReactElement => (
-  <Fragment key={item.key}>{item.element}</Fragment>
+const renderItem = ({ item }: { item: ListItem }): ReactElement => <>{item.element}</>;
+const renderScrollView = (props: ScrollViewProps): ReactElement<ScrollViewProps> => (
+  <KeyboardScrollView {...props} />
 );
-const getItemKey = (item: ListItem): string => item.key;
-const SCROLL_ANCHORING = { disabled: true };
+
+/** Enough rows to fill a tall phone on the first frame. */
+const INITIAL_ITEM_COUNT = 18;
+/** In viewport heights: the visible one, and two above and below. */
+const MOUNTED_WINDOW_SIZE = 5;
 
 /** The content of a list screen. Only the items near the viewport are mounted. */
 export function ScreenList({
@@ -51,12 +53,13 @@ export function ScreenList({
     onRefresh?.().finally(() => setIsRefreshing(false));
   };
   return (
-    <FlashList
+    <FlatList
       data={items}
       renderItem={renderItem}
-      keyExtractor={getItemKey}
-      renderScrollComponent={KeyboardScrollView}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      renderScrollComponent={renderScrollView}
+      initialNumToRender={INITIAL_ITEM_COUNT}
+      windowSize={MOUNTED_WINDOW_SIZE}
+      removeClippedSubviews={false}
       contentContainerStyle={{ paddingTop: top, paddingBottom: bottom }}
       onRefresh={onRefresh && refreshList}
       refreshing={isRefreshing}

@@ -31,6 +31,7 @@ interface SheetFrameProps extends PropsWithChildren {
 
 /** One bottom sheet, as high as its content. */
 export function SheetFrame({ isCovered, onClosed, children }: SheetFrameProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const sheet = useRef<BottomSheet>(null);
   const [isClosing, setIsClosing] = useState(false);
@@ -59,6 +60,7 @@ export function SheetFrame({ isCovered, onClosed, children }: SheetFrameProps): 
   return (
     <View
       role="dialog"
+      aria-label={t('common.sheet')}
       aria-modal={!isCovered}
       aria-hidden={isCovered}
       onAccessibilityEscape={closeSheet}

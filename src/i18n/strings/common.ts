@@ -2,6 +2,7 @@ export const common = {
   en: {
     back: 'Back',
     close: 'Close',
+    sheet: 'Sheet',
     dismiss: 'Dismiss',
     cancel: 'Cancel',
     done: 'Done',
@@ -39,7 +40,8 @@ export const common = {
   ru: {
     back: 'Назад',
     close: 'Закрыть',
-    dismiss: 'Скрыть окно',
+    sheet: 'Панель',
+    dismiss: 'Скрыть панель',
     cancel: 'Отмена',
     done: 'Готово',
     save: 'Сохранить',
@@ -76,6 +78,7 @@ export const common = {
   es: {
     back: 'Atrás',
     close: 'Cerrar',
+    sheet: 'Panel',
     dismiss: 'Ocultar panel',
     cancel: 'Cancelar',
     done: 'Listo',

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { Task } from '../../api/types';
+import { DateSheet } from '../../components/sheet/DateSheet';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
 import { useShowToast } from '../../components/ToastProvider';
 import { useWorkspace } from '../../context/WorkspaceProvider';
 import { rescheduleTasks } from '../../store/tasks/taskActions';
-import { DateSheet } from './pickers/ScheduleSheet';
 
 /** Returns a function that asks for a day, moves the tasks to it and offers Undo. */
 export function useRescheduleTasks(): (tasks: Task[]) => void {
@@ -21,6 +21,13 @@ export function useRescheduleTasks(): (tasks: Task[]) => void {
         actions: [{ label: t('common.undo'), onPress: undoMove }],
       });
     };
-    openSheet(<DateSheet title={t('tasks.reschedule')} date={null} onSelect={moveTasks} />);
+    openSheet(
+      <DateSheet
+        title={t('tasks.reschedule')}
+        date={null}
+        onSelect={moveTasks}
+        onClear={() => moveTasks(null)}
+      />,
+    );
   };
 }
