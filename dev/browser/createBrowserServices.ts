@@ -1,9 +1,18 @@
 import type { Services } from '../../src/services/Services';
 import { FakeHaptics } from '../fakes/FakeHaptics';
+import { FakePushService } from '../fakes/FakePushService';
+import { createBrowserAudioPlayer } from './browserAudioPlayer';
 import { browserConnectivity } from './browserConnectivity';
 import { browserDeviceSettings } from './browserDeviceSettings';
+import { createBrowserFilePicker } from './browserFilePicker';
+import { createBrowserFileStore } from './browserFileStore';
+import { createBrowserFileTransfer } from './browserFileTransfer';
+import { createBrowserGoogleSignIn } from './browserGoogleSignIn';
+import { BrowserPdfView } from './BrowserPdfView';
+import { createBrowserShareSheet } from './browserShareSheet';
 import { browserSecureStorage, browserStorage } from './browserStorage';
 import { BrowserTimePicker } from './BrowserTimePicker';
+import { BrowserVideoView } from './BrowserVideoView';
 
 export function createBrowserServices(apiUrl: string): Services {
   return {
@@ -14,6 +23,15 @@ export function createBrowserServices(apiUrl: string): Services {
     deviceSettings: browserDeviceSettings,
     haptics: new FakeHaptics(),
     clipboard: { copyText: text => navigator.clipboard.writeText(text) },
+    fileStore: createBrowserFileStore(),
+    filePicker: createBrowserFilePicker(),
+    fileTransfer: createBrowserFileTransfer(),
+    shareSheet: createBrowserShareSheet(),
+    pushService: new FakePushService(),
+    googleSignIn: createBrowserGoogleSignIn(),
+    audioPlayer: createBrowserAudioPlayer(),
     TimePicker: BrowserTimePicker,
+    PdfView: BrowserPdfView,
+    VideoView: BrowserVideoView,
   };
 }

@@ -1,11 +1,21 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { AccountModule } from './account/account.module.js';
 import { AuthModule } from './auth/auth.module.js';
+import { BookingModule } from './booking/booking.module.js';
 import { CommonModule } from './common/common.module.js';
 import type { Config } from './config/config.js';
+import { EventsModule } from './events/events.module.js';
+import { GoogleModule } from './google/google.module.js';
+import { HolidaysModule } from './holidays/holidays.module.js';
+import { IndexingModule } from './indexing/indexing.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
+import { KnowledgeModule } from './knowledge/knowledge.module.js';
+import { MediaModule } from './media/media.module.js';
+import { NotesModule } from './notes/notes.module.js';
 import { ProjectPlansModule } from './project-plans/project-plans.module.js';
 import { ProjectsModule } from './projects/projects.module.js';
+import { SearchModule } from './search/search.module.js';
+import { SharesModule } from './shares/shares.module.js';
 import { StatusModule } from './status/status.module.js';
 import { SyncModule } from './sync/sync.module.js';
 import { TasksModule } from './tasks/tasks.module.js';
@@ -22,6 +32,16 @@ import { UsageModule } from './usage/usage.module.js';
     ProjectsModule,
     TasksModule,
     ProjectPlansModule,
+    MediaModule,
+    NotesModule,
+    SharesModule,
+    EventsModule,
+    HolidaysModule,
+    GoogleModule,
+    SearchModule,
+    KnowledgeModule,
+    IndexingModule,
+    BookingModule,
   ],
 })
 export class AppModule {

@@ -15,6 +15,8 @@ import { useToday } from '../utils/useNow';
 const TABS = [
   { name: 'Today', icon: 'white-balance-sunny', labelKey: 'today.title' },
   { name: 'Projects', icon: 'folder-outline', labelKey: 'projects.title' },
+  { name: 'Calendar', icon: 'calendar-blank-outline', labelKey: 'calendar.title' },
+  { name: 'Library', icon: 'bookshelf', labelKey: 'library.title' },
 ] as const;
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {

@@ -1,5 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
+import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { ProjectsScreen } from '../screens/projects/ProjectsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { renderInErrorBoundary } from './NavigationRoot';
@@ -19,6 +21,8 @@ export function TabNavigator(): ReactNode {
     >
       <Tabs.Screen name="Today" component={TodayScreen} />
       <Tabs.Screen name="Projects" component={ProjectsScreen} />
+      <Tabs.Screen name="Calendar" component={CalendarScreen} />
+      <Tabs.Screen name="Library" component={LibraryScreen} />
     </Tabs.Navigator>
   );
 }

@@ -1,10 +1,20 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { BookingLinkEditorScreen } from '../screens/booking/BookingLinkEditorScreen';
+import { BookingLinkScreen } from '../screens/booking/BookingLinkScreen';
+import { BookingLinksScreen } from '../screens/booking/BookingLinksScreen';
+import { HolidayCountryScreen } from '../screens/calendar/HolidayCountryScreen';
+import { EventScreen } from '../screens/events/EventScreen';
+import { NewEventScreen } from '../screens/events/NewEventScreen';
+import { KnowledgeBaseScreen } from '../screens/knowledge/KnowledgeBaseScreen';
+import { KnowledgeItemScreen } from '../screens/knowledge/KnowledgeItemScreen';
+import { NoteScreen } from '../screens/notes/NoteScreen';
 import { PlansScreen } from '../screens/plans/PlansScreen';
 import { ProjectPlanScreen } from '../screens/project-plan/ProjectPlanScreen';
 import { NewProjectScreen } from '../screens/projects/NewProjectScreen';
 import { ProjectScreen } from '../screens/projects/ProjectScreen';
 import { RecentlyDeletedScreen } from '../screens/recently-deleted/RecentlyDeletedScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { AiConsentScreen } from '../screens/settings/AiConsentScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { RejectedChangesScreen } from '../screens/sync/RejectedChangesScreen';
@@ -38,12 +48,30 @@ export function WorkspaceNavigator(): ReactNode {
         <Stack.Screen name="RejectedChanges" component={RejectedChangesScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="AiConsent" component={AiConsentScreen} />
+        <Stack.Screen name="Note" component={NoteScreen} getId={({ params }) => params.noteId} />
+        <Stack.Screen name="Event" component={EventScreen} getId={({ params }) => params.eventId} />
+        <Stack.Screen name="HolidayCountry" component={HolidayCountryScreen} />
+        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen
+          name="KnowledgeBase"
+          component={KnowledgeBaseScreen}
+          getId={({ params }) => params.baseId}
+        />
+        <Stack.Screen
+          name="KnowledgeItem"
+          component={KnowledgeItemScreen}
+          getId={({ params }) => params.itemId}
+        />
+        <Stack.Screen name="BookingLinks" component={BookingLinksScreen} />
+        <Stack.Screen name="BookingLink" component={BookingLinkScreen} />
         {/* These only animate like modals: a native iOS modal would cover sheets and toasts. */}
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
           <Stack.Screen name="NewProject" component={NewProjectScreen} />
           <Stack.Screen name="ProjectPlan" component={ProjectPlanScreen} />
           <Stack.Screen name="ReorderTasks" component={ReorderTasksScreen} />
           <Stack.Screen name="Plans" component={PlansScreen} />
+          <Stack.Screen name="NewEvent" component={NewEventScreen} />
+          <Stack.Screen name="BookingLinkEditor" component={BookingLinkEditorScreen} />
         </Stack.Group>
       </Stack.Navigator>
       <WorkspaceEffects />

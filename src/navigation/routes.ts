@@ -7,12 +7,15 @@ import type { LimitName } from '../../server/src/domain/tiers';
 
 export type SignInRoutes = {
   Email: undefined;
-  Code: { email: string };
+  /** With `googleIdToken`, the code confirms the address of a Google account. */
+  Code: { email: string; googleIdToken?: string };
 };
 
 export type TabRoutes = {
   Today: undefined;
   Projects: undefined;
+  Calendar: undefined;
+  Library: undefined;
 };
 
 /** Routes take ids, never records, so that a screen always shows the store's current state. */
@@ -31,6 +34,16 @@ export type WorkspaceRoutes = {
   Settings: undefined;
   AiConsent: undefined;
   Plans: { reachedLimit?: LimitName };
+  Note: { noteId: string; newNote?: { projectId: string | null } };
+  Event: { eventId: string };
+  NewEvent: { date: string; time?: string };
+  HolidayCountry: undefined;
+  Search: { baseId?: string };
+  KnowledgeBase: { baseId: string };
+  KnowledgeItem: { itemId: string; page?: number; startSec?: number };
+  BookingLinks: undefined;
+  BookingLink: { linkId: string };
+  BookingLinkEditor: { linkId?: string };
 };
 
 export type ScreenProps<Name extends keyof WorkspaceRoutes> = NativeStackScreenProps<

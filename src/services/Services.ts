@@ -1,11 +1,20 @@
 import type { ComponentType } from 'react';
+import type { AudioPlayer } from './AudioPlayer';
 import type { Clipboard } from './Clipboard';
 import type { Connectivity } from './Connectivity';
 import type { DeviceSettings } from './DeviceSettings';
+import type { FilePicker } from './FilePicker';
+import type { FileStore } from './FileStore';
+import type { FileTransfer } from './FileTransfer';
+import type { GoogleSignIn } from './GoogleSignIn';
 import type { Haptics } from './Haptics';
 import type { KeyValueStorage } from './KeyValueStorage';
+import type { PdfViewProps } from './PdfView';
+import type { PushService } from './PushService';
 import type { SecureStorage } from './SecureStorage';
+import type { ShareSheet } from './ShareSheet';
 import type { TimePickerProps } from './TimePicker';
+import type { VideoViewProps } from './VideoView';
 
 /** Everything that the app needs from the device. The entry point supplies the implementations. */
 export interface Services {
@@ -17,5 +26,14 @@ export interface Services {
   deviceSettings: DeviceSettings;
   haptics: Haptics;
   clipboard: Clipboard;
+  fileStore: FileStore;
+  filePicker: FilePicker;
+  fileTransfer: FileTransfer;
+  shareSheet: ShareSheet;
+  pushService: PushService;
+  googleSignIn: GoogleSignIn;
+  audioPlayer: AudioPlayer;
   TimePicker: ComponentType<TimePickerProps>;
+  PdfView: ComponentType<PdfViewProps>;
+  VideoView: ComponentType<VideoViewProps>;
 }

@@ -6,7 +6,15 @@ import { getRecordTitle } from './recordText';
 import type { WorkspaceState, WorkspaceStore } from './workspaceStore';
 
 /** The types that appear in Recently deleted. */
-const RESTORABLE_TYPES = ['project', 'task'] as const;
+const RESTORABLE_TYPES = [
+  'project',
+  'task',
+  'note',
+  'event',
+  'knowledgeBase',
+  'knowledgeItem',
+  'bookingLink',
+] as const;
 
 export type RestorableType = (typeof RESTORABLE_TYPES)[number];
 
@@ -42,17 +50,20 @@ export function deleteRecord(store: WorkspaceStore, entityType: RestorableType, 
   enqueueChanges(store, [buildUpdate(entityType, id, { deletedAt: new Date().toISOString() })]);
 }
 
-/** Also restores a deleted project or parent task, without which the record would stay hidden. */
+/** Also restores a deleted project, parent task or base, without which the record would stay hidden. */
 export function restoreRecord(store: WorkspaceStore, entityType: RestorableType, id: string): void {
   const record = store.getState().records[entityType].get(id);
   if (!record) {
     return;
   }
-  if ('projectId' in record && record.projectId !== null) {
+  if ('projectId' in record && typeof record.projectId === 'string') {
     restoreRecord(store, 'project', record.projectId);
   }
-  if ('parentTaskId' in record && record.parentTaskId !== null) {
+  if ('parentTaskId' in record && typeof record.parentTaskId === 'string') {
     restoreRecord(store, 'task', record.parentTaskId);
+  }
+  if ('baseId' in record && typeof record.baseId === 'string') {
+    restoreRecord(store, 'knowledgeBase', record.baseId);
   }
   if (record.deletedAt !== null) {
     enqueueChanges(store, [buildUpdate(entityType, id, { deletedAt: null })]);

@@ -1,5 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import {
+  BOOKING_LINK_FIELD_GROUPS,
+  EVENT_FIELD_GROUPS,
   type FieldGroups,
   getFieldGroup,
   TASK_FIELD_GROUPS,
@@ -32,6 +34,8 @@ export interface UpdateOptions<Type extends WritableType> {
 const FIELD_GROUPS: Partial<Record<WritableType, FieldGroups>> = {
   task: TASK_FIELD_GROUPS,
   user: USER_FIELD_GROUPS,
+  event: EVENT_FIELD_GROUPS,
+  bookingLink: BOOKING_LINK_FIELD_GROUPS,
 };
 
 /** `localFields` gives the server-only fields their provisional values. */

@@ -33,7 +33,7 @@ export class ProblemFilter implements ExceptionFilter {
     if (code === 'unauthorized') {
       response.setHeader('WWW-Authenticate', 'Bearer');
     }
-    if (extensions.retryAfterSec !== undefined) {
+    if (typeof extensions.retryAfterSec === 'number') {
       response.setHeader('Retry-After', extensions.retryAfterSec);
     }
     response

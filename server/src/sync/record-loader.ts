@@ -1,7 +1,18 @@
 import { Injectable } from '@nestjs/common';
 import { AccountRepository } from '../account/account.repository.js';
+import { BookingLinksRepository } from '../booking/booking-links.repository.js';
+import { BookingsRepository } from '../booking/bookings.repository.js';
 import type { Queryable } from '../database/queryable.js';
 import type { EntityType } from '../domain/entity-types.js';
+import { EventsRepository } from '../events/events.repository.js';
+import { GoogleConnectionsRepository } from '../google/google-connections.repository.js';
+import { ItemLinksRepository } from '../knowledge/item-links.repository.js';
+import { KnowledgeAttachmentsRepository } from '../knowledge/knowledge-attachments.repository.js';
+import { KnowledgeBasesRepository } from '../knowledge/knowledge-bases.repository.js';
+import { KnowledgeItemsRepository } from '../knowledge/knowledge-items.repository.js';
+import { MediaRepository } from '../media/media.repository.js';
+import { NoteVersionsRepository } from '../notes/note-versions.repository.js';
+import { NotesRepository } from '../notes/notes.repository.js';
 import { ProjectsRepository } from '../projects/projects.repository.js';
 import { SharesRepository } from '../shares/shares.repository.js';
 import { TasksRepository } from '../tasks/tasks.repository.js';
@@ -24,8 +35,36 @@ export class RecordLoader {
     project: ProjectsRepository,
     task: TasksRepository,
     share: SharesRepository,
+    media: MediaRepository,
+    note: NotesRepository,
+    noteVersion: NoteVersionsRepository,
+    event: EventsRepository,
+    googleConnection: GoogleConnectionsRepository,
+    knowledgeBase: KnowledgeBasesRepository,
+    knowledgeItem: KnowledgeItemsRepository,
+    itemLink: ItemLinksRepository,
+    knowledgeAttachment: KnowledgeAttachmentsRepository,
+    bookingLink: BookingLinksRepository,
+    booking: BookingsRepository,
   ) {
-    this.sources = { user, usage, project, task, share };
+    this.sources = {
+      user,
+      usage,
+      project,
+      task,
+      share,
+      media,
+      note,
+      noteVersion,
+      event,
+      googleConnection,
+      knowledgeBase,
+      knowledgeItem,
+      itemLink,
+      knowledgeAttachment,
+      bookingLink,
+      booking,
+    };
   }
 
   /** `entries` must come from `snapshot`, or a record could be loaded after its access was revoked. */

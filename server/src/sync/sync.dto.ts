@@ -1,9 +1,29 @@
 import { z } from 'zod';
 import { userFieldsSchema, userSchema } from '../account/account.dto.js';
+import { bookingLinkFieldsSchema, bookingLinkSchema } from '../booking/booking-links.dto.js';
+import { bookingSchema } from '../booking/bookings.dto.js';
 import { problemSchema } from '../common/problem.filter.js';
 import { idSchema, instantSchema } from '../common/schemas.js';
 import { ENTITY_TYPES, type EntityType } from '../domain/entity-types.js';
 import { MAX_MUTATIONS_PER_PUSH } from '../domain/limits.js';
+import { eventFieldsSchema, eventSchema } from '../events/events.dto.js';
+import { googleConnectionSchema } from '../google/google-connections.dto.js';
+import { itemLinkFieldsSchema, itemLinkSchema } from '../knowledge/item-links.dto.js';
+import {
+  knowledgeAttachmentFieldsSchema,
+  knowledgeAttachmentSchema,
+} from '../knowledge/knowledge-attachments.dto.js';
+import {
+  knowledgeBaseFieldsSchema,
+  knowledgeBaseSchema,
+} from '../knowledge/knowledge-bases.dto.js';
+import {
+  knowledgeItemFieldsSchema,
+  knowledgeItemSchema,
+} from '../knowledge/knowledge-items.dto.js';
+import { mediaFieldsSchema, mediaSchema } from '../media/media.dto.js';
+import { noteVersionSchema } from '../notes/note-versions.dto.js';
+import { noteFieldsSchema, noteSchema } from '../notes/notes.dto.js';
 import { projectFieldsSchema, projectSchema } from '../projects/projects.dto.js';
 import { shareSchema } from '../shares/shares.dto.js';
 import { taskFieldsSchema, taskSchema } from '../tasks/tasks.dto.js';
@@ -17,6 +37,17 @@ const recordSchemas = {
   project: projectSchema,
   task: taskSchema,
   share: shareSchema,
+  media: mediaSchema,
+  note: noteSchema,
+  noteVersion: noteVersionSchema,
+  event: eventSchema,
+  googleConnection: googleConnectionSchema,
+  knowledgeBase: knowledgeBaseSchema,
+  knowledgeItem: knowledgeItemSchema,
+  itemLink: itemLinkSchema,
+  knowledgeAttachment: knowledgeAttachmentSchema,
+  bookingLink: bookingLinkSchema,
+  booking: bookingSchema,
 } satisfies Record<EntityType, z.ZodType>;
 
 const recordSchema = z.union(Object.values(recordSchemas));
@@ -37,6 +68,29 @@ export const mutationSchema = z
       fields: projectFieldsSchema.partial(),
     }),
     envelopeSchema.extend({ entityType: z.literal('task'), fields: taskFieldsSchema.partial() }),
+    envelopeSchema.extend({ entityType: z.literal('media'), fields: mediaFieldsSchema.partial() }),
+    envelopeSchema.extend({ entityType: z.literal('note'), fields: noteFieldsSchema.partial() }),
+    envelopeSchema.extend({ entityType: z.literal('event'), fields: eventFieldsSchema.partial() }),
+    envelopeSchema.extend({
+      entityType: z.literal('knowledgeBase'),
+      fields: knowledgeBaseFieldsSchema.partial(),
+    }),
+    envelopeSchema.extend({
+      entityType: z.literal('knowledgeItem'),
+      fields: knowledgeItemFieldsSchema.partial(),
+    }),
+    envelopeSchema.extend({
+      entityType: z.literal('itemLink'),
+      fields: itemLinkFieldsSchema.partial(),
+    }),
+    envelopeSchema.extend({
+      entityType: z.literal('knowledgeAttachment'),
+      fields: knowledgeAttachmentFieldsSchema.partial(),
+    }),
+    envelopeSchema.extend({
+      entityType: z.literal('bookingLink'),
+      fields: bookingLinkFieldsSchema.partial(),
+    }),
   ])
   .meta({ id: 'Mutation' });
 export type Mutation = z.infer<typeof mutationSchema>;

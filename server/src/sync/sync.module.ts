@@ -1,6 +1,12 @@
 import { Module } from '@nestjs/common';
 import { AccountModule } from '../account/account.module.js';
 import { AuthModule } from '../auth/auth.module.js';
+import { BookingModule } from '../booking/booking.module.js';
+import { EventsModule } from '../events/events.module.js';
+import { GoogleModule } from '../google/google.module.js';
+import { KnowledgeModule } from '../knowledge/knowledge.module.js';
+import { MediaModule } from '../media/media.module.js';
+import { NotesModule } from '../notes/notes.module.js';
 import { ProjectsModule } from '../projects/projects.module.js';
 import { SharesModule } from '../shares/shares.module.js';
 import { TasksModule } from '../tasks/tasks.module.js';
@@ -14,7 +20,20 @@ import { SyncController } from './sync.controller.js';
 import { SyncRepository } from './sync.repository.js';
 
 @Module({
-  imports: [AuthModule, AccountModule, UsageModule, ProjectsModule, TasksModule, SharesModule],
+  imports: [
+    AuthModule,
+    AccountModule,
+    UsageModule,
+    ProjectsModule,
+    TasksModule,
+    SharesModule,
+    MediaModule,
+    NotesModule,
+    EventsModule,
+    GoogleModule,
+    KnowledgeModule,
+    BookingModule,
+  ],
   controllers: [SyncController],
   providers: [
     PushService,

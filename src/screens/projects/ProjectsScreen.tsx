@@ -22,7 +22,7 @@ const buildProjectItems = (projects: Project[]): ListItem[] =>
 export function ProjectsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useWorkspaceNavigation();
-  const { settingsAction } = useTabHeaderActions();
+  const { settingsAction, searchAction } = useTabHeaderActions();
   const planAction = useProjectPlanAction();
   const userId = useSelector(state => state.userId);
   const projects = useSelector(selectProjects);
@@ -77,7 +77,11 @@ export function ProjectsScreen(): ReactNode {
   };
 
   return (
-    <Screen title={t('projects.title')} leading={settingsAction} actions={[createAction]}>
+    <Screen
+      title={t('projects.title')}
+      leading={settingsAction}
+      actions={[searchAction, createAction]}
+    >
       <SyncedList
         items={[
           buildInsetItem('tiles', <ListTiles />),

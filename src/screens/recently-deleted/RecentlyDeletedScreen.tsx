@@ -21,6 +21,11 @@ import { buildEmptyItem, SyncedList } from '../sync/SyncedList';
 const TYPE_ICONS: Record<RestorableType, IconName> = {
   project: 'folder-outline',
   task: 'check-circle-outline',
+  note: 'note-text-outline',
+  event: 'calendar-blank-outline',
+  knowledgeBase: 'book-open-variant-outline',
+  knowledgeItem: 'file-document-outline',
+  bookingLink: 'link-variant',
 };
 
 export function RecentlyDeletedScreen(): ReactNode {

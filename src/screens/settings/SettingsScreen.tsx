@@ -4,7 +4,9 @@ import { RowCard } from '../../components/Card';
 import { FormRow } from '../../components/FormRow';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
+import { GoogleCalendarCard } from '../google/GoogleCalendarCard';
 import { AiSettingsCard } from './AiSettingsCard';
+import { CalendarSettingsCard } from './CalendarSettingsCard';
 import { GeneralSettingsCard } from './GeneralSettingsCard';
 import { ProfileCard } from './ProfileCard';
 import { useSignOut } from './useSignOut';
@@ -17,6 +19,8 @@ export function SettingsScreen(): ReactNode {
       <ScreenScrollView>
         <ProfileCard />
         <AiSettingsCard />
+        <GoogleCalendarCard />
+        <CalendarSettingsCard />
         <GeneralSettingsCard />
         <RowCard>
           <FormRow icon="logout" label={t('settings.signOut')} onPress={signOut} />

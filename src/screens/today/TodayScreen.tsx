@@ -18,7 +18,7 @@ import { useRescheduleTasks } from '../tasks/useRescheduleTasks';
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatLongDate } = useFormatters();
-  const { settingsAction } = useTabHeaderActions();
+  const { settingsAction, searchAction } = useTabHeaderActions();
   const rescheduleTasks = useRescheduleTasks();
   const now = useNow();
   const today = toDateString(now);
@@ -54,7 +54,12 @@ export function TodayScreen(): ReactNode {
   );
 
   return (
-    <Screen title={t('today.title')} subtitle={formatLongDate(today)} leading={settingsAction}>
+    <Screen
+      title={t('today.title')}
+      subtitle={formatLongDate(today)}
+      leading={settingsAction}
+      actions={[searchAction]}
+    >
       <SyncedList items={[...(items.length > 0 ? items : [emptyItem]), ...doneItems]} />
     </Screen>
   );

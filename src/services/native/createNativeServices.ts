@@ -3,11 +3,20 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import { Platform } from 'react-native';
 import { serverUrl as releaseServerUrl } from '../../../app.json';
 import type { Services } from '../Services';
+import { createNativeAudioPlayer } from './nativeAudioPlayer';
 import { createNativeConnectivity } from './nativeConnectivity';
 import { nativeDeviceSettings } from './nativeDeviceSettings';
+import { createNativeFilePicker } from './nativeFilePicker';
+import { createNativeFileStore } from './nativeFileStore';
+import { createNativeFileTransfer } from './nativeFileTransfer';
+import { createNativeGoogleSignIn } from './nativeGoogleSignIn';
 import { nativeHaptics } from './nativeHaptics';
+import { NativePdfView } from './NativePdfView';
+import { createNativePushService } from './nativePushService';
 import { createNativeSecureStorage } from './nativeSecureStorage';
+import { createNativeShareSheet } from './nativeShareSheet';
 import { NativeTimePicker } from './NativeTimePicker';
+import { NativeVideoView } from './NativeVideoView';
 
 // The Android emulator reaches the development machine's loopback interface at 10.0.2.2.
 const DEVELOPMENT_SERVER_URL =
@@ -23,6 +32,15 @@ export function createNativeServices(): Services {
     deviceSettings: nativeDeviceSettings,
     haptics: nativeHaptics,
     clipboard: { copyText: text => Clipboard.setString(text) },
+    fileStore: createNativeFileStore(),
+    filePicker: createNativeFilePicker(),
+    fileTransfer: createNativeFileTransfer(),
+    shareSheet: createNativeShareSheet(),
+    pushService: createNativePushService(),
+    googleSignIn: createNativeGoogleSignIn(),
+    audioPlayer: createNativeAudioPlayer(),
     TimePicker: NativeTimePicker,
+    PdfView: NativePdfView,
+    VideoView: NativeVideoView,
   };
 }

@@ -1,0 +1,6 @@
+// SCAFFOLD
+export const knowledge = {
+  en: { title: 'Knowledge' },
+  ru: { title: 'Knowledge' },
+  es: { title: 'Knowledge' },
+};

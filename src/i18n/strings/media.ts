@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const media = { en: { title: 'Media' }, ru: { title: 'Media' }, es: { title: 'Media' } };

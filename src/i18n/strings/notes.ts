@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const notes = { en: { title: 'Notes' }, ru: { title: 'Notes' }, es: { title: 'Notes' } };

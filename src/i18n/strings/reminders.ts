@@ -1,0 +1,6 @@
+// SCAFFOLD
+export const reminders = {
+  en: { title: 'Reminders' },
+  ru: { title: 'Reminders' },
+  es: { title: 'Reminders' },
+};

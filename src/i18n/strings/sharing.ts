@@ -1,0 +1,6 @@
+// SCAFFOLD
+export const sharing = {
+  en: { title: 'Sharing' },
+  ru: { title: 'Sharing' },
+  es: { title: 'Sharing' },
+};

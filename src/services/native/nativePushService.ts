@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createNativePushService(): object {
+  return {};
+}
