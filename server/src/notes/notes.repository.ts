@@ -1,10 +1,94 @@
-// SCAFFOLD
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../database/queryable.js';
-import type { Note } from './notes.dto.js';
+import type { Transaction } from '../database/transaction.js';
+import type { Stored } from '../records/merge-fields.js';
+import type { PurgedRecord } from '../records/tombstones.js';
+import type { Note, NoteQuery } from './notes.dto.js';
+
+const NOTE_COLUMNS = `
+  id, owner_id AS "ownerId", project_id AS "projectId", title, blocks, version_id AS "versionId",
+  created_at AS "createdAt", updated_at AS "updatedAt", deleted_at AS "deletedAt"`;
+
+/** SQL condition on `notes`: neither the note nor its project is deleted. */
+export const IS_NOTE_LIVE = `(
+  notes.deleted_at IS NULL
+  AND NOT EXISTS (SELECT FROM projects WHERE projects.id = notes.project_id AND projects.deleted_at IS NOT NULL))`;
+
 @Injectable()
 export class NotesRepository {
-  async findByIds(_database: Queryable, _ids: string[]): Promise<Note[]> {
-    return [];
+  findByIds(database: Queryable, ids: string[]): Promise<Note[]> {
+    return database.query(`SELECT ${NOTE_COLUMNS} FROM notes WHERE id = ANY($1)`, [ids]);
+  }
+
+  findLiveById(database: Queryable, id: string): Promise<Note | undefined> {
+    return database.queryOptional(
+      `SELECT ${NOTE_COLUMNS} FROM notes WHERE id = $1 AND ${IS_NOTE_LIVE}`,
+      [id],
+    );
+  }
+
+  findPage(
+    database: Queryable,
+    userId: string,
+    shared: { projectIds: string[]; noteIds: string[] },
+    query: NoteQuery,
+  ): Promise<Note[]> {
+    return database.query(
+      `SELECT ${NOTE_COLUMNS} FROM notes
+       WHERE (owner_id = $1 OR project_id = ANY($2) OR id = ANY($3)) AND ${IS_NOTE_LIVE}
+         AND ($4::uuid IS NULL OR project_id = $4)
+         AND ($5::uuid IS NULL OR id > $5)
+       ORDER BY id LIMIT $6`,
+      [userId, shared.projectIds, shared.noteIds, query.projectId, query.cursor, query.limit + 1],
+    );
+  }
+
+  /** Also blocks changes to the note's shares, which lock it FOR UPDATE. */
+  lockById(transaction: Transaction, id: string): Promise<Stored<Note> | undefined> {
+    return transaction.queryOptional(
+      `SELECT ${NOTE_COLUMNS}, field_updated_at AS "fieldUpdatedAt" FROM notes WHERE id = $1 FOR NO KEY UPDATE`,
+      [id],
+    );
+  }
+
+  lockDeletedBefore(transaction: Transaction, cutoff: Date): Promise<PurgedRecord[]> {
+    return transaction.query(
+      'SELECT id, owner_id AS "ownerId" FROM notes WHERE deleted_at < $1 FOR UPDATE',
+      [cutoff],
+    );
+  }
+
+  lockByProjectIds(transaction: Transaction, projectIds: string[]): Promise<PurgedRecord[]> {
+    return transaction.query(
+      'SELECT id, owner_id AS "ownerId" FROM notes WHERE project_id = ANY($1) FOR UPDATE',
+      [projectIds],
+    );
+  }
+
+  async saveNote(transaction: Transaction, note: Stored<Note>): Promise<void> {
+    await transaction.query(
+      `INSERT INTO notes (
+         id, owner_id, project_id, title, blocks, version_id, created_at, updated_at, deleted_at, field_updated_at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+       ON CONFLICT (id) DO UPDATE SET
+         owner_id = $2, project_id = $3, title = $4, blocks = $5, version_id = $6,
+         updated_at = $8, deleted_at = $9, field_updated_at = $10`,
+      [
+        note.id,
+        note.ownerId,
+        note.projectId,
+        note.title,
+        JSON.stringify(note.blocks),
+        note.versionId,
+        note.createdAt,
+        note.updatedAt,
+        note.deletedAt,
+        note.fieldUpdatedAt,
+      ],
+    );
+  }
+
+  async deleteByIds(transaction: Transaction, ids: string[]): Promise<void> {
+    await transaction.query('DELETE FROM notes WHERE id = ANY($1)', [ids]);
   }
 }
