@@ -1,10 +1,110 @@
-// SCAFFOLD
 import { Injectable } from '@nestjs/common';
+import type { PageQuery } from '../common/pagination.js';
 import type { Queryable } from '../database/queryable.js';
+import type { Transaction } from '../database/transaction.js';
+import type { Stored } from '../records/merge-fields.js';
+import type { FileLocation } from './media-storage.js';
 import type { Media } from './media.dto.js';
+
+export type StoredMedia = Stored<Media> & { storageKey: string | null };
+
+const MEDIA_COLUMNS = `
+  id, owner_id AS "ownerId", file_name AS "fileName", kind, bytes, mime, uploaded_at AS "uploadedAt",
+  created_at AS "createdAt", updated_at AS "updatedAt", deleted_at AS "deletedAt"`;
+const STORED_MEDIA_COLUMNS = `${MEDIA_COLUMNS}, storage_key AS "storageKey", field_updated_at AS "fieldUpdatedAt"`;
+
 @Injectable()
 export class MediaRepository {
-  async findByIds(_database: Queryable, _ids: string[]): Promise<Media[]> {
-    return [];
+  findByIds(database: Queryable, ids: string[]): Promise<Media[]> {
+    return database.query(`SELECT ${MEDIA_COLUMNS} FROM media WHERE id = ANY($1)`, [ids]);
+  }
+
+  /** The media that `userId` owns, or that a record in their change log references. */
+  findReadableByIds(database: Queryable, userId: string, ids: string[]): Promise<Media[]> {
+    return database.query(
+      `SELECT ${MEDIA_COLUMNS} FROM media
+       WHERE id = ANY($2) AND (owner_id = $1 OR EXISTS (
+         SELECT 1 FROM media_references AS reference
+         JOIN change_log USING (entity_id, entity_type)
+         WHERE reference.media_id = media.id AND change_log.user_id = $1 AND NOT change_log.is_removed
+       ))`,
+      [userId, ids],
+    );
+  }
+
+  findPage(database: Queryable, ownerId: string, query: PageQuery): Promise<Media[]> {
+    return database.query(
+      `SELECT ${MEDIA_COLUMNS} FROM media
+       WHERE owner_id = $1 AND deleted_at IS NULL AND ($2::uuid IS NULL OR id > $2)
+       ORDER BY id LIMIT $3`,
+      [ownerId, query.cursor, query.limit + 1],
+    );
+  }
+
+  findFileLocation(database: Queryable, id: string): Promise<FileLocation | undefined> {
+    return database.queryOptional(
+      'SELECT owner_id AS "ownerId", storage_key AS "storageKey" FROM media WHERE id = $1 AND storage_key IS NOT NULL',
+      [id],
+    );
+  }
+
+  async hasStorageKey(database: Queryable, storageKey: string): Promise<boolean> {
+    const rows = await database.query('SELECT 1 FROM media WHERE storage_key = $1', [storageKey]);
+    return rows.length > 0;
+  }
+
+  lockById(transaction: Transaction, id: string): Promise<StoredMedia | undefined> {
+    return transaction.queryOptional(
+      `SELECT ${STORED_MEDIA_COLUMNS} FROM media WHERE id = $1 FOR NO KEY UPDATE`,
+      [id],
+    );
+  }
+
+  /** Blocks uploads, deletions and purges of the media until the transaction ends. */
+  async lockForShare(transaction: Transaction, ids: string[]): Promise<void> {
+    await transaction.query('SELECT 1 FROM media WHERE id = ANY($1) ORDER BY id FOR SHARE', [ids]);
+  }
+
+  saveMedia(transaction: Transaction, media: StoredMedia): Promise<Media> {
+    return transaction.queryOne(
+      `INSERT INTO media (id, owner_id, file_name, kind, bytes, mime, storage_key, uploaded_at,
+                          created_at, updated_at, deleted_at, field_updated_at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
+       ON CONFLICT (id) DO UPDATE SET
+         file_name = $3, kind = $4, bytes = $5, mime = $6, storage_key = $7, uploaded_at = $8,
+         updated_at = $10, deleted_at = $11, field_updated_at = $12, last_used_at = now()
+       RETURNING ${MEDIA_COLUMNS}`,
+      [
+        media.id,
+        media.ownerId,
+        media.fileName,
+        media.kind,
+        media.bytes,
+        media.mime,
+        media.storageKey,
+        media.uploadedAt,
+        media.createdAt,
+        media.updatedAt,
+        media.deletedAt,
+        media.fieldUpdatedAt,
+      ],
+    );
+  }
+
+  async updateLastUsedAt(transaction: Transaction, ids: string[]): Promise<void> {
+    await transaction.query('UPDATE media SET last_used_at = now() WHERE id = ANY($1)', [ids]);
+  }
+
+  async deleteUnreferenced(transaction: Transaction, usedBefore: Date): Promise<StoredMedia[]> {
+    const isUnreferenced = 'NOT EXISTS (SELECT 1 FROM media_references WHERE media_id = media.id)';
+    const candidates = await transaction.query<{ id: string }>(
+      `SELECT id FROM media WHERE last_used_at < $1 AND ${isUnreferenced} FOR UPDATE SKIP LOCKED`,
+      [usedBefore],
+    );
+    // A second statement sees the references that were committed before the locks were granted.
+    return transaction.query(
+      `DELETE FROM media WHERE id = ANY($1) AND ${isUnreferenced} RETURNING ${STORED_MEDIA_COLUMNS}`,
+      [candidates.map(candidate => candidate.id)],
+    );
   }
 }
