@@ -2,8 +2,16 @@ import type { components } from './schema';
 
 export type Schemas = components['schemas'];
 
+export type Booking = Schemas['Booking'];
+export type BookingLink = Schemas['BookingLink'];
+export type CalendarEvent = Schemas['Event'];
 export type Capabilities = Schemas['Capabilities'];
+export type KnowledgeBase = Schemas['KnowledgeBase'];
+export type KnowledgeItem = Schemas['KnowledgeItem'];
+export type Media = Schemas['Media'];
 export type Mutation = Schemas['Mutation'];
+export type Note = Schemas['Note'];
+export type NoteVersion = Schemas['NoteVersion'];
 export type Project = Schemas['Project'];
 export type Share = Schemas['Share'];
 export type Task = Schemas['Task'];

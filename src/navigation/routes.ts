@@ -14,7 +14,8 @@ export type SignInRoutes = {
 export type TabRoutes = {
   Today: undefined;
   Projects: undefined;
-  Calendar: undefined;
+  /** Without `date`, the calendar shows today. */
+  Calendar: { date?: string } | undefined;
   Library: undefined;
 };
 

@@ -56,7 +56,8 @@ export function restoreRecord(store: WorkspaceStore, entityType: RestorableType,
   if (!record) {
     return;
   }
-  if ('projectId' in record && typeof record.projectId === 'string') {
+  // An event stays visible while its project is deleted.
+  if (entityType !== 'event' && 'projectId' in record && typeof record.projectId === 'string') {
     restoreRecord(store, 'project', record.projectId);
   }
   if ('parentTaskId' in record && typeof record.parentTaskId === 'string') {
