@@ -1,4 +1,5 @@
-// SCAFFOLD
 import { Module } from '@nestjs/common';
-@Module({ providers: [], exports: [] })
+import { SearchIndexModule } from './search-index.module.js';
+
+@Module({ imports: [SearchIndexModule] })
 export class SearchModule {}

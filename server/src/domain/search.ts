@@ -1,0 +1,5 @@
+export const SEARCH_ENTITY_TYPES = ['knowledgeItem', 'note', 'task', 'project', 'event'] as const;
+
+export type SearchEntityType = (typeof SEARCH_ENTITY_TYPES)[number];
+
+export const MAX_SEARCH_QUERY_LENGTH = 500;

@@ -1,0 +1,41 @@
+import { Injectable } from '@nestjs/common';
+import type { Transaction } from '../database/transaction.js';
+import type { EntityReference } from './chunks.repository.js';
+
+export interface SearchUpdate extends EntityReference {
+  ownerId: string;
+  title: string;
+  /** Null if only the title changed. */
+  text: string | null;
+}
+
+@Injectable()
+export class SearchUpdatesRepository {
+  insertUpdate(
+    transaction: Transaction,
+    update: SearchUpdate,
+  ): Promise<{ isFirstInTransaction: boolean }> {
+    // The subquery's snapshot does not include the row that this statement inserts.
+    return transaction.queryOne(
+      `INSERT INTO search_updates (owner_id, entity_type, entity_id, title, text) VALUES ($1, $2, $3, $4, $5)
+       RETURNING NOT EXISTS (
+         SELECT FROM search_updates WHERE owner_id = $1 AND transaction_id = pg_current_xact_id()
+       ) AS "isFirstInTransaction"`,
+      [update.ownerId, update.entityType, update.entityId, update.title, update.text],
+    );
+  }
+
+  /** Removes and returns the oldest updates. The lock makes concurrent jobs apply them in order. */
+  async takeOldest(transaction: Transaction, limit: number): Promise<SearchUpdate[]> {
+    await transaction.lockKeys(['search_updates']);
+    return transaction.query(
+      `WITH taken AS (
+         DELETE FROM search_updates
+         WHERE id = ANY(ARRAY(SELECT id FROM search_updates ORDER BY id LIMIT $1)) RETURNING *
+       )
+       SELECT owner_id AS "ownerId", entity_type AS "entityType", entity_id AS "entityId", title, text
+       FROM taken ORDER BY id`,
+      [limit],
+    );
+  }
+}
