@@ -3,12 +3,18 @@ import { ApiError } from '../common/api-error.js';
 import { CONFIG, type Config } from '../config/config.js';
 import { Database } from '../database/database.js';
 import { AI_REQUEST_TIMEOUT_MS } from '../domain/limits.js';
+import type { ChargeKey } from '../usage/transcription-charges.repository.js';
+import { TranscriptionChargesService } from '../usage/transcription-charges.service.js';
 import { UsageService } from '../usage/usage.service.js';
 import { AiConsentService, type ConsentScope, hasConsent } from './ai-consent.service.js';
 import type { AiUseCase, OptionalContext } from './ai-use-case.js';
 import { buildPrompt, type Prompt } from './build-prompt.js';
 import { ChatAdapter } from './chat.adapter.js';
+import { EmbeddingAdapter } from './embedding.adapter.js';
 import { parseModelOutput } from './parse-model-output.js';
+import { readDurationSec } from './read-duration.js';
+import { appendTranscript, getChargedMinuteCount, type Transcript } from './transcript.js';
+import { TranscriptionAdapter } from './transcription.adapter.js';
 
 export interface AiRequest<Input, Result> extends ConsentScope {
   useCase: AiUseCase<Input, Result>;
@@ -17,6 +23,20 @@ export interface AiRequest<Input, Result> extends ConsentScope {
   signal: AbortSignal;
 }
 
+interface EmbeddingRequest extends ConsentScope {
+  texts: string[];
+  signal: AbortSignal;
+}
+
+interface TranscriptionRequest extends ChargeKey {
+  /** The consecutive audio or video files of one recording. */
+  files: Blob[];
+  /** An ISO 639-1 code. Without it, the server detects the language. */
+  language?: string;
+  signal: AbortSignal;
+}
+
+const EMBEDDING_BATCH_SIZE = 16;
 const MAX_ATTEMPTS = 2;
 const MAX_CORRECTION_LENGTH = 300;
 
@@ -28,7 +48,10 @@ export class AiGateway {
     private readonly database: Database,
     private readonly consentService: AiConsentService,
     private readonly usageService: UsageService,
+    private readonly chargesService: TranscriptionChargesService,
     private readonly chatAdapter: ChatAdapter,
+    private readonly embeddingAdapter: EmbeddingAdapter,
+    private readonly transcriptionAdapter: TranscriptionAdapter,
   ) {}
 
   /** Runs one user action. It costs one AI request, which is refunded on failure or cancellation. */
@@ -71,6 +94,44 @@ export class AiGateway {
       'ai_unavailable',
       `The model returned invalid ${request.useCase.name} output ${MAX_ATTEMPTS} times`,
     );
+  }
+
+  /** Returns one vector of EMBEDDING_MODEL per text. It needs consent and costs no quota. */
+  async embedTexts(request: EmbeddingRequest): Promise<number[][]> {
+    const embeddings: number[][] = [];
+    for (let index = 0; index < request.texts.length; index += EMBEDDING_BATCH_SIZE) {
+      await this.consentService.requireConsent(this.database, request);
+      const batch = request.texts.slice(index, index + EMBEDDING_BATCH_SIZE);
+      embeddings.push(...(await this.embeddingAdapter.requestEmbeddings(batch, request.signal)));
+    }
+    return embeddings;
+  }
+
+  /** Costs the recording's minutes once per `idempotencyKey`. Failure or cancellation refunds them. */
+  async transcribeAudio(request: TranscriptionRequest): Promise<Transcript> {
+    try {
+      return await this.chargeAndTranscribe(request);
+    } catch (error) {
+      await this.chargesService.setCharge(request, 0);
+      throw error;
+    }
+  }
+
+  private async chargeAndTranscribe(request: TranscriptionRequest): Promise<Transcript> {
+    const { userId, files, language, signal } = request;
+    const durationsSec = await Promise.all(files.map(readDurationSec));
+    let transcript: Transcript = { durationSec: 0, segments: [] };
+    for (const [index, file] of files.entries()) {
+      await this.consentService.requireConsent(this.database, { userId, categories: ['audio'] });
+      await this.chargesService.setCharge(request, getChargedMinuteCount(durationsSec));
+      const answer = await this.transcriptionAdapter.requestTranscript(file, language, signal);
+      if (durationsSec[index] === undefined) {
+        durationsSec[index] = answer.durationSec;
+        await this.chargesService.setCharge(request, getChargedMinuteCount(durationsSec));
+      }
+      transcript = appendTranscript(transcript, { ...answer, durationSec: durationsSec[index] });
+    }
+    return transcript;
   }
 
   private async buildConsentedPrompt<Input extends object>(

@@ -2,7 +2,8 @@ import { Inject, Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error.js';
 import { CONFIG, type Config } from '../config/config.js';
 import type { Prompt } from './build-prompt.js';
-import { createOpenAiClient, createUpstreamError } from './create-openai-client.js';
+import { createOpenAiClient } from './create-openai-client.js';
+import { createUpstreamError } from './create-upstream-error.js';
 
 /** Chat completions of an OpenAI-compatible server. Only AiGateway uses it. */
 @Injectable()

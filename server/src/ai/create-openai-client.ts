@@ -1,5 +1,4 @@
 import OpenAI from 'openai';
-import { ApiError } from '../common/api-error.js';
 import { AI_REQUEST_TIMEOUT_MS } from '../domain/limits.js';
 
 /** `baseUrl` is mandatory because the SDK would otherwise fall back to its vendor's host. */
@@ -14,13 +13,4 @@ export function createOpenAiClient(baseUrl: string, apiKey: string | undefined):
     timeout: AI_REQUEST_TIMEOUT_MS,
     logLevel: 'off',
   });
-}
-
-/** Hides the upstream status and body, which can echo the prompt, from the app and the logs. */
-export function createUpstreamError(error: unknown): ApiError {
-  const status = error instanceof OpenAI.APIError ? error.status : undefined;
-  return new ApiError(
-    'ai_unavailable',
-    status ? `The model server answered with status ${status}` : 'The model server did not answer',
-  );
 }

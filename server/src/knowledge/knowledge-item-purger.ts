@@ -1,0 +1,44 @@
+import { Injectable } from '@nestjs/common';
+import { DomainEvents, OnDomainEvent } from '../common/domain-events.js';
+import { Database } from '../database/database.js';
+import type { Transaction } from '../database/transaction.js';
+import { OnSchedule } from '../jobs/job.js';
+import { getPurgeCutoff, recordPurge } from '../records/tombstones.js';
+import type { KnowledgeItem } from './knowledge-items.dto.js';
+import { KnowledgeItemsRepository } from './knowledge-items.repository.js';
+import { KnowledgeBasesPurgingEvent, KnowledgeItemsPurgingEvent } from './knowledge.events.js';
+
+/** Deletes items permanently: after their retention period, or together with their base or note. */
+@Injectable()
+export class KnowledgeItemPurger {
+  constructor(
+    private readonly database: Database,
+    private readonly repository: KnowledgeItemsRepository,
+    private readonly domainEvents: DomainEvents,
+  ) {}
+
+  @OnSchedule('purge_knowledge_items', '42 3 * * *')
+  purgeDeletedItems(): Promise<void> {
+    return this.database.runTransaction(async transaction =>
+      this.purgeItems(
+        transaction,
+        await this.repository.lockDeletedBefore(transaction, getPurgeCutoff()),
+      ),
+    );
+  }
+
+  @OnDomainEvent(KnowledgeBasesPurgingEvent)
+  async purgeBaseItems(
+    transaction: Transaction,
+    { baseIds }: KnowledgeBasesPurgingEvent,
+  ): Promise<void> {
+    await this.purgeItems(transaction, await this.repository.lockByBaseIds(transaction, baseIds));
+  }
+
+  private async purgeItems(transaction: Transaction, items: KnowledgeItem[]): Promise<void> {
+    const itemIds = items.map(item => item.id);
+    await this.domainEvents.publishEvent(transaction, new KnowledgeItemsPurgingEvent(itemIds));
+    await this.repository.deleteByIds(transaction, itemIds);
+    await recordPurge(transaction, 'knowledgeItem', items);
+  }
+}
