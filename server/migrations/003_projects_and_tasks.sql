@@ -51,9 +51,11 @@ CREATE TABLE shares (
   item_type text NOT NULL CHECK (item_type IN ('project', 'note')),
   item_id uuid NOT NULL,
   email text NOT NULL CHECK (email = lower(email)),
-  -- Null until the invited address signs in.
+  -- Null while the invited address has no account.
   user_id uuid REFERENCES users ON DELETE CASCADE,
   role text NOT NULL CHECK (role IN ('editor', 'viewer')),
+  -- True once the invitee has opened the item. Until then no response includes user_id.
+  is_accepted boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL DEFAULT now(),
   updated_at timestamptz NOT NULL DEFAULT now(),
   UNIQUE (item_id, item_type, email)

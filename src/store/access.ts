@@ -1,4 +1,5 @@
 import type { Role } from '../../server/src/domain/roles';
+import { selectOwnShare } from './shares/shareSelectors';
 import type { WorkspaceState } from './workspaceStore';
 
 interface OwnedRecord {
@@ -8,15 +9,12 @@ interface OwnedRecord {
 }
 
 /** The user's role on a project, task or note, from the shares of the record itself and of its project. */
-export function selectRole({ records, userId }: WorkspaceState, record: OwnedRecord): Role {
-  if (record.ownerId === userId) {
+export function selectRole(state: WorkspaceState, record: OwnedRecord): Role {
+  if (record.ownerId === state.userId) {
     return 'owner';
   }
-  const isEditor = [...records.share.values()].some(
-    share =>
-      share.userId === userId &&
-      share.role === 'editor' &&
-      [record.id, record.projectId].includes(share.itemId),
+  const isEditor = [record.id, record.projectId].some(
+    itemId => selectOwnShare(state, itemId)?.role === 'editor',
   );
   return isEditor ? 'editor' : 'viewer';
 }

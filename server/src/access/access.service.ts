@@ -41,9 +41,7 @@ export class AccessService {
     scope: AccessScope,
     minimumRole: Role,
   ): Promise<Access> {
-    if (scope.projectId !== null) {
-      await this.repository.lockProjectMembers(database, scope.projectId);
-    }
+    await this.lockProjectMembers(database, scope);
     return checkRole(await this.findRoles(database, scope), userId, scope.ownerId, minimumRole);
   }
 
@@ -77,6 +75,13 @@ export class AccessService {
   async getMemberIds(database: Queryable, scope: AccessScope): Promise<string[]> {
     const { memberIds } = await this.requireRole(database, scope.ownerId, scope, 'owner');
     return memberIds;
+  }
+
+  /** Blocks changes to the shares of the scope's project until the transaction ends. */
+  async lockProjectMembers(database: Queryable, { projectId }: AccessScope): Promise<void> {
+    if (projectId !== null) {
+      await this.repository.lockProjectMembers(database, projectId);
+    }
   }
 
   listSharedItemIds(

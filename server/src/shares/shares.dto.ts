@@ -1,15 +1,26 @@
 import { z } from 'zod';
-import { idSchema, recordMetadataShape } from '../common/schemas.js';
+import { emailSchema, idSchema, recordMetadataShape } from '../common/schemas.js';
 
-export const shareSchema = z
-  .object({
+const itemKeySchema = z.object({ itemType: z.enum(['project', 'note']), itemId: idSchema });
+export type ItemKey = z.infer<typeof itemKeySchema>;
+
+const shareRoleSchema = z.enum(['editor', 'viewer']);
+
+export const invitationSchema = itemKeySchema.extend({ email: emailSchema, role: shareRoleSchema });
+export type Invitation = z.infer<typeof invitationSchema>;
+
+export const sharePatchSchema = z.object({ role: shareRoleSchema });
+export type SharePatch = z.infer<typeof sharePatchSchema>;
+
+export const shareSchema = invitationSchema
+  .extend({
     ...recordMetadataShape,
-    itemType: z.enum(['project', 'note']),
-    itemId: idSchema,
-    email: z.string(),
-    /** Null until `email` signs in. */
-    userId: idSchema.nullable(),
-    role: z.enum(['editor', 'viewer']),
+    ownerName: z.string(),
+    ownerEmail: z.string(),
+    userId: idSchema
+      .nullable()
+      .describe('Null until the invitee accepts, whether or not the address has an account'),
+    userName: z.string().nullable(),
   })
   .meta({ id: 'Share' });
 export type Share = z.infer<typeof shareSchema>;
