@@ -2,7 +2,8 @@ import type { Schemas } from './types';
 
 type Problem = Schemas['Problem'];
 
-export type ErrorCode = Problem['code'] | 'network_error' | 'timeout' | 'cancelled';
+export type ErrorCode =
+  Problem['code'] | 'network_error' | 'timeout' | 'cancelled' | 'file_missing';
 
 export class ApiError extends Error {
   constructor(

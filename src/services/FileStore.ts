@@ -1,2 +1,18 @@
-// SCAFFOLD
-export interface FileStore {}
+/** A file on this device. `uri` is valid only until the app restarts, so it must not be persisted. */
+export interface LocalFile {
+  uri: string;
+  name: string;
+  mime: string;
+}
+
+/** The app's own file storage. A key has the form `<directory>/<id>` and stays valid across launches. */
+export interface FileStore {
+  /** Takes over a temporary file, such as a picker's copy or a download, and returns its new URI. */
+  saveFile: (key: string, file: LocalFile) => Promise<string>;
+  findUri: (key: string) => Promise<string | null>;
+  listKeys: (directory: string) => Promise<string[]>;
+  removeFile: (key: string) => Promise<void>;
+  clearDirectory: (directory: string) => Promise<void>;
+  /** Removes temporary downloads and the copies made for the share sheet. */
+  clearCache: () => Promise<void>;
+}

@@ -1,12 +1,15 @@
 import { ApiClient } from '../api/ApiClient';
+import { FileClient } from '../api/FileClient';
 import type { Session } from '../api/types';
 import type { Services } from '../services/Services';
 import { applyPendingMutations } from '../store/applyMutation';
 import { TablesDraft } from '../store/records';
 import { createWorkspaceStore, type WorkspaceStore } from '../store/workspaceStore';
 import { loadPersistedState } from './loadPersistedState';
+import { MediaFiles } from './MediaFiles';
 import { StatePersister } from './StatePersister';
 import { SyncEngine } from './SyncEngine';
+import { UploadQueue } from './UploadQueue';
 import { WorkspaceStorage } from './WorkspaceStorage';
 
 /** One user's data on this device, and what keeps it stored and in sync. */
@@ -14,7 +17,10 @@ export interface Workspace {
   session: Session;
   store: WorkspaceStore;
   api: ApiClient;
+  fileClient: FileClient;
   syncEngine: SyncEngine;
+  mediaFiles: MediaFiles;
+  uploadQueue: UploadQueue;
   persister: StatePersister;
   /** Stops syncing. The stored data, including the queue, stays for the user's next sign-in. */
   close: () => Promise<void>;
@@ -23,7 +29,7 @@ export interface Workspace {
 }
 
 export async function openWorkspace(
-  services: Pick<Services, 'storage' | 'connectivity'>,
+  services: Pick<Services, 'storage' | 'connectivity' | 'fileStore' | 'fileTransfer'>,
   session: Session,
   onUnauthorized: () => void,
 ): Promise<Workspace> {
@@ -43,13 +49,31 @@ export async function openWorkspace(
 
   const api = new ApiClient(serverUrl, { token, onUnauthorized });
   const syncEngine = new SyncEngine(store, api, services.connectivity);
+  const fileClient = new FileClient(services.fileTransfer, session, onUnauthorized);
+  const mediaFiles = new MediaFiles(store, api, fileClient, services.fileStore);
+  const uploadQueue = new UploadQueue(store, fileClient, mediaFiles);
   const close = (): Promise<void> => {
     syncEngine.stop();
+    uploadQueue.stop();
+    mediaFiles.stop();
     return persister.stop();
   };
   const eraseData = async (): Promise<void> => {
     await close();
     await storage.removeAllKeys();
+    await services.fileStore.clearDirectory(user.id);
+    await services.fileStore.clearCache();
   };
-  return { session, store, api, syncEngine, persister, close, eraseData };
+  return {
+    session,
+    store,
+    api,
+    fileClient,
+    syncEngine,
+    mediaFiles,
+    uploadQueue,
+    persister,
+    close,
+    eraseData,
+  };
 }

@@ -1,6 +1,7 @@
 export const MEDIA_KINDS = ['image', 'audio', 'video', 'document'] as const;
 export type MediaKind = (typeof MEDIA_KINDS)[number];
 
+export const BINARY_MIME = 'application/octet-stream';
 export const SVG_MIME = 'image/svg+xml';
 
 /** SVG counts as a document because the phones' image views cannot draw it. */

@@ -1,10 +1,8 @@
 import { extname } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { fileTypeFromStream } from 'file-type';
-import { SVG_MIME } from '../domain/media.js';
+import { BINARY_MIME, SVG_MIME } from '../domain/media.js';
 import type { FileLocation, MediaStorage } from './media-storage.js';
-
-export const BINARY_MIME = 'application/octet-stream';
 
 const SAMPLE_RANGE = { start: 0, end: 4095 };
 // oxlint-disable-next-line no-control-regex -- the "binary data bytes" of the WHATWG MIME Sniffing Standard

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/sheet/useConfirm';
 import { useSession } from '../../context/SessionProvider';
 import { useWorkspace } from '../../context/WorkspaceProvider';
+import { selectPendingUploads } from '../../store/media/mediaSelectors';
 
 /** Returns a function that signs out and clears the device, after asking if that would lose changes. */
 export function useSignOut(): () => Promise<void> {
@@ -11,8 +12,11 @@ export function useSignOut(): () => Promise<void> {
   const confirm = useConfirm();
 
   return async () => {
-    const { pendingMutations, rejectedChanges } = store.getState();
-    const count = pendingMutations.length + rejectedChanges.length;
+    const state = store.getState();
+    const count =
+      state.pendingMutations.length +
+      state.rejectedChanges.length +
+      selectPendingUploads(state).length;
     const confirmation = {
       title: t('settings.signOutTitle'),
       message: t('settings.signOutMessage', { count }),

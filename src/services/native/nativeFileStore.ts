@@ -1,4 +1,55 @@
-// SCAFFOLD
-export function createNativeFileStore(): object {
-  return {};
+import { Platform } from 'react-native';
+import ReactNativeBlobUtil from 'react-native-blob-util';
+import type { FileStore } from '../FileStore';
+import {
+  convertPathToUri,
+  convertUriToPath,
+  getCacheDirectory,
+  getExtension,
+} from './nativeFilePaths';
+
+const { fs, ios } = ReactNativeBlobUtil;
+
+/** Resolved on every call, because the path of the iOS app container changes between launches. */
+function getAbsolutePath(relativePath: string): string {
+  return `${fs.dirs.DocumentDir}/files/${relativePath}`;
+}
+
+async function listDirectory(path: string): Promise<string[]> {
+  return (await fs.exists(path)) ? fs.ls(path) : [];
+}
+
+async function removePath(path: string): Promise<void> {
+  if (await fs.exists(path)) {
+    await fs.unlink(path);
+  }
+}
+
+/** A key is a directory with one file, which keeps its extension because iOS players and image views need it. */
+export function createNativeFileStore(): FileStore {
+  return {
+    async saveFile(key, file) {
+      const directory = getAbsolutePath(key);
+      const path = `${directory}/content${getExtension(file.name)}`;
+      await removePath(directory);
+      await fs.mkdir(directory);
+      if (Platform.OS === 'ios') {
+        await ios.excludeFromBackupKey(directory);
+      }
+      await fs.mv(convertUriToPath(file.uri), path);
+      return convertPathToUri(path);
+    },
+    async findUri(key) {
+      const directory = getAbsolutePath(key);
+      const [fileName] = await listDirectory(directory);
+      return fileName === undefined ? null : convertPathToUri(`${directory}/${fileName}`);
+    },
+    async listKeys(directory) {
+      const ids = await listDirectory(getAbsolutePath(directory));
+      return ids.map(id => `${directory}/${id}`);
+    },
+    removeFile: key => removePath(getAbsolutePath(key)),
+    clearDirectory: directory => removePath(getAbsolutePath(directory)),
+    clearCache: () => removePath(getCacheDirectory()),
+  };
 }

@@ -1,4 +1,28 @@
-// SCAFFOLD
-export function createNativeShareSheet(): object {
-  return {};
+import ReactNativeBlobUtil from 'react-native-blob-util';
+import Share from 'react-native-share';
+import type { ShareSheet } from '../ShareSheet';
+import { convertPathToUri, convertUriToPath, createCachePath } from './nativeFilePaths';
+
+/** File systems allow 255 bytes, and a character takes up to four. */
+const MAX_FILE_NAME_LENGTH = 63;
+
+function sanitizeFileName(name: string): string {
+  const characters = [...name.replace(/[/\\:*?"<>|]|^\.*$/g, '_')];
+  return characters.slice(-MAX_FILE_NAME_LENGTH).join('');
+}
+
+export function createNativeShareSheet(): ShareSheet {
+  return {
+    async shareText(text) {
+      await Share.open({ message: text, failOnCancel: false });
+    },
+    async shareFile({ uri, name, mime }) {
+      // The copy carries the user's file name, and Android's FileProvider exposes only the cache.
+      const directory = createCachePath();
+      const path = `${directory}/${sanitizeFileName(name)}`;
+      await ReactNativeBlobUtil.fs.mkdir(directory);
+      await ReactNativeBlobUtil.fs.cp(convertUriToPath(uri), path);
+      await Share.open({ url: convertPathToUri(path), type: mime, failOnCancel: false });
+    },
+  };
 }

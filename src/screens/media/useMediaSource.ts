@@ -1,0 +1,78 @@
+import { useEffect, useState } from 'react';
+import { type ErrorCode, getErrorCode } from '../../api/ApiError';
+import { useWorkspace } from '../../context/WorkspaceProvider';
+import { waitForState } from '../../store/waitForState';
+import type { WorkspaceStore } from '../../store/workspaceStore';
+import { getBackoffDelayMs, waitForDelay } from '../../sync/backoff';
+
+/** A collaborator's upload sends this device no change, so it is polled for. */
+const UPLOAD_POLL_INTERVAL_MS = 5000;
+
+export type MediaSourceStatus =
+  'loading' | 'ready' | 'notUploaded' | 'offline' | 'unavailable' | 'failed';
+
+interface LoadResult {
+  status: MediaSourceStatus;
+  /** Null unless `status` is `ready`. */
+  uri: string | null;
+}
+
+export interface MediaSource extends LoadResult {
+  /** Also replaces a streaming URL that has expired. */
+  retry: () => void;
+}
+
+const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, MediaSourceStatus>> = {
+  invalid_state: 'notUploaded',
+  network_error: 'offline',
+  not_found: 'unavailable',
+};
+
+/**
+ * A URI that a view can display. `image` downloads the file and keeps it for offline use; `stream`
+ * gives a PDF, audio or video player the local file or a signed URL. Failures are retried while mounted.
+ */
+export function useMediaSource(mediaId: string, mode: 'image' | 'stream'): MediaSource {
+  const { store, mediaFiles } = useWorkspace();
+  const [retryCount, setRetryCount] = useState(0);
+  const [result, setResult] = useState<LoadResult & { loadKey: string }>();
+  const loadKey = `${mediaId}:${mode}:${retryCount}`;
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const loadUri = (): Promise<string> =>
+      mode === 'image' ? mediaFiles.getImageUri(mediaId) : mediaFiles.getStreamUri(mediaId);
+    loadWithRetries(store, loadUri, loaded => setResult({ ...loaded, loadKey }), controller.signal);
+    return () => controller.abort();
+  }, [store, mediaFiles, mediaId, mode, loadKey]);
+
+  const retry = (): void => setRetryCount(count => count + 1);
+  return result?.loadKey === loadKey
+    ? { status: result.status, uri: result.uri, retry }
+    : { status: 'loading', uri: null, retry };
+}
+
+async function loadWithRetries(
+  store: WorkspaceStore,
+  loadUri: () => Promise<string>,
+  onResult: (result: LoadResult) => void,
+  signal: AbortSignal,
+): Promise<void> {
+  for (let attempt = 1; !signal.aborted; attempt++) {
+    const result = await loadUri().then<LoadResult, LoadResult>(
+      uri => ({ status: 'ready', uri }),
+      error => ({ status: STATUS_BY_ERROR_CODE[getErrorCode(error)] ?? 'failed', uri: null }),
+    );
+    if (signal.aborted) {
+      return;
+    }
+    onResult(result);
+    if (result.status === 'ready' || result.status === 'unavailable') {
+      return;
+    }
+    const delayMs =
+      result.status === 'notUploaded' ? UPLOAD_POLL_INTERVAL_MS : getBackoffDelayMs(attempt);
+    await waitForDelay(delayMs, signal);
+    await waitForState(store, state => state.connection === 'online', signal);
+  }
+}

@@ -1,0 +1,68 @@
+import type { ErrorCode } from '../../api/ApiError';
+import { selectUsage } from '../account';
+import { type LocalValue, selectLocalValue } from '../localValues';
+import type { WorkspaceState } from '../workspaceStore';
+
+const BYTES_PER_MB = 1024 * 1024;
+
+/** A file in the app's storage whose content the server does not have yet. */
+export interface PendingUpload {
+  mediaId: string;
+  name: string;
+  mime: string;
+  bytes: number;
+  /** Set after a failure. The queue skips the upload until it is cleared. */
+  errorCode: ErrorCode | null;
+}
+
+export const PENDING_UPLOADS: LocalValue<PendingUpload[]> = {
+  key: 'pendingUploads',
+  defaultValue: [],
+};
+
+/** In upload order, without the uploads whose media was deleted or purged. */
+export function selectPendingUploads(state: WorkspaceState): PendingUpload[] {
+  return selectLocalValue(state, PENDING_UPLOADS).filter(
+    upload => state.records.media.get(upload.mediaId)?.deletedAt === null,
+  );
+}
+
+export function selectPendingUpload(
+  state: WorkspaceState,
+  mediaId: string | null,
+): PendingUpload | undefined {
+  return selectPendingUploads(state).find(upload => upload.mediaId === mediaId);
+}
+
+/** An upload can start once the server has confirmed the record that reserves its id. */
+export function selectNextUpload(state: WorkspaceState): PendingUpload | undefined {
+  if (state.connection !== 'online') {
+    return undefined;
+  }
+  return selectPendingUploads(state).find(
+    upload => upload.errorCode === null && state.confirmedRecords.media.has(upload.mediaId),
+  );
+}
+
+/** What remains of the storage quota after the pending uploads. Unlimited before the first sync. */
+export function selectAvailableBytes(state: WorkspaceState): number {
+  const usage = selectUsage(state);
+  const pendingBytes = selectPendingUploads(state).reduce((sum, upload) => sum + upload.bytes, 0);
+  return usage
+    ? (usage.limits.storageMb - usage.storageMb) * BYTES_PER_MB - pendingBytes
+    : Infinity;
+}
+
+/** The media whose files stay on the device: pending uploads, and the images that the user can read. */
+export function selectRetainedMediaIds(state: WorkspaceState): string[] {
+  const { media, note, noteVersion } = state.records;
+  const ownImages = [...media.values()].filter(
+    ({ kind, deletedAt }) => kind === 'image' && deletedAt === null,
+  );
+  const blocks = [...note.values(), ...noteVersion.values()].flatMap(record => record.blocks);
+  return [
+    ...selectPendingUploads(state).map(upload => upload.mediaId),
+    ...ownImages.map(image => image.id),
+    ...blocks.flatMap(block => block.imageId ?? []),
+  ];
+}
