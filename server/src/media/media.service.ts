@@ -89,7 +89,7 @@ export class MediaService {
   /**
    * Makes `mediaIds` the references of `referrer`. Throws `not_found` if `userId` cannot read one
    * that it adds. A purged id passes, so that a stale image does not reject an edit of the text
-   * around it; use `requireMedia` as well where the media must exist.
+   * around it; use `requireMedia` as well where the media must exist. `authorizedIds` skip the check.
    *
    * Added media stays locked. A caller that reads `uploadedAt` afterwards therefore either sees
    * the upload or receives its MediaUploadedEvent.
@@ -99,6 +99,7 @@ export class MediaService {
     userId: string,
     referrer: MediaReferrer,
     mediaIds: string[],
+    authorizedIds: string[] = [],
   ): Promise<void> {
     const previousIds = await this.referencesRepository.findMediaIds(transaction, referrer);
     if (previousIds.length === 0 && mediaIds.length === 0) {
@@ -108,7 +109,7 @@ export class MediaService {
     const droppedIds = previousIds.filter(id => !mediaIds.includes(id));
     await this.repository.lockForShare(transaction, addedIds);
     const readableMedia = await this.repository.findReadableByIds(transaction, userId, addedIds);
-    const readableIds = new Set(readableMedia.map(media => media.id));
+    const readableIds = new Set([...authorizedIds, ...readableMedia.map(media => media.id)]);
     for (const id of addedIds) {
       if (!readableIds.has(id) && !(await hasTombstone(transaction, id))) {
         throw createNotFoundError();
