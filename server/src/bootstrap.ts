@@ -12,6 +12,9 @@ import { checkDatabase } from './database/check-database.js';
 import { MAX_JSON_BODY_BYTES } from './domain/limits.js';
 import { JobRunner } from './jobs/job-runner.js';
 
+/** Node's default of 5 minutes would abort a 100 MB upload on a slow mobile connection. */
+const REQUEST_TIMEOUT_MS = 60 * 60 * 1000;
+
 // Phones would otherwise keep responses in their HTTP cache after sign-out.
 const disableCaching: RequestHandler = (_request, response, next) => {
   response.setHeader('Cache-Control', 'no-store');
@@ -32,6 +35,7 @@ export async function startApi(
   });
   app.set('trust proxy', config.TRUST_PROXY);
   app.set('etag', false);
+  app.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
   app.use(createRequestLogger(logger), disableCaching);
   app.useSecurityHeaders();
   configureApp?.(app);
