@@ -1,6 +1,7 @@
 export const projects = {
   en: {
     title: 'Projects',
+    tasks: 'Tasks',
     own: 'My projects',
     shared: 'Shared with me',
     archived: 'Archived',
@@ -56,6 +57,7 @@ export const projects = {
   },
   ru: {
     title: 'Проекты',
+    tasks: 'Задачи',
     own: 'Мои проекты',
     shared: 'Доступные мне',
     archived: 'Архив',
@@ -117,6 +119,7 @@ export const projects = {
   },
   es: {
     title: 'Proyectos',
+    tasks: 'Tareas',
     own: 'Mis proyectos',
     shared: 'Compartido conmigo',
     archived: 'Archivados',
