@@ -2,6 +2,7 @@ import type { Services } from '../../src/services/Services';
 import { FakeHaptics } from '../fakes/FakeHaptics';
 import { FakePushService } from '../fakes/FakePushService';
 import { createBrowserAudioPlayer } from './browserAudioPlayer';
+import { createBrowserAudioRecorder } from './browserAudioRecorder';
 import { browserConnectivity } from './browserConnectivity';
 import { browserDeviceSettings } from './browserDeviceSettings';
 import { createBrowserFilePicker } from './browserFilePicker';
@@ -30,6 +31,7 @@ export function createBrowserServices(apiUrl: string): Services {
     pushService: new FakePushService(),
     googleSignIn: createBrowserGoogleSignIn(),
     audioPlayer: createBrowserAudioPlayer(),
+    audioRecorder: createBrowserAudioRecorder(),
     TimePicker: BrowserTimePicker,
     PdfView: BrowserPdfView,
     VideoView: BrowserVideoView,

@@ -1,6 +1,7 @@
 import type { Services } from '../../src/services/Services';
 import { FAKE_SERVER_URL } from './FakeApi';
 import { FakeAudioPlayer } from './FakeAudioPlayer';
+import { FakeAudioRecorder } from './FakeAudioRecorder';
 import { FakeClipboard } from './FakeClipboard';
 import { FakeConnectivity } from './FakeConnectivity';
 import { FakeDeviceSettings } from './FakeDeviceSettings';
@@ -33,6 +34,7 @@ export class FakeServices implements Services {
   readonly pushService = new FakePushService();
   readonly googleSignIn = new FakeGoogleSignIn();
   readonly audioPlayer = new FakeAudioPlayer();
+  readonly audioRecorder = new FakeAudioRecorder();
   readonly TimePicker = FakeTimePicker;
   readonly PdfView = FakePdfView;
   readonly VideoView = FakeVideoView;

@@ -1,19 +1,28 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { AgentEditorScreen } from '../screens/agents/AgentEditorScreen';
+import { AgentScreen } from '../screens/agents/AgentScreen';
+import { AgentsScreen } from '../screens/agents/AgentsScreen';
 import { BookingLinkEditorScreen } from '../screens/booking/BookingLinkEditorScreen';
 import { BookingLinkScreen } from '../screens/booking/BookingLinkScreen';
 import { BookingLinksScreen } from '../screens/booking/BookingLinksScreen';
 import { HolidayCountryScreen } from '../screens/calendar/HolidayCountryScreen';
+import { CaptureReviewScreen } from '../screens/capture/CaptureReviewScreen';
+import { DailyPlanReviewScreen } from '../screens/daily-plan/DailyPlanReviewScreen';
 import { EventScreen } from '../screens/events/EventScreen';
 import { NewEventScreen } from '../screens/events/NewEventScreen';
 import { KnowledgeBaseScreen } from '../screens/knowledge/KnowledgeBaseScreen';
 import { KnowledgeItemScreen } from '../screens/knowledge/KnowledgeItemScreen';
+import { McpTokensScreen } from '../screens/mcp/McpTokensScreen';
 import { NoteScreen } from '../screens/notes/NoteScreen';
 import { PlansScreen } from '../screens/plans/PlansScreen';
 import { ProjectPlanScreen } from '../screens/project-plan/ProjectPlanScreen';
 import { NewProjectScreen } from '../screens/projects/NewProjectScreen';
 import { ProjectScreen } from '../screens/projects/ProjectScreen';
 import { RecentlyDeletedScreen } from '../screens/recently-deleted/RecentlyDeletedScreen';
+import { RecorderScreen } from '../screens/recordings/RecorderScreen';
+import { RecordingIndicator } from '../screens/recordings/RecordingIndicator';
+import { RecordingScreen } from '../screens/recordings/RecordingScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { AiConsentScreen } from '../screens/settings/AiConsentScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -64,6 +73,14 @@ export function WorkspaceNavigator(): ReactNode {
         />
         <Stack.Screen name="BookingLinks" component={BookingLinksScreen} />
         <Stack.Screen name="BookingLink" component={BookingLinkScreen} />
+        <Stack.Screen
+          name="Recording"
+          component={RecordingScreen}
+          getId={({ params }) => params.recordingId}
+        />
+        <Stack.Screen name="Agents" component={AgentsScreen} />
+        <Stack.Screen name="Agent" component={AgentScreen} getId={({ params }) => params.agentId} />
+        <Stack.Screen name="McpTokens" component={McpTokensScreen} />
         {/* These only animate like modals: a native iOS modal would cover sheets and toasts. */}
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
           <Stack.Screen name="NewProject" component={NewProjectScreen} />
@@ -72,8 +89,13 @@ export function WorkspaceNavigator(): ReactNode {
           <Stack.Screen name="Plans" component={PlansScreen} />
           <Stack.Screen name="NewEvent" component={NewEventScreen} />
           <Stack.Screen name="BookingLinkEditor" component={BookingLinkEditorScreen} />
+          <Stack.Screen name="CaptureReview" component={CaptureReviewScreen} />
+          <Stack.Screen name="Recorder" component={RecorderScreen} />
+          <Stack.Screen name="DailyPlanReview" component={DailyPlanReviewScreen} />
+          <Stack.Screen name="AgentEditor" component={AgentEditorScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      <RecordingIndicator />
       <WorkspaceEffects />
     </NavigationRoot>
   );

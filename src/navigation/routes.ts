@@ -45,6 +45,14 @@ export type WorkspaceRoutes = {
   BookingLinks: undefined;
   BookingLink: { linkId: string };
   BookingLinkEditor: { linkId?: string };
+  CaptureReview: { captureId: string };
+  Recorder: { projectId?: string };
+  Recording: { recordingId: string; startSec?: number };
+  DailyPlanReview: { instruction?: string };
+  Agents: undefined;
+  Agent: { agentId: string };
+  AgentEditor: { agentId?: string };
+  McpTokens: undefined;
 };
 
 export type ScreenProps<Name extends keyof WorkspaceRoutes> = NativeStackScreenProps<

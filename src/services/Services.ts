@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { AudioPlayer } from './AudioPlayer';
+import type { AudioRecorder } from './AudioRecorder';
 import type { Clipboard } from './Clipboard';
 import type { Connectivity } from './Connectivity';
 import type { DeviceSettings } from './DeviceSettings';
@@ -33,6 +34,7 @@ export interface Services {
   pushService: PushService;
   googleSignIn: GoogleSignIn;
   audioPlayer: AudioPlayer;
+  audioRecorder: AudioRecorder;
   TimePicker: ComponentType<TimePickerProps>;
   PdfView: ComponentType<PdfViewProps>;
   VideoView: ComponentType<VideoViewProps>;

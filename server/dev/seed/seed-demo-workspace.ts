@@ -1,10 +1,12 @@
 import type { DemoWorkspace } from './demo-workspace.js';
+import { seedAgents } from './seed-agents.js';
 import { seedBooking } from './seed-booking.js';
 import type { SeedClient } from './seed-client.js';
 import { seedEvents } from './seed-events.js';
 import { seedKnowledge } from './seed-knowledge.js';
 import { seedNotes } from './seed-notes.js';
 import { seedProjects } from './seed-projects.js';
+import { seedRecordings } from './seed-recordings.js';
 import { seedShares } from './seed-shares.js';
 
 /** Fills the account of `owner` with a freelancer's workspace, dated from today, in the account's language. */
@@ -26,4 +28,6 @@ export async function seedDemoWorkspace(
   await seedEvents(workspace);
   await seedKnowledge(workspace);
   await seedBooking(workspace);
+  await seedRecordings(workspace);
+  await seedAgents(workspace);
 }

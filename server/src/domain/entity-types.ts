@@ -16,6 +16,11 @@ export const ENTITY_TYPES = [
   'knowledgeAttachment',
   'bookingLink',
   'booking',
+  'capture',
+  'recording',
+  'dailyPlan',
+  'agent',
+  'agentRun',
 ] as const;
 
 export type EntityType = (typeof ENTITY_TYPES)[number];

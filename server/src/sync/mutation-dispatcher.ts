@@ -1,6 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { AccountService } from '../account/account.service.js';
+import { AgentsService } from '../agents/agents.service.js';
 import { BookingLinksService } from '../booking/booking-links.service.js';
+import { CapturesService } from '../captures/captures.service.js';
+import { DailyPlansService } from '../daily-plans/daily-plans.service.js';
 import type { Transaction } from '../database/transaction.js';
 import { EventsService } from '../events/events.service.js';
 import { ItemLinksService } from '../knowledge/item-links.service.js';
@@ -10,6 +13,7 @@ import { KnowledgeItemsService } from '../knowledge/knowledge-items.service.js';
 import { MediaService } from '../media/media.service.js';
 import { NotesService } from '../notes/notes.service.js';
 import { ProjectsService } from '../projects/projects.service.js';
+import { RecordingsService } from '../recordings/recordings.service.js';
 import { buildWrite, type RecordWrite } from '../records/record-write.js';
 import { TasksService } from '../tasks/tasks.service.js';
 import type { Mutation, SyncedRecord } from './sync.dto.js';
@@ -29,6 +33,10 @@ export class MutationDispatcher {
     private readonly itemLinks: ItemLinksService,
     private readonly knowledgeAttachments: KnowledgeAttachmentsService,
     private readonly bookingLinks: BookingLinksService,
+    private readonly captures: CapturesService,
+    private readonly recordings: RecordingsService,
+    private readonly dailyPlans: DailyPlansService,
+    private readonly agents: AgentsService,
   ) {}
 
   dispatchMutation(
@@ -77,6 +85,14 @@ export class MutationDispatcher {
         );
       case 'bookingLink':
         return this.bookingLinks.upsertBookingLink(transaction, userId, toWrite(mutation.fields));
+      case 'capture':
+        return this.captures.upsertCapture(transaction, userId, toWrite(mutation.fields));
+      case 'recording':
+        return this.recordings.upsertRecording(transaction, userId, toWrite(mutation.fields));
+      case 'dailyPlan':
+        return this.dailyPlans.upsertDailyPlan(transaction, userId, toWrite(mutation.fields));
+      case 'agent':
+        return this.agents.upsertAgent(transaction, userId, toWrite(mutation.fields));
     }
   }
 }

@@ -1,7 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { AccountRepository } from '../account/account.repository.js';
+import { AgentRunsRepository } from '../agents/agent-runs.repository.js';
+import { AgentsRepository } from '../agents/agents.repository.js';
 import { BookingLinksRepository } from '../booking/booking-links.repository.js';
 import { BookingsRepository } from '../booking/bookings.repository.js';
+import { CapturesRepository } from '../captures/captures.repository.js';
+import { DailyPlansRepository } from '../daily-plans/daily-plans.repository.js';
 import type { Queryable } from '../database/queryable.js';
 import type { EntityType } from '../domain/entity-types.js';
 import { EventsRepository } from '../events/events.repository.js';
@@ -14,6 +18,7 @@ import { MediaRepository } from '../media/media.repository.js';
 import { NoteVersionsRepository } from '../notes/note-versions.repository.js';
 import { NotesRepository } from '../notes/notes.repository.js';
 import { ProjectsRepository } from '../projects/projects.repository.js';
+import { RecordingsRepository } from '../recordings/recordings.repository.js';
 import { SharesRepository } from '../shares/shares.repository.js';
 import { TasksRepository } from '../tasks/tasks.repository.js';
 import { UsageService } from '../usage/usage.service.js';
@@ -46,6 +51,11 @@ export class RecordLoader {
     knowledgeAttachment: KnowledgeAttachmentsRepository,
     bookingLink: BookingLinksRepository,
     booking: BookingsRepository,
+    capture: CapturesRepository,
+    recording: RecordingsRepository,
+    dailyPlan: DailyPlansRepository,
+    agent: AgentsRepository,
+    agentRun: AgentRunsRepository,
   ) {
     this.sources = {
       user,
@@ -64,6 +74,11 @@ export class RecordLoader {
       knowledgeAttachment,
       bookingLink,
       booking,
+      capture,
+      recording,
+      dailyPlan,
+      agent,
+      agentRun,
     };
   }
 

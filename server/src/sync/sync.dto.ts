@@ -1,9 +1,13 @@
 import { z } from 'zod';
 import { userFieldsSchema, userSchema } from '../account/account.dto.js';
+import { agentRunSchema } from '../agents/agent-runs.dto.js';
+import { agentFieldsSchema, agentSchema } from '../agents/agents.dto.js';
 import { bookingLinkFieldsSchema, bookingLinkSchema } from '../booking/booking-links.dto.js';
 import { bookingSchema } from '../booking/bookings.dto.js';
+import { captureFieldsSchema, captureSchema } from '../captures/captures.dto.js';
 import { problemSchema } from '../common/problem.filter.js';
 import { idSchema, instantSchema } from '../common/schemas.js';
+import { dailyPlanFieldsSchema, dailyPlanSchema } from '../daily-plans/daily-plans.dto.js';
 import { ENTITY_TYPES, type EntityType } from '../domain/entity-types.js';
 import { MAX_MUTATIONS_PER_PUSH } from '../domain/limits.js';
 import { eventFieldsSchema, eventSchema } from '../events/events.dto.js';
@@ -25,6 +29,7 @@ import { mediaFieldsSchema, mediaSchema } from '../media/media.dto.js';
 import { noteVersionSchema } from '../notes/note-versions.dto.js';
 import { noteFieldsSchema, noteSchema } from '../notes/notes.dto.js';
 import { projectFieldsSchema, projectSchema } from '../projects/projects.dto.js';
+import { recordingFieldsSchema, recordingSchema } from '../recordings/recordings.dto.js';
 import { shareSchema } from '../shares/shares.dto.js';
 import { taskFieldsSchema, taskSchema } from '../tasks/tasks.dto.js';
 import { usageSchema } from '../usage/usage.dto.js';
@@ -48,6 +53,11 @@ const recordSchemas = {
   knowledgeAttachment: knowledgeAttachmentSchema,
   bookingLink: bookingLinkSchema,
   booking: bookingSchema,
+  capture: captureSchema,
+  recording: recordingSchema,
+  dailyPlan: dailyPlanSchema,
+  agent: agentSchema,
+  agentRun: agentRunSchema,
 } satisfies Record<EntityType, z.ZodType>;
 
 const recordSchema = z.union(Object.values(recordSchemas));
@@ -91,6 +101,19 @@ export const mutationSchema = z
       entityType: z.literal('bookingLink'),
       fields: bookingLinkFieldsSchema.partial(),
     }),
+    envelopeSchema.extend({
+      entityType: z.literal('capture'),
+      fields: captureFieldsSchema.partial(),
+    }),
+    envelopeSchema.extend({
+      entityType: z.literal('recording'),
+      fields: recordingFieldsSchema.partial(),
+    }),
+    envelopeSchema.extend({
+      entityType: z.literal('dailyPlan'),
+      fields: dailyPlanFieldsSchema.partial(),
+    }),
+    envelopeSchema.extend({ entityType: z.literal('agent'), fields: agentFieldsSchema.partial() }),
   ])
   .meta({ id: 'Mutation' });
 export type Mutation = z.infer<typeof mutationSchema>;

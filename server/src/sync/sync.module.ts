@@ -1,13 +1,17 @@
 import { Module } from '@nestjs/common';
 import { AccountModule } from '../account/account.module.js';
+import { AgentsModule } from '../agents/agents.module.js';
 import { AuthModule } from '../auth/auth.module.js';
 import { BookingModule } from '../booking/booking.module.js';
+import { CapturesModule } from '../captures/captures.module.js';
+import { DailyPlansModule } from '../daily-plans/daily-plans.module.js';
 import { EventsModule } from '../events/events.module.js';
 import { GoogleModule } from '../google/google.module.js';
 import { KnowledgeModule } from '../knowledge/knowledge.module.js';
 import { MediaModule } from '../media/media.module.js';
 import { NotesModule } from '../notes/notes.module.js';
 import { ProjectsModule } from '../projects/projects.module.js';
+import { RecordingsModule } from '../recordings/recordings.module.js';
 import { SharesModule } from '../shares/shares.module.js';
 import { TasksModule } from '../tasks/tasks.module.js';
 import { UsageModule } from '../usage/usage.module.js';
@@ -33,6 +37,10 @@ import { SyncRepository } from './sync.repository.js';
     GoogleModule,
     KnowledgeModule,
     BookingModule,
+    CapturesModule,
+    RecordingsModule,
+    DailyPlansModule,
+    AgentsModule,
   ],
   controllers: [SyncController],
   providers: [

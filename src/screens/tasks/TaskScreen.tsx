@@ -11,6 +11,7 @@ import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectRole } from '../../store/access';
 import { selectTask } from '../../store/tasks/taskSelectors';
+import { TaskAgentSection } from '../agents/TaskAgentSection';
 import { SubtasksSection } from './SubtasksSection';
 import { TaskFieldsCard } from './TaskFieldsCard';
 import { TaskTitleCard } from './TaskTitleCard';
@@ -35,6 +36,7 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactNod
       <ScreenScrollView>
         {!canEdit && <ViewOnlyBadge />}
         <TaskTitleCard task={task} canEdit={canEdit} />
+        <TaskAgentSection taskId={task.id} />
         <TaskFieldsCard task={task} role={role} />
         {task.parentTaskId === null && <SubtasksSection parent={task} canEdit={canEdit} />}
         {role === 'owner' && (

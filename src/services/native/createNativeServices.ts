@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { serverUrl as releaseServerUrl } from '../../../app.json';
 import type { Services } from '../Services';
 import { createNativeAudioPlayer } from './nativeAudioPlayer';
+import { createNativeAudioRecorder } from './nativeAudioRecorder';
 import { createNativeConnectivity } from './nativeConnectivity';
 import { nativeDeviceSettings } from './nativeDeviceSettings';
 import { createNativeFilePicker } from './nativeFilePicker';
@@ -39,6 +40,7 @@ export function createNativeServices(): Services {
     pushService: createNativePushService(),
     googleSignIn: createNativeGoogleSignIn(),
     audioPlayer: createNativeAudioPlayer(),
+    audioRecorder: createNativeAudioRecorder(),
     TimePicker: NativeTimePicker,
     PdfView: NativePdfView,
     VideoView: NativeVideoView,

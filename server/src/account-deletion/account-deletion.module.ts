@@ -1,0 +1,4 @@
+// SCAFFOLD
+import { Module } from '@nestjs/common';
+@Module({ providers: [], exports: [] })
+export class AccountDeletionModule {}

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const agents = { en: { title: 'Agents' }, ru: { title: 'Agents' }, es: { title: 'Agents' } };

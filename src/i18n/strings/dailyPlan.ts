@@ -1,0 +1,6 @@
+// SCAFFOLD
+export const dailyPlan = {
+  en: { title: 'DailyPlan' },
+  ru: { title: 'DailyPlan' },
+  es: { title: 'DailyPlan' },
+};

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const mcp = { en: { title: 'Mcp' }, ru: { title: 'Mcp' }, es: { title: 'Mcp' } };

@@ -1,0 +1,6 @@
+// SCAFFOLD
+export const nextSteps = {
+  en: { title: 'NextSteps' },
+  ru: { title: 'NextSteps' },
+  es: { title: 'NextSteps' },
+};

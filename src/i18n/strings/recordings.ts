@@ -1,0 +1,6 @@
+// SCAFFOLD
+export const recordings = {
+  en: { title: 'Recordings' },
+  ru: { title: 'Recordings' },
+  es: { title: 'Recordings' },
+};

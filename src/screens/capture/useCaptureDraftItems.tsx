@@ -1,0 +1,5 @@
+// SCAFFOLD
+import type { ListItem } from '../../components/screen/ScreenList';
+export function useCaptureDraftItems(): ListItem[] {
+  return [];
+}

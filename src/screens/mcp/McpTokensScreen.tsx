@@ -1,0 +1,5 @@
+// SCAFFOLD
+import type { ReactNode } from 'react';
+export function McpTokensScreen(): ReactNode {
+  return null;
+}

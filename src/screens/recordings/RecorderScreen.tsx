@@ -1,0 +1,5 @@
+// SCAFFOLD
+import type { ReactNode } from 'react';
+export function RecorderScreen(): ReactNode {
+  return null;
+}
