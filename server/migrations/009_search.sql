@@ -51,8 +51,7 @@ CREATE INDEX ON search_words USING gin (owner_id, word gin_trgm_ops) WITH (gin_p
 
 CREATE TABLE search_statistics (
   owner_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
-  chunk_count bigint NOT NULL,
-  word_count bigint NOT NULL
+  chunk_count bigint NOT NULL
 );
 
 -- Changed text that waits to be indexed. Writers only append, so they never wait for the job.

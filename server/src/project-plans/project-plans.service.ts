@@ -1,25 +1,30 @@
 import { Injectable } from '@nestjs/common';
 import { AccessService } from '../access/access.service.js';
-import { AccountService } from '../account/account.service.js';
+import { AiConsentService, type ConsentScope } from '../ai/ai-consent.service.js';
 import type { OptionalContext } from '../ai/ai-use-case.js';
 import { AiGateway } from '../ai/ai.gateway.js';
 import { getZonedDate } from '../common/zoned-time.js';
 import { Database } from '../database/database.js';
+import { KnowledgeAttachmentsRepository } from '../knowledge/knowledge-attachments.repository.js';
+import { SearchService } from '../search/search.service.js';
 import { TasksService } from '../tasks/tasks.service.js';
 import { projectPlanUseCase } from './project-plan.use-case.js';
 import type { ProjectPlan, ProjectPlanRequest } from './project-plans.dto.js';
 import { schedulePlan } from './schedule-plan.js';
 
 const MAX_EXISTING_TASK_COUNT = 200;
+const MAX_EXCERPT_COUNT = 8;
 
 @Injectable()
 export class ProjectPlansService {
   constructor(
     private readonly database: Database,
     private readonly aiGateway: AiGateway,
+    private readonly consentService: AiConsentService,
     private readonly accessService: AccessService,
-    private readonly accountService: AccountService,
     private readonly tasksService: TasksService,
+    private readonly attachmentsRepository: KnowledgeAttachmentsRepository,
+    private readonly searchService: SearchService,
   ) {}
 
   /** Returns a proposal and creates nothing. */
@@ -33,24 +38,41 @@ export class ProjectPlansService {
       userId,
       projectId ?? null,
     );
+    const consentScope: ConsentScope = { userId, ownerId, categories: ['tasks'] };
+    // Checked first, because finding excerpts sends the goal to the embedding model.
+    const { tz } = await this.consentService.requireConsent(this.database, consentScope);
     const result = await this.aiGateway.generateResult({
-      userId,
-      ownerId,
-      categories: ['tasks'],
+      ...consentScope,
       useCase: projectPlanUseCase,
       input: { goal },
-      optionalContext: projectId ? await this.loadProjectContext(userId, projectId) : [],
+      optionalContext: projectId ? await this.loadProjectContext(userId, projectId, goal) : [],
       signal,
     });
-    const { tz } = await this.accountService.getUser(userId);
     return schedulePlan(result, getZonedDate(new Date(), tz));
   }
 
-  private async loadProjectContext(userId: string, projectId: string): Promise<OptionalContext[]> {
+  private async loadProjectContext(
+    userId: string,
+    projectId: string,
+    goal: string,
+  ): Promise<OptionalContext[]> {
     const { items: tasks } = await this.tasksService.listTasks(userId, {
       projectId,
       limit: MAX_EXISTING_TASK_COUNT,
     });
-    return [{ name: 'existingTasks', category: 'tasks', items: tasks.map(task => task.title) }];
+    const baseIds = await this.attachmentsRepository.findAttachedBaseIds(
+      this.database,
+      userId,
+      'project',
+      projectId,
+    );
+    const hits = await this.searchService.searchBasesForModel(userId, baseIds, goal);
+    const excerpts = hits
+      .slice(0, MAX_EXCERPT_COUNT)
+      .map(({ result, text }) => ({ title: result.title, text }));
+    return [
+      { name: 'existingTasks', category: 'tasks', items: tasks.map(task => task.title) },
+      { name: 'knowledgeExcerpts', category: 'knowledge', items: excerpts },
+    ];
   }
 }

@@ -24,7 +24,6 @@ export interface StoredChunk extends Chunk {
 export interface ChunkVocabulary {
   ownerId: string;
   distinctWords: string[];
-  wordCount: number;
 }
 
 export const CHUNK_COLUMNS = `
@@ -87,7 +86,7 @@ export class ChunksRepository {
   deleteByIds(transaction: Transaction, ids: number[]): Promise<ChunkVocabulary[]> {
     return transaction.query(
       `DELETE FROM search_chunks WHERE id = ANY($1)
-       RETURNING owner_id AS "ownerId", to_json(tsvector_to_array(lexemes)) AS "distinctWords", word_count AS "wordCount"`,
+       RETURNING owner_id AS "ownerId", to_json(tsvector_to_array(lexemes)) AS "distinctWords"`,
       [ids],
     );
   }

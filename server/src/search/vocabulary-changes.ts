@@ -1,8 +1,7 @@
 import type { ChunkVocabulary } from './chunks.repository.js';
 
-export interface VocabularyDelta {
+interface VocabularyDelta {
   chunkCount: number;
-  wordCount: number;
   chunkCountByWord: Map<string, number>;
 }
 
@@ -18,15 +17,13 @@ export class VocabularyChanges {
     chunks.forEach(chunk => this.countChunk(chunk, -1));
   }
 
-  private countChunk({ ownerId, distinctWords, wordCount }: ChunkVocabulary, sign: 1 | -1): void {
+  private countChunk({ ownerId, distinctWords }: ChunkVocabulary, sign: 1 | -1): void {
     const delta = this.deltaByOwnerId.get(ownerId) ?? {
       chunkCount: 0,
-      wordCount: 0,
       chunkCountByWord: new Map<string, number>(),
     };
     this.deltaByOwnerId.set(ownerId, delta);
     delta.chunkCount += sign;
-    delta.wordCount += sign * wordCount;
     for (const word of distinctWords) {
       delta.chunkCountByWord.set(word, (delta.chunkCountByWord.get(word) ?? 0) + sign);
     }

@@ -1,16 +1,82 @@
 import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
 import type { VocabularyChanges } from './vocabulary-changes.js';
 
+export interface VocabularyWord {
+  word: string;
+  chunkCount: number;
+}
+
+export interface StemMatch {
+  word: string;
+  isStopWord: boolean;
+  /** The vocabulary's words with the same stem, including `word` itself. */
+  inflections: VocabularyWord[];
+}
+
+const MAX_FORMS_PER_KIND = 24;
+
+const WORD_COLUMNS = 'word, sum(chunk_count) AS "chunkCount"';
+
 @Injectable()
 export class VocabularyRepository {
+  async countChunks(database: Queryable, ownerIds: string[]): Promise<number> {
+    const { chunkCount } = await database.queryOne<{ chunkCount: number }>(
+      'SELECT coalesce(sum(chunk_count), 0)::bigint AS "chunkCount" FROM search_statistics WHERE owner_id = ANY($1)',
+      [ownerIds],
+    );
+    return chunkCount;
+  }
+
+  findByStems(database: Queryable, ownerIds: string[], words: string[]): Promise<StemMatch[]> {
+    // A stock dictionary returns no lexeme for a stop word.
+    return database.query(
+      `WITH query AS MATERIALIZED (SELECT word, get_word_stems(word) AS stems FROM unnest($2::text[]) AS word)
+       SELECT word,
+         '{}' IN (ts_lexize('english_stem', word), ts_lexize('spanish_stem', word), ts_lexize('russian_stem', word)) AS "isStopWord",
+         (SELECT coalesce(json_agg(inflection), '[]') FROM (
+            SELECT ${WORD_COLUMNS} FROM search_words WHERE owner_id = ANY($1) AND stems && query.stems
+            GROUP BY word ORDER BY word = query.word DESC, "chunkCount" DESC, word LIMIT $3
+          ) AS inflection) AS inflections
+       FROM query`,
+      [ownerIds, words, MAX_FORMS_PER_KIND],
+    );
+  }
+
+  findByPrefix(database: Queryable, ownerIds: string[], prefix: string): Promise<VocabularyWord[]> {
+    return database.query(
+      `SELECT ${WORD_COLUMNS} FROM search_words WHERE owner_id = ANY($1) AND starts_with(word, $2)
+       GROUP BY word ORDER BY "chunkCount" DESC, word LIMIT $3`,
+      [ownerIds, prefix, MAX_FORMS_PER_KIND],
+    );
+  }
+
+  /** Returns the `variants` that the vocabulary has, then the words that share most trigrams with `word`. */
+  findSimilar(
+    database: Queryable,
+    ownerIds: string[],
+    word: string,
+    variants: string[],
+  ): Promise<(VocabularyWord & { similarity: number })[]> {
+    return database.query(
+      `(SELECT ${WORD_COLUMNS}, 1::real AS similarity FROM search_words
+        WHERE owner_id = ANY($1) AND word IN (SELECT unnest($3::text[])) GROUP BY word)
+       UNION ALL
+       (SELECT ${WORD_COLUMNS}, similarity(word, $2) FROM search_words
+        WHERE owner_id = ANY($1) AND word % $2 GROUP BY word)
+       ORDER BY similarity DESC, "chunkCount" DESC, word LIMIT $4`,
+      [ownerIds, word, variants, MAX_FORMS_PER_KIND],
+    );
+  }
+
   /** Locks the owners' vocabularies until the transaction ends. */
   async applyChanges(
     transaction: Transaction,
     { deltaByOwnerId }: VocabularyChanges,
   ): Promise<void> {
     await transaction.lockKeys([...deltaByOwnerId.keys()].map(ownerId => `vocabulary:${ownerId}`));
-    for (const [ownerId, { chunkCount, wordCount, chunkCountByWord }] of deltaByOwnerId) {
+    for (const [ownerId, { chunkCount, chunkCountByWord }] of deltaByOwnerId) {
       await transaction.query(
         `MERGE INTO search_words
          USING (SELECT * FROM unnest($2::text[], $3::integer[]) AS change (word, delta) WHERE delta <> 0) AS change
@@ -21,10 +87,9 @@ export class VocabularyRepository {
         [ownerId, [...chunkCountByWord.keys()], [...chunkCountByWord.values()]],
       );
       await transaction.query(
-        `INSERT INTO search_statistics AS totals VALUES ($1, $2, $3)
-         ON CONFLICT (owner_id) DO UPDATE
-         SET chunk_count = totals.chunk_count + $2, word_count = totals.word_count + $3`,
-        [ownerId, chunkCount, wordCount],
+        `INSERT INTO search_statistics VALUES ($1, $2)
+         ON CONFLICT (owner_id) DO UPDATE SET chunk_count = search_statistics.chunk_count + $2`,
+        [ownerId, chunkCount],
       );
     }
   }
