@@ -7,6 +7,10 @@ declare const apiUrl: string;
 
 // The bottom sheet calls this on blur; react-native-web has it only under its former name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+// A phone's TextInput has setSelection; react-native-web exposes the DOM element, which lacks it.
+Object.assign(HTMLTextAreaElement.prototype, {
+  setSelection: HTMLTextAreaElement.prototype.setSelectionRange,
+});
 
 const services = createBrowserServices(apiUrl);
 // Browser tests reach the fakes through this.

@@ -27,3 +27,10 @@ CREATE TABLE note_versions (
   UNIQUE (note_id, version_id)
 );
 CREATE INDEX ON note_versions (created_at);
+
+-- Every image that a note has ever contained. Its editors may add these again, as an undo does.
+CREATE TABLE note_images (
+  note_id uuid NOT NULL REFERENCES notes ON DELETE CASCADE,
+  media_id uuid NOT NULL,
+  PRIMARY KEY (note_id, media_id)
+);

@@ -11,6 +11,7 @@ export type KnowledgeItem = Schemas['KnowledgeItem'];
 export type Media = Schemas['Media'];
 export type Mutation = Schemas['Mutation'];
 export type Note = Schemas['Note'];
+export type NoteBlock = Schemas['NoteBlock'];
 export type NoteVersion = Schemas['NoteVersion'];
 export type Project = Schemas['Project'];
 export type Share = Schemas['Share'];

@@ -1,3 +1,4 @@
+import { applyVersionRestore } from './notes/applyVersionRestore';
 import { type EntityRecord, type Tables, TablesDraft } from './records';
 import { applyTaskEffects } from './tasks/applyTaskEffects';
 import type { PendingMutation } from './workspaceStore';
@@ -13,6 +14,9 @@ export function applyMutation(
   const previousRecord = draft.tables[entityType].get(entityId);
   if (!previousRecord && mutation.isUpdate) {
     return;
+  }
+  if (mutation.entityType === 'note') {
+    applyVersionRestore(draft, mutation);
   }
   const baseRecord = previousRecord ?? {
     id: entityId,

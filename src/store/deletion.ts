@@ -1,4 +1,5 @@
 import { compareStrings } from '../domain/collections';
+import { isNoteEmpty } from '../domain/notes/blocks';
 import { memoizeLatest } from './memoizeLatest';
 import { buildUpdate, enqueueChanges } from './mutations';
 import type { Tables } from './records';
@@ -25,10 +26,15 @@ export interface DeletedRecord {
   deletedAt: string;
 }
 
+function isDiscardedNote(records: Tables, id: string): boolean {
+  const note = records.note.get(id);
+  return note !== undefined && isNoteEmpty(note);
+}
+
 const listDeletedRecords = memoizeLatest((records: Tables, userId: string): DeletedRecord[] =>
   RESTORABLE_TYPES.flatMap(entityType =>
     [...records[entityType].values()].flatMap(record =>
-      record.deletedAt !== null && record.ownerId === userId
+      record.deletedAt !== null && record.ownerId === userId && !isDiscardedNote(records, record.id)
         ? [
             {
               entityType,

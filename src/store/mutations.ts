@@ -70,10 +70,11 @@ export function enqueueChanges(store: WorkspaceStore, changes: RecordChange[]): 
       localFields: change.localFields,
       isCollapsible: change.isAutosave ?? false,
     };
-    applyMutation(draft, pending, userId);
     if (last && canCollapse(last, pending)) {
       queue.pop();
+      pending.mutation = collapseMutations(last.mutation, pending.mutation);
     }
+    applyMutation(draft, pending, userId);
     queue.push(pending);
   }
   store.setState({ records: draft.tables, pendingMutations: queue });
@@ -109,4 +110,13 @@ function canCollapse(earlier: PendingMutation, later: PendingMutation): boolean 
     earlier.mutation.entityId === later.mutation.entityId &&
     Object.keys(earlier.mutation.fields).every(name => name in later.mutation.fields)
   );
+}
+
+function collapseMutations(earlier: Mutation, later: Mutation): Mutation {
+  if (earlier.entityType !== 'note' || later.entityType !== 'note' || !earlier.fields.blocks) {
+    return later;
+  }
+  // The server never receives `earlier`, so it would treat a write based on that version as a conflict.
+  const { versionId, baseVersionId } = earlier.fields;
+  return { ...later, fields: { ...later.fields, versionId, baseVersionId } };
 }

@@ -4,6 +4,9 @@ export const MAX_NOTE_BLOCK_COUNT = 2000;
 export const MAX_NOTE_KB = 500;
 export const NOTE_VERSION_RETENTION_DAYS = 30;
 
+// Node and Hermes both provide it, but React Native's types do not declare it.
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+
 interface BlockContent {
   type: (typeof NOTE_BLOCK_TYPES)[number];
   text?: string;
@@ -21,16 +24,21 @@ export function findExceededLimit(blocks: readonly BlockContent[]): NoteLimit | 
   return byteCount > MAX_NOTE_KB * 1024 ? 'size' : undefined;
 }
 
-/** Compares everything except block ids. */
+/** A string that is equal for two blocks that differ at most in their ids. */
+export function serializeBlockContent({
+  type,
+  text = '',
+  checked = false,
+  imageId,
+}: BlockContent): string {
+  return JSON.stringify([type, text, checked, imageId]);
+}
+
 export function hasSameContent(
   left: readonly BlockContent[],
   right: readonly BlockContent[],
 ): boolean {
-  const serializeBlocks = (blocks: readonly BlockContent[]): string =>
-    JSON.stringify(
-      blocks.map(({ type, text = '', checked = false, imageId }) => [type, text, checked, imageId]),
-    );
-  return serializeBlocks(left) === serializeBlocks(right);
+  return left.map(serializeBlockContent).join() === right.map(serializeBlockContent).join();
 }
 
 export function listImageIds(blocks: readonly BlockContent[]): string[] {

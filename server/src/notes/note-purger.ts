@@ -5,6 +5,7 @@ import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
 import { NOTE_VERSION_RETENTION_DAYS } from '../domain/note-content.js';
 import { OnSchedule } from '../jobs/job.js';
+import { MediaService } from '../media/media.service.js';
 import { ProjectsPurgingEvent } from '../projects/projects.events.js';
 import { getPurgeCutoff, type PurgedRecord, recordPurge } from '../records/tombstones.js';
 import { NoteVersionsRepository } from './note-versions.repository.js';
@@ -18,6 +19,7 @@ export class NotePurger {
     private readonly database: Database,
     private readonly repository: NotesRepository,
     private readonly versionsRepository: NoteVersionsRepository,
+    private readonly mediaService: MediaService,
     private readonly domainEvents: DomainEvents,
   ) {}
 
@@ -35,9 +37,8 @@ export class NotePurger {
   purgeExpiredVersions(): Promise<void> {
     const cutoff = subDays(new Date(), NOTE_VERSION_RETENTION_DAYS);
     return this.database.runTransaction(async transaction =>
-      recordPurge(
+      this.recordVersionPurge(
         transaction,
-        'noteVersion',
         await this.versionsRepository.purgeCreatedBefore(transaction, cutoff),
       ),
     );
@@ -58,8 +59,18 @@ export class NotePurger {
     const noteIds = notes.map(note => note.id);
     await this.domainEvents.publishEvent(transaction, new NotesPurgingEvent(noteIds));
     const versions = await this.versionsRepository.purgeByNoteIds(transaction, noteIds);
-    await recordPurge(transaction, 'noteVersion', versions);
+    await this.recordVersionPurge(transaction, versions);
     await this.repository.deleteByIds(transaction, noteIds);
+    await this.mediaService.releaseReferences(transaction, 'note', noteIds);
     await recordPurge(transaction, 'note', notes);
+  }
+
+  private async recordVersionPurge(
+    transaction: Transaction,
+    versions: PurgedRecord[],
+  ): Promise<void> {
+    const versionIds = versions.map(version => version.id);
+    await this.mediaService.releaseReferences(transaction, 'noteVersion', versionIds);
+    await recordPurge(transaction, 'noteVersion', versions);
   }
 }

@@ -1,9 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { DomainEvents } from '../common/domain-events.js';
 import type { Transaction } from '../database/transaction.js';
+import { listImageIds } from '../domain/note-content.js';
+import type { MediaReferrer } from '../media/media-references.repository.js';
+import { MediaService } from '../media/media.service.js';
 import type { NoteMerge } from './merge-note.js';
 import { NoteVersionsRepository } from './note-versions.repository.js';
-import type { Note } from './notes.dto.js';
+import type { Note, NoteBlock } from './notes.dto.js';
 import { NoteSavedEvent } from './notes.events.js';
 import { NotesRepository } from './notes.repository.js';
 
@@ -15,12 +18,13 @@ interface NoteWriteContext {
   memberIds: string[];
 }
 
-/** Saves a validated note together with its effects on the note's overridden versions. */
+/** Saves a validated note together with its effects on overridden versions and on image references. */
 @Injectable()
 export class NoteWriter {
   constructor(
     private readonly repository: NotesRepository,
     private readonly versionsRepository: NoteVersionsRepository,
+    private readonly mediaService: MediaService,
     private readonly domainEvents: DomainEvents,
   ) {}
 
@@ -32,6 +36,12 @@ export class NoteWriter {
     const { transaction, actorId } = context;
     const { note } = merge;
     await this.repository.saveNote(transaction, note);
+    await this.referenceImages(
+      context,
+      note,
+      { entityType: 'note', entityId: note.id },
+      note.blocks,
+    );
     transaction.recordRemoval('note', note.id, context.previousMemberIds);
     transaction.recordChange('note', note.id, context.memberIds);
     if (previousNote && note.projectId !== previousNote.projectId) {
@@ -53,13 +63,15 @@ export class NoteWriter {
   }
 
   private async updateVersions(
-    { transaction, memberIds }: NoteWriteContext,
+    context: NoteWriteContext,
     { note, supersededVersionId, overriddenVersion }: NoteMerge,
   ): Promise<void> {
+    const { transaction, memberIds } = context;
     const supersededVersion =
       supersededVersionId &&
       (await this.versionsRepository.deleteVersion(transaction, note.id, supersededVersionId));
     if (supersededVersion) {
+      await this.mediaService.releaseReferences(transaction, 'noteVersion', [supersededVersion.id]);
       transaction.recordRemoval('noteVersion', supersededVersion.id, memberIds);
     }
     if (overriddenVersion) {
@@ -68,7 +80,31 @@ export class NoteWriter {
         note.id,
         overriddenVersion,
       );
+      await this.referenceImages(
+        context,
+        note,
+        { entityType: 'noteVersion', entityId: id },
+        overriddenVersion.blocks,
+      );
       transaction.recordChange('noteVersion', id, memberIds);
     }
+  }
+
+  /** Throws `not_found` for an image that is new to the note and that the actor cannot read. */
+  private async referenceImages(
+    { transaction, actorId }: NoteWriteContext,
+    note: Note,
+    referrer: Omit<MediaReferrer, 'ownerId'>,
+    blocks: NoteBlock[],
+  ): Promise<void> {
+    const imageIds = listImageIds(blocks);
+    const authorizedIds = await this.repository.recordImageIds(transaction, note.id, imageIds);
+    await this.mediaService.replaceReferences(
+      transaction,
+      actorId,
+      { ...referrer, ownerId: note.ownerId },
+      imageIds,
+      authorizedIds,
+    );
   }
 }

@@ -88,6 +88,21 @@ export class NotesRepository {
     );
   }
 
+  /** Records that the note contains `imageIds`, and returns those that it has contained before. */
+  async recordImageIds(
+    transaction: Transaction,
+    noteId: string,
+    imageIds: string[],
+  ): Promise<string[]> {
+    const addedImages = await transaction.query<{ id: string }>(
+      `INSERT INTO note_images (note_id, media_id) SELECT $1::uuid, unnest($2::uuid[])
+       ON CONFLICT DO NOTHING RETURNING media_id AS id`,
+      [noteId, imageIds],
+    );
+    const addedIds = new Set(addedImages.map(image => image.id));
+    return imageIds.filter(id => !addedIds.has(id));
+  }
+
   async deleteByIds(transaction: Transaction, ids: string[]): Promise<void> {
     await transaction.query('DELETE FROM notes WHERE id = ANY($1)', [ids]);
   }

@@ -11,10 +11,10 @@ const CARET_CLEARANCE = SIZES.button + 40;
 export function KeyboardScrollView(props: ScrollViewProps): ReactNode {
   return (
     <KeyboardAwareScrollView
+      keyboardDismissMode="on-drag"
       {...props}
       bottomOffset={CARET_CLEARANCE}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
     />
   );
 }

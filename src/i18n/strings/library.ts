@@ -1,6 +1,5 @@
-// SCAFFOLD
 export const library = {
   en: { title: 'Library' },
-  ru: { title: 'Library' },
-  es: { title: 'Library' },
+  ru: { title: 'Библиотека' },
+  es: { title: 'Biblioteca' },
 };

@@ -1,11 +1,16 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Project } from '../../api/types';
 import { MissingRecordScreen } from '../../components/screen/MissingRecordScreen';
 import { Screen } from '../../components/screen/Screen';
+import { useSectionItems } from '../../components/screen/useSectionItems';
 import { useSelector } from '../../context/WorkspaceProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectRole } from '../../store/access';
 import { selectProject } from '../../store/projects/projectSelectors';
+import { selectOrderedOpenTasks } from '../../store/tasks/taskSelectors';
+import { useProjectNotesSection } from '../notes/noteSections';
+import { useShareAction } from '../sharing/useShareAction';
 import { SyncedList } from '../sync/SyncedList';
 import { ProjectSummary } from './ProjectSummary';
 import { useProjectMenuActions } from './useProjectMenuActions';
@@ -27,15 +32,24 @@ function ProjectContent({
   project: Project;
   highlightedTaskId?: string;
 }): ReactNode {
+  const { t } = useTranslation();
   const role = useSelector(state => selectRole(state, project));
+  const canEdit = role !== 'viewer';
+  const shareAction = useShareAction('project', project.id);
   const menuActions = useProjectMenuActions(project, role);
-  const taskItems = useProjectTaskItems(project.id, role !== 'viewer', highlightedTaskId);
+  const taskItems = useProjectTaskItems(project.id, canEdit, highlightedTaskId);
+  const openTaskCount = useSelector(state => selectOrderedOpenTasks(state, project.id).length);
+  const notesSection = useProjectNotesSection(project.id, canEdit);
+  const sectionItems = useSectionItems([
+    { key: 'tasks', label: t('projects.tasks'), count: openTaskCount, items: taskItems },
+    notesSection,
+  ]);
   return (
-    <Screen actions={menuActions}>
+    <Screen actions={[shareAction, ...menuActions]}>
       <SyncedList
         items={[
           { key: 'summary', element: <ProjectSummary project={project} role={role} /> },
-          ...taskItems,
+          ...sectionItems,
         ]}
       />
     </Screen>
