@@ -38,11 +38,28 @@ export class JobRunner implements OnModuleDestroy {
 
   /** Runs the jobs that are due, one at a time, and returns when none is left. */
   async runDueJobs(): Promise<void> {
-    await runOnce(this.buildOptions());
+    const startedAt = new Date();
+    // graphile-worker releases a job and its queue without awaiting, so one run can end early.
+    do {
+      await runOnce(this.buildOptions());
+    } while (await this.hasUnfinishedJobs(startedAt));
   }
 
   async onModuleDestroy(): Promise<void> {
     await this.runner?.stop();
+  }
+
+  /** Ignores jobs that another worker locked before `startedAt`, and the jobs queued behind them. */
+  private async hasUnfinishedJobs(startedAt: Date): Promise<boolean> {
+    const jobs = await this.database.query(
+      `SELECT 1 FROM graphile_worker.jobs AS job
+       WHERE locked_at >= $1 OR (
+         locked_at IS NULL AND run_at <= now() AND attempts < max_attempts
+         AND NOT EXISTS (SELECT FROM graphile_worker.jobs WHERE queue_name = job.queue_name AND locked_at < $1))
+       LIMIT 1`,
+      [startedAt],
+    );
+    return jobs.length > 0;
   }
 
   private findHandlers(): DecoratedMethod<JobHandlerMetadata>[] {
