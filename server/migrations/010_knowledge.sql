@@ -28,7 +28,7 @@ CREATE TABLE knowledge_items (
   title text NOT NULL,
   media_id uuid,
   url text,
-  note_id uuid,
+  note_id uuid REFERENCES notes ON DELETE CASCADE,
   index_status text NOT NULL CHECK (index_status IN ('pending', 'ready', 'failed')),
   index_reason text,
   mime text,
@@ -90,7 +90,11 @@ CREATE INDEX ON knowledge_attachments (base_id);
 CREATE INDEX ON knowledge_attachments (target_id);
 CREATE INDEX ON knowledge_attachments (deleted_at) WHERE deleted_at IS NOT NULL;
 
+-- An item is hidden while it, its base, its note or the note's project is deleted.
 CREATE VIEW live_knowledge_items AS
 SELECT item.* FROM knowledge_items item
 JOIN knowledge_bases base ON base.id = item.base_id
-WHERE item.deleted_at IS NULL AND base.deleted_at IS NULL;
+LEFT JOIN notes note ON note.id = item.note_id
+LEFT JOIN projects project ON project.id = note.project_id
+WHERE item.deleted_at IS NULL AND base.deleted_at IS NULL
+  AND note.deleted_at IS NULL AND project.deleted_at IS NULL;

@@ -1,4 +1,16 @@
-// SCAFFOLD
 import { Module } from '@nestjs/common';
-@Module({ providers: [], exports: [] })
+import { AiModule } from '../ai/ai.module.js';
+import { KnowledgeModule } from '../knowledge/knowledge.module.js';
+import { MediaModule } from '../media/media.module.js';
+import { NotesModule } from '../notes/notes.module.js';
+import { SearchIndexModule } from '../search/search-index.module.js';
+import { ExtractionPool } from './extraction-pool.js';
+import { IndexingListener } from './indexing-listener.js';
+import { IndexingService } from './indexing.service.js';
+import { ItemExtractor } from './item-extractor.js';
+
+@Module({
+  imports: [AiModule, KnowledgeModule, MediaModule, NotesModule, SearchIndexModule],
+  providers: [IndexingService, IndexingListener, ItemExtractor, ExtractionPool],
+})
 export class IndexingModule {}

@@ -16,7 +16,7 @@ import {
 import { getPurgeCutoff, recordPurge } from '../records/tombstones.js';
 import type { KnowledgeBase, KnowledgeBaseFields } from './knowledge-bases.dto.js';
 import { KnowledgeBasesRepository } from './knowledge-bases.repository.js';
-import { KnowledgeBasesPurgingEvent } from './knowledge.events.js';
+import { KnowledgeBaseRestoredEvent, KnowledgeBasesPurgingEvent } from './knowledge.events.js';
 
 @Injectable()
 export class KnowledgeBasesService {
@@ -52,6 +52,9 @@ export class KnowledgeBasesService {
     this.accessService.requireOwner(userId, base);
     await this.repository.saveBase(transaction, base);
     transaction.recordChange('knowledgeBase', base.id, [userId]);
+    if (previousBase?.deletedAt && base.deletedAt === null) {
+      await this.domainEvents.publishEvent(transaction, new KnowledgeBaseRestoredEvent(base.id));
+    }
     return omitFieldStamps(base);
   }
 

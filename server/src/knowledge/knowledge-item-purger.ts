@@ -3,6 +3,8 @@ import { DomainEvents, OnDomainEvent } from '../common/domain-events.js';
 import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
 import { OnSchedule } from '../jobs/job.js';
+import { MediaService } from '../media/media.service.js';
+import { NotesPurgingEvent } from '../notes/notes.events.js';
 import { getPurgeCutoff, recordPurge } from '../records/tombstones.js';
 import type { KnowledgeItem } from './knowledge-items.dto.js';
 import { KnowledgeItemsRepository } from './knowledge-items.repository.js';
@@ -14,6 +16,7 @@ export class KnowledgeItemPurger {
   constructor(
     private readonly database: Database,
     private readonly repository: KnowledgeItemsRepository,
+    private readonly mediaService: MediaService,
     private readonly domainEvents: DomainEvents,
   ) {}
 
@@ -35,9 +38,15 @@ export class KnowledgeItemPurger {
     await this.purgeItems(transaction, await this.repository.lockByBaseIds(transaction, baseIds));
   }
 
-  private async purgeItems(transaction: Transaction, items: KnowledgeItem[]): Promise<void> {
+  @OnDomainEvent(NotesPurgingEvent)
+  async purgeNoteItems(transaction: Transaction, { noteIds }: NotesPurgingEvent): Promise<void> {
+    await this.purgeItems(transaction, await this.repository.lockByNoteIds(transaction, noteIds));
+  }
+
+  async purgeItems(transaction: Transaction, items: KnowledgeItem[]): Promise<void> {
     const itemIds = items.map(item => item.id);
     await this.domainEvents.publishEvent(transaction, new KnowledgeItemsPurgingEvent(itemIds));
+    await this.mediaService.releaseReferences(transaction, 'knowledgeItem', itemIds);
     await this.repository.deleteByIds(transaction, itemIds);
     await recordPurge(transaction, 'knowledgeItem', items);
   }

@@ -1,7 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
-import type { IndexReason } from '../domain/knowledge.js';
 import type { Stored } from '../records/merge-fields.js';
 import type { KnowledgeItem, KnowledgeItemQuery } from './knowledge-items.dto.js';
 
@@ -64,14 +63,12 @@ export class KnowledgeItemsRepository {
     ]);
   }
 
-  lockByIndexReason(
-    transaction: Transaction,
-    ownerId: string,
-    reason: IndexReason,
-  ): Promise<StoredItem[]> {
+  /** Includes pending items, whose running job may already have found that consent is missing. */
+  lockUntranscribed(transaction: Transaction, ownerId: string): Promise<StoredItem[]> {
     return transaction.query(
-      `${SELECT_STORED_ITEMS} WHERE owner_id = $1 AND index_reason = $2 FOR UPDATE`,
-      [ownerId, reason],
+      `${SELECT_STORED_ITEMS}
+       WHERE owner_id = $1 AND (index_reason = 'ai_consent_required' OR index_status = 'pending') FOR UPDATE`,
+      [ownerId],
     );
   }
 

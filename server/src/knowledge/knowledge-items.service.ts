@@ -6,6 +6,8 @@ import { buildPage, type Page } from '../common/pagination.js';
 import { Database } from '../database/database.js';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
+import { MediaService } from '../media/media.service.js';
+import { NotesRepository } from '../notes/notes.repository.js';
 import { mergeFields, omitFieldStamps } from '../records/merge-fields.js';
 import { changesField, lockWriteTarget, type RecordWrite } from '../records/record-write.js';
 import { buildNewItem, SOURCE_FIELD_NAMES } from './build-new-item.js';
@@ -28,6 +30,8 @@ export class KnowledgeItemsService {
     private readonly repository: KnowledgeItemsRepository,
     private readonly sectionsRepository: ItemSectionsRepository,
     private readonly basesService: KnowledgeBasesService,
+    private readonly notesRepository: NotesRepository,
+    private readonly mediaService: MediaService,
     private readonly accessService: AccessService,
     private readonly domainEvents: DomainEvents,
   ) {}
@@ -71,7 +75,9 @@ export class KnowledgeItemsService {
     write: RecordWrite<KnowledgeItemFields>,
   ): Promise<KnowledgeItem> {
     const previousItem = await lockWriteTarget(transaction, this.repository, write);
-    const item = previousItem ? mergeFields(previousItem, write) : buildNewItem(write, userId);
+    const item = previousItem
+      ? mergeFields(previousItem, write)
+      : await this.referenceSource(transaction, buildNewItem(write, userId));
     this.accessService.requireOwner(userId, item);
     if (previousItem && changesField(write, previousItem, ['type', ...SOURCE_FIELD_NAMES])) {
       throw new ApiError('validation_failed', 'type, mediaId, url and noteId are immutable');
@@ -93,7 +99,8 @@ export class KnowledgeItemsService {
       userId,
       await this.repository.lockById(transaction, id),
     );
-    return item.indexReason === null ? omitFieldStamps(item) : this.markPending(transaction, item);
+    const isSearchable = item.indexStatus === 'ready' && item.indexReason === null;
+    return isSearchable ? omitFieldStamps(item) : this.markPending(transaction, item);
   }
 
   markPending(transaction: Transaction, item: StoredItem): Promise<KnowledgeItem> {
@@ -113,5 +120,29 @@ export class KnowledgeItemsService {
       new KnowledgeItemSavedEvent(item, previousItem),
     );
     return omitFieldStamps(item);
+  }
+
+  /** Requires that a new item's owner also owns its note or file. Returns the item with the file's `mime`. */
+  private async referenceSource(transaction: Transaction, item: StoredItem): Promise<StoredItem> {
+    const { id, ownerId, noteId, mediaId } = item;
+    if (noteId !== null) {
+      // The lock keeps the note from moving to another owner before the item is committed.
+      await this.notesRepository.lockById(transaction, noteId);
+      this.accessService.requireOwner(
+        ownerId,
+        await this.notesRepository.findLiveById(transaction, noteId),
+      );
+    }
+    if (mediaId === null) {
+      return item;
+    }
+    await this.mediaService.replaceReferences(
+      transaction,
+      ownerId,
+      { entityType: 'knowledgeItem', entityId: id, ownerId },
+      [mediaId],
+    );
+    const media = await this.mediaService.requireMedia(transaction, ownerId, mediaId);
+    return { ...item, mime: this.accessService.requireOwner(ownerId, media).mime };
   }
 }

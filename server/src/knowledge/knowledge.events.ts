@@ -9,6 +9,10 @@ export class KnowledgeItemSavedEvent {
   ) {}
 }
 
+export class KnowledgeBaseRestoredEvent {
+  constructor(readonly baseId: string) {}
+}
+
 /** Published before the bases' rows are deleted, so that handlers can purge their records. */
 export class KnowledgeBasesPurgingEvent {
   constructor(readonly baseIds: string[]) {}

@@ -1,9 +1,12 @@
 import { Module } from '@nestjs/common';
 import { AccessModule } from '../access/access.module.js';
+import { MediaModule } from '../media/media.module.js';
+import { NotesModule } from '../notes/notes.module.js';
 import { ItemLinksController } from './item-links.controller.js';
 import { ItemLinksRepository } from './item-links.repository.js';
 import { ItemLinksService } from './item-links.service.js';
 import { ItemSectionsRepository } from './item-sections.repository.js';
+import { ItemSourceListener } from './item-source-listener.js';
 import { KnowledgeAttachmentsController } from './knowledge-attachments.controller.js';
 import { KnowledgeAttachmentsRepository } from './knowledge-attachments.repository.js';
 import { KnowledgeAttachmentsService } from './knowledge-attachments.service.js';
@@ -28,14 +31,14 @@ const EXPORTED_PROVIDERS = [
 ];
 
 @Module({
-  imports: [AccessModule],
+  imports: [AccessModule, MediaModule, NotesModule],
   controllers: [
     KnowledgeBasesController,
     KnowledgeItemsController,
     ItemLinksController,
     KnowledgeAttachmentsController,
   ],
-  providers: [...EXPORTED_PROVIDERS, KnowledgeItemPurger],
+  providers: [...EXPORTED_PROVIDERS, KnowledgeItemPurger, ItemSourceListener],
   exports: EXPORTED_PROVIDERS,
 })
 export class KnowledgeModule {}
