@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { dateSchema, timeZoneSchema } from '../../common/schemas.js';
+
+/** An invalid value falls back to its default, so that an edited URL still opens the page. */
+export const linkPageQuerySchema = z.object({
+  date: dateSchema.optional().catch(undefined),
+  tz: timeZoneSchema.optional().catch(undefined),
+});
+export type LinkPageQuery = z.infer<typeof linkPageQuerySchema>;
+
+/** The form as typed. It is validated later, so that an error page can repeat the input. */
+export const bookingFormSchema = linkPageQuerySchema.extend({
+  start: z.string().catch(''),
+  guestName: z.string().catch(''),
+  guestContact: z.string().catch(''),
+});
+export type BookingForm = z.infer<typeof bookingFormSchema>;
