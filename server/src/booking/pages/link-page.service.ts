@@ -45,21 +45,28 @@ export class LinkPageService {
     const link = await this.linksService.getLinkBySlug(this.database, slug);
     const owner = await this.accountService.getUser(link.ownerId);
     const firstSlot = await this.availabilityService.findFirstSlot(link);
-    const status = error && STATUS_BY_ERROR_CODE[error.code];
-    const data = {
-      ownerName: owner.name,
-      title: link.title,
-      durationMin: link.durationMin,
-      path: getUrlPath(link.url),
-      maxLengths: { guestName: MAX_NAME_LENGTH, guestContact: MAX_CONTACT_LENGTH },
-      form,
-      error,
-    };
-    if (!firstSlot) {
-      return { template: 'message', status, data: { ...data, state: getClosedState(link) } };
+    const heading = { ownerName: owner.name, title: link.title, durationMin: link.durationMin };
+    // A failed submission shows the form even without slots, so that the guest's input stays.
+    if (!firstSlot && !error) {
+      return { template: 'message', data: { ...heading, state: getClosedState(link) } };
     }
-    const picker = await this.buildPicker(link, firstSlot, form, guest.languageTag);
-    return { template: 'link', status, data: { ...data, picker } };
+    return {
+      template: 'link',
+      status: error && STATUS_BY_ERROR_CODE[error.code],
+      data: {
+        ...heading,
+        path: getUrlPath(link.url),
+        picker: await this.buildPicker(
+          link,
+          firstSlot ?? getLatestStart(link),
+          form,
+          guest.languageTag,
+        ),
+        maxLengths: { guestName: MAX_NAME_LENGTH, guestContact: MAX_CONTACT_LENGTH },
+        form,
+        error,
+      },
+    };
   }
 
   /** Returns the confirmation, or the page with the error and the guest's input. */

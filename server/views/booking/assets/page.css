@@ -174,6 +174,7 @@ small {
   gap: 6px;
   padding: 36px 20px;
   text-align: center;
+  text-wrap: balance;
 }
 header.status {
   padding-bottom: 12px;
