@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -14,6 +15,9 @@ const IGNORED_WARNINGS = /scrollable node handle|Dependencies should only be use
 const printWarning = console.warn;
 console.warn = (...parameters) =>
   IGNORED_WARNINGS.test(parameters[0]) || printWarning(...parameters);
+
+// The preset's TextInput mock lacks this method.
+TextInput.prototype.setSelection = jest.fn();
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
