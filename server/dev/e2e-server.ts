@@ -4,6 +4,7 @@ import express from 'express';
 import { startWorker } from '../src/bootstrap.js';
 import { Database } from '../src/database/database.js';
 import { UsageService } from '../src/usage/usage.service.js';
+import { createGoogleControlRouter } from './fake-google/control-routes.js';
 import { listenOnLoopback } from './loopback.js';
 import { SeedClient } from './seed/seed-client.js';
 import { seedDemoWorkspace } from './seed/seed-demo-workspace.js';
@@ -48,6 +49,8 @@ control.post('/usage', async (request, response) => {
       ),
   );
 });
+
+control.use('/google', createGoogleControlRouter(server.fakes.google));
 
 process.send?.({
   apiUrl: server.url,

@@ -1,12 +1,13 @@
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { Router } from 'express';
+import { addDemoEvents } from './fake-google/add-demo-events.js';
 import type { Fakes } from './fakes.js';
 import { COLLABORATOR_EMAIL, DEMO_EMAIL, SeedClient } from './seed/seed-client.js';
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 const TEST_LOGINS = [DEMO_EMAIL, COLLABORATOR_EMAIL];
 
-/** What the browser preview needs: cross-origin access, the test logins and the latest sign-in code. */
+/** What the browser preview needs: cross-origin access, the test logins, the latest sign-in code and a Google login. */
 export function addPreviewRoutes(
   app: NestExpressApplication,
   fakes: Fakes,
@@ -35,6 +36,15 @@ export function addPreviewRoutes(
       { email: request.params.email },
     );
     response.json(client.session);
+  });
+  addDemoEvents(fakes.google.getAccount(DEMO_EMAIL).calendar);
+  router.post('/dev/google-credentials', async (request, response) => {
+    const account = fakes.google.getAccount(request.query.email?.toString() || DEMO_EMAIL);
+    response.json({
+      email: account.email,
+      idToken: await fakes.google.issueIdToken(account),
+      serverAuthCode: account.issueToken('authorizationCodes'),
+    });
   });
   app.use(router);
 }

@@ -76,6 +76,11 @@
         Any other address gets a new, empty account. Its code appears above; no mail leaves this
         machine.
       </p>
+      <p>
+        <label>Fake Google account <input id="google-account" type="email" /></label>
+        An address outside <code>daykeel.test</code> and <code>gmail.com</code> is confirmed by
+        code.
+      </p>
       <p id="fake-ai-notice" hidden>
         <strong>The AI model is a fake</strong> that answers from rules. Set
         <code>AI_BASE_URL</code> and <code>AI_MODEL</code> to use a real one.

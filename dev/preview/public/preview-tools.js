@@ -18,10 +18,17 @@ async function refreshStatus() {
 }
 
 document.querySelector('details').open = window.innerWidth > 760;
-for (const email of (await refreshStatus()).testLogins) {
+const { testLogins } = await refreshStatus();
+for (const email of testLogins) {
   const button = document.createElement('button');
   button.textContent = `Sign in as ${email}`;
   button.addEventListener('click', () => signInAs(email));
   document.getElementById('test-logins').append(button);
 }
+const googleAccountInput = document.getElementById('google-account');
+googleAccountInput.placeholder = testLogins[0];
+googleAccountInput.value = window.localStorage.getItem('googleAccount') ?? '';
+googleAccountInput.addEventListener('input', () =>
+  window.localStorage.setItem('googleAccount', googleAccountInput.value),
+);
 setInterval(refreshStatus, STATUS_POLL_INTERVAL_MS);

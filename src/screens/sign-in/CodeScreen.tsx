@@ -15,14 +15,16 @@ import { SignInHeading } from './SignInHeading';
 import { useSignInApi } from './useSignInApi';
 
 export function CodeScreen({ route }: NativeStackScreenProps<SignInRoutes, 'Code'>): ReactNode {
-  const { email } = route.params;
+  const { email, googleIdToken } = route.params;
   const { t } = useTranslation();
-  const { requestCode, signInWithCode } = useSignInApi();
+  const { requestCode, signInWithCode, signInWithGoogle } = useSignInApi();
   const [code, setCode] = useState('');
   const [sentAtMs, setSentAtMs] = useState(Date.now);
 
   const verification = useAsyncAction((signal, enteredCode: string) =>
-    signInWithCode(email, enteredCode, signal),
+    googleIdToken
+      ? signInWithGoogle({ idToken: googleIdToken, code: enteredCode }, signal)
+      : signInWithCode(email, enteredCode, signal),
   );
   const changeCode = (newCode: string): void => {
     if (newCode === code) {

@@ -14,6 +14,7 @@ import { usePreferences } from '../../context/PreferencesProvider';
 import { isEmailAddress } from '../../domain/email';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { SignInRoutes } from '../../navigation/routes';
+import { GoogleSignInButton } from './GoogleSignInButton';
 import { ServerAddressSheet } from './ServerAddressSheet';
 import { SignInHeading } from './SignInHeading';
 import { useSignInApi } from './useSignInApi';
@@ -71,6 +72,11 @@ export function EmailScreen({
           label={t('signIn.sendCode')}
           isLoading={codeRequest.isRunning}
           onPress={submitForm}
+        />
+        <GoogleSignInButton
+          onCodeSent={({ email, idToken }) =>
+            navigation.navigate('Code', { email, googleIdToken: idToken })
+          }
         />
         <TextButton label={t('signIn.server')} color="mutedText" onPress={editServerAddress} />
       </ScreenScrollView>

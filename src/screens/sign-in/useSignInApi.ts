@@ -6,6 +6,10 @@ import { useSession } from '../../context/SessionProvider';
 interface SignInApi {
   requestCode: (email: string, signal: AbortSignal) => Promise<void>;
   signInWithCode: (email: string, code: string, signal: AbortSignal) => Promise<void>;
+  signInWithGoogle: (
+    credentials: { idToken: string; code?: string },
+    signal: AbortSignal,
+  ) => Promise<void>;
 }
 
 export function useSignInApi(): SignInApi {
@@ -25,6 +29,14 @@ export function useSignInApi(): SignInApi {
       const body = { email, code, locale, tz: deviceSettings.getTimeZone() };
       const session = await api.sendRequest(
         (client, signal) => client.POST('/auth/verify', { body, signal }),
+        { signal: cancelSignal },
+      );
+      await startSession({ ...session, serverUrl });
+    },
+    async signInWithGoogle(credentials, cancelSignal) {
+      const body = { ...credentials, locale, tz: deviceSettings.getTimeZone() };
+      const session = await api.sendRequest(
+        (client, signal) => client.POST('/auth/google', { body, signal }),
         { signal: cancelSignal },
       );
       await startSession({ ...session, serverUrl });

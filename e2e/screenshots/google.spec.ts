@@ -1,0 +1,51 @@
+import { expect, test } from '../support/fixtures';
+import { TestGoogleAccount } from '../support/TestGoogleAccount';
+
+test('Google sign-in', async ({ device, t, saveScreenshot }) => {
+  await device.openApp();
+  await device.getButton(t('google.signIn')).waitFor();
+  await saveScreenshot('google-sign-in');
+
+  await device.setOffline(true);
+  await device.pressButton(t('google.signIn'));
+  await saveScreenshot('google-sign-in-failed');
+});
+
+test('Google Calendar', async ({ device, createAccount, t, saveScreenshot }) => {
+  const google = await TestGoogleAccount.addToDevice(device);
+  const toggle = device.getControl('switch', t('google.calendar'));
+  await device.openApp(await createAccount({ name: 'Alex Rivera' }));
+  await device.pressButton(t('settings.title'));
+  await saveScreenshot('google-off');
+
+  await toggle.click();
+  await device.getText(google.email).waitFor();
+  await expect(device.getText(t('google.firstSync'))).toBeHidden();
+  await saveScreenshot('google-connected');
+
+  await toggle.click();
+  await saveScreenshot('google-disconnect');
+  await device.dismissSheet();
+
+  await device.setOffline(true);
+  await device.pressButton(t('google.syncNow'));
+  await saveScreenshot('google-offline');
+
+  await google.revokeGrant();
+  await device.pressButton(t('common.back'));
+  await device.setOffline(false);
+  await device.pressButton(t('settings.title'));
+  await device.getButton(t('google.reconnect')).waitFor();
+  await saveScreenshot('google-reconnect');
+});
+
+test('a server without Google', async ({ device, page, createAccount, t, saveScreenshot }) => {
+  await page.route('**/capabilities', async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), googleCalendar: false } });
+  });
+  await device.openApp(await createAccount({ name: 'Alex Rivera' }));
+  await device.pressButton(t('settings.title'));
+  await device.getText(t('google.notConfigured')).waitFor();
+  await saveScreenshot('google-not-configured');
+});
