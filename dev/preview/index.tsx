@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { AppRegistry, TextInput } from 'react-native';
 import { App } from '../../App';
 import { createBrowserServices } from '../browser/createBrowserServices';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
 declare const apiUrl: string;
 
@@ -11,6 +12,8 @@ Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentl
 Object.assign(HTMLTextAreaElement.prototype, {
   setSelection: HTMLTextAreaElement.prototype.setSelectionRange,
 });
+
+suppressClickAfterDrag();
 
 const services = createBrowserServices(apiUrl);
 // Browser tests reach the fakes through this.

@@ -177,6 +177,23 @@ describe('an event in a project', () => {
   });
 });
 
+describe("another user's event", () => {
+  let event;
+  beforeEach(async () => {
+    event = await (await server.createUser()).createRecord('/events');
+  });
+
+  it('is not listed', async () => {
+    expect(await user.listRecords('/events')).toEqual([]);
+  });
+
+  it('rejects a mutation without returning the record', async () => {
+    const results = await user.pushMutations(buildMutation('event', event.id, { title: 'Mine' }));
+
+    expect(results).toMatchObject([{ status: 'rejected', code: 'not_found', record: null }]);
+  });
+});
+
 it('purges an expired event from devices', async () => {
   const event = await user.createRecord('/events', EXPIRED_DELETION);
 

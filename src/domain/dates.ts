@@ -5,6 +5,8 @@ import { parseISO } from 'date-fns/parseISO';
 
 // Dates are YYYY-MM-DD and times are HH:mm, both in the device's time zone. They compare as strings.
 
+export const MINUTES_PER_DAY = 1440;
+
 export function toDateString(instant: Date): string {
   return formatISO(instant, { representation: 'date' });
 }
@@ -19,4 +21,19 @@ export function combineDateAndTime(date: string, time: string): Date {
 
 export function addDaysToDate(date: string, dayCount: number): string {
   return toDateString(addDays(parseISO(date), dayCount));
+}
+
+export function listDates(firstDate: string, dayCount: number): string[] {
+  return Array.from({ length: dayCount }, (_, index) => addDaysToDate(firstDate, index));
+}
+
+/** Minutes since midnight as the clock shows them, whatever the length of the day. */
+export function getMinuteOfDay(instant: Date): number {
+  return instant.getHours() * 60 + instant.getMinutes();
+}
+
+export function formatMinuteOfDay(minute: number): string {
+  return [Math.floor(minute / 60), minute % 60]
+    .map(part => String(part).padStart(2, '0'))
+    .join(':');
 }

@@ -4,6 +4,7 @@ import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import { ru } from 'date-fns/locale/ru';
 import { parseISO } from 'date-fns/parseISO';
+import { setHours } from 'date-fns/setHours';
 import type { TFunction } from 'i18next';
 import { parseRepeatRule, type Weekday, WEEKDAYS } from '../../server/src/domain/repeats';
 import { MB_PER_GB } from '../../server/src/domain/tiers';
@@ -33,9 +34,13 @@ export interface Formatters extends RegionalSettings {
   formatLongDate: (date: string) => string;
   /** "January 2027". */
   formatMonth: (date: string) => string;
+  /** "January". */
+  formatMonthName: (date: string) => string;
   /** "Fri". */
   formatWeekday: (weekday: Weekday) => string;
   formatTime: (time: string) => string;
+  /** "09:00" or "9 AM". */
+  formatHour: (hour: number) => string;
   formatDuration: (minutes: number) => string;
   formatRepeatRule: (repeatRule: string) => string;
   formatStorage: (megabytes: number) => string;
@@ -110,8 +115,11 @@ export function createFormatters(
     formatDayOfMonth: date => formatDate(date, patterns.long),
     formatLongDate: date => formatDate(date, `EEEE, ${patterns.long}`),
     formatMonth: date => capitalizeText(formatDate(date, 'LLLL yyyy')),
+    formatMonthName: date => capitalizeText(formatDate(date, 'LLLL')),
     formatWeekday,
     formatTime,
+    formatHour: hour =>
+      format(setHours(parseISO(REFERENCE_MONDAY), hour), uses24HourClock ? 'HH:mm' : 'h\u00a0a'),
     formatDuration: minutes => formatDuration(minutes, t),
     formatRepeatRule: repeatRule => formatRepeatRule(repeatRule, t, formatWeekday),
     formatStorage: megabytes =>

@@ -11,6 +11,7 @@ import { useOpenCapture } from '../screens/capture/useOpenCapture';
 import { createStyles } from '../theme/createStyles';
 import { GUTTERS, RADII, SHADOWS, SIZES } from '../theme/tokens';
 import { useToday } from '../utils/useNow';
+import type { TabRoutes } from './routes';
 
 const TABS = [
   { name: 'Today', icon: 'white-balance-sunny', labelKey: 'today.title' },
@@ -26,6 +27,13 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const today = useToday();
   const openCapture = useOpenCapture();
   const selectedName = state.routeNames[state.index];
+  const calendarParams: TabRoutes['Calendar'] = state.routes[state.index]?.params;
+  const hasDay = selectedName === 'Today' || selectedName === 'Calendar';
+  const captureDate = hasDay ? (calendarParams?.date ?? today) : null;
+
+  // A tab keeps its params until it is pressed again, which returns the calendar to today.
+  const openTab = (name: keyof TabRoutes): void =>
+    navigation.navigate(name, undefined, { merge: name !== selectedName });
 
   return (
     <View style={[styles.bar, { bottom }]}>
@@ -41,7 +49,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={t(labelKey)}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => openTab(name)}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
               <Icon name={icon} size={22} color={color} />
@@ -56,7 +64,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
         icon="plus"
         label={t('capture.title')}
         size={SIZES.tabBar}
-        onPress={() => openCapture({ dueDate: selectedName === 'Today' ? today : null })}
+        onPress={() => openCapture({ dueDate: captureDate })}
       />
     </View>
   );

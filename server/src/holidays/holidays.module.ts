@@ -1,4 +1,6 @@
-// SCAFFOLD
 import { Module } from '@nestjs/common';
-@Module({ providers: [], exports: [] })
+import { HolidaysController } from './holidays.controller.js';
+import { HolidaysService } from './holidays.service.js';
+
+@Module({ controllers: [HolidaysController], providers: [HolidaysService] })
 export class HolidaysModule {}

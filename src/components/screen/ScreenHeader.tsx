@@ -14,6 +14,8 @@ import { Touchable } from '../Touchable';
 export interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
+  /** Makes the title a button. */
+  titleAction?: Pick<Action, 'label' | 'onPress'>;
   leading?: Action | 'back' | 'close' | 'none';
   actions?: Action[];
 }
@@ -23,6 +25,7 @@ export const HEADER_HEIGHT = 68;
 export function ScreenHeader({
   title,
   subtitle,
+  titleAction,
   leading = 'back',
   actions = [],
 }: ScreenHeaderProps): ReactNode {
@@ -34,33 +37,54 @@ export function ScreenHeader({
     <View style={[styles.header, { top: top + 8 }]}>
       <View style={sideStyle}>{leading !== 'none' && <LeadingButton leading={leading} />}</View>
       <View style={styles.titles}>
-        {title ? (
-          <Text
-            role="heading"
-            variant="header"
-            align="center"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        {titleAction ? (
+          <Touchable
+            aria-label={`${titleAction.label}: ${title}`}
+            onPress={titleAction.onPress}
+            style={styles.titleButton}
           >
-            {title}
-          </Text>
-        ) : null}
-        {subtitle ? (
-          <Text
-            variant="subtitle"
-            color="mutedText"
-            align="center"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
-            {subtitle}
-          </Text>
-        ) : null}
+            <View style={styles.buttonTitles}>
+              <Titles title={title} subtitle={subtitle} />
+            </View>
+            <Icon name="chevron-down" size={22} color="mutedText" />
+          </Touchable>
+        ) : (
+          <Titles title={title} subtitle={subtitle} />
+        )}
       </View>
       <View style={sideStyle}>
         <HeaderActions actions={actions} />
       </View>
     </View>
+  );
+}
+
+function Titles({ title, subtitle }: Pick<ScreenHeaderProps, 'title' | 'subtitle'>): ReactNode {
+  return (
+    <>
+      {title ? (
+        <Text
+          role="heading"
+          variant="header"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {title}
+        </Text>
+      ) : null}
+      {subtitle ? (
+        <Text
+          variant="subtitle"
+          color="mutedText"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {subtitle}
+        </Text>
+      ) : null}
+    </>
   );
 }
 
@@ -107,6 +131,13 @@ const useStyles = createStyles(palette => ({
     alignItems: 'center',
   },
   titles: { flex: 1, paddingHorizontal: 2 },
+  titleButton: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    paddingVertical: 4,
+  },
+  buttonTitles: { flexShrink: 1 },
   capsule: {
     flexDirection: 'row',
     borderRadius: RADII.capsule,

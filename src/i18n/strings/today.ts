@@ -2,6 +2,7 @@ export const today = {
   en: {
     title: 'Today',
     overdue: 'Overdue',
+    schedule: 'Schedule',
     due: 'Due today',
     done: 'Done today',
     emptyTitle: 'Nothing planned yet',
@@ -12,6 +13,7 @@ export const today = {
   ru: {
     title: 'Сегодня',
     overdue: 'Просрочено',
+    schedule: 'Расписание',
     due: 'На сегодня',
     done: 'Сделано сегодня',
     emptyTitle: 'Пока ничего не запланировано',
@@ -22,6 +24,7 @@ export const today = {
   es: {
     title: 'Hoy',
     overdue: 'Atrasadas',
+    schedule: 'Agenda',
     due: 'Para hoy',
     done: 'Hechas hoy',
     emptyTitle: 'Aún no hay nada planeado',

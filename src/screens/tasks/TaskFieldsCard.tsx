@@ -7,6 +7,7 @@ import { RowCard } from '../../components/Card';
 import { FormRow, FormRowLayout } from '../../components/FormRow';
 import { ValueChip } from '../../components/ValueChip';
 import { useSelector, useWorkspace } from '../../context/WorkspaceProvider';
+import { getTaskStart } from '../../domain/reminders';
 import { isOverdue } from '../../domain/tasks/schedule';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { useWorkspaceNavigation } from '../../navigation/routes';
@@ -14,6 +15,8 @@ import { selectProject } from '../../store/projects/projectSelectors';
 import { skipMissedOccurrences, updateTask } from '../../store/tasks/taskActions';
 import { selectTask } from '../../store/tasks/taskSelectors';
 import { useClockValue } from '../../utils/useNow';
+import { PermissionNotice } from '../reminders/PermissionNotice';
+import { ReminderRow } from '../reminders/ReminderRow';
 import { useDescribePriority } from './pickers/useDescribePriority';
 import { useTaskPickers } from './pickers/useTaskPickers';
 import { TaskStatusRow } from './TaskStatusRow';
@@ -30,56 +33,80 @@ export function TaskFieldsCard({ task, role }: { task: Task; role: Role }): Reac
   const allPickers = useTaskPickers(task, fields => updateTask(store, task.id, fields));
   const canEdit = role !== 'viewer';
   const pickers = canEdit ? allPickers : undefined;
+  const start = getTaskStart(task);
+  const changeReminder = (reminderMin: number | null): void =>
+    updateTask(store, task.id, { reminderMin });
 
   return (
-    <RowCard>
-      <FormRowLayout icon="calendar-blank-outline" label={t('tasks.due')}>
-        {isTaskOverdue && <Badge label={t('tasks.overdue')} hue="red" />}
-        <ValueChip label={t('tasks.due')} value={formatDue(task)} onPress={pickers?.pickSchedule} />
-      </FormRowLayout>
-      {!parent && (
+    <>
+      <RowCard>
+        <FormRowLayout icon="calendar-blank-outline" label={t('tasks.due')}>
+          {isTaskOverdue && <Badge label={t('tasks.overdue')} hue="red" />}
+          <ValueChip
+            label={t('tasks.due')}
+            value={formatDue(task)}
+            onPress={pickers?.pickSchedule}
+          />
+        </FormRowLayout>
+        {start === null ? (
+          <FormRow
+            icon="bell-outline"
+            label={t('reminders.row')}
+            value={t('reminders.needsDate')}
+            onPress={pickers?.pickSchedule}
+          />
+        ) : (
+          <ReminderRow
+            start={start}
+            reminderMin={task.reminderMin}
+            onChange={canEdit ? changeReminder : undefined}
+          />
+        )}
+        {!parent && (
+          <FormRow
+            icon="repeat"
+            label={t('tasks.repeat')}
+            value={task.repeatRule ? formatRepeatRule(task.repeatRule) : t('tasks.never')}
+            onPress={pickers?.pickRepeat}
+          />
+        )}
+        {canEdit && isTaskOverdue && task.repeatRule !== null && (
+          <FormRow
+            icon="skip-next-outline"
+            label={t('tasks.skipMissed')}
+            onPress={() => skipMissedOccurrences(store, task)}
+          />
+        )}
+        <TaskStatusRow task={task} canEdit={canEdit} />
         <FormRow
-          icon="repeat"
-          label={t('tasks.repeat')}
-          value={task.repeatRule ? formatRepeatRule(task.repeatRule) : t('tasks.never')}
-          onPress={pickers?.pickRepeat}
+          icon="flag-outline"
+          label={t('tasks.priority')}
+          value={priority.label}
+          onPress={pickers?.pickPriority}
         />
-      )}
-      {canEdit && isTaskOverdue && task.repeatRule !== null && (
         <FormRow
-          icon="skip-next-outline"
-          label={t('tasks.skipMissed')}
-          onPress={() => skipMissedOccurrences(store, task)}
+          icon="timer-outline"
+          label={t('tasks.estimate')}
+          value={task.estimateMin ? formatDuration(task.estimateMin) : t('tasks.noEstimate')}
+          onPress={pickers?.pickEstimate}
         />
-      )}
-      <TaskStatusRow task={task} canEdit={canEdit} />
-      <FormRow
-        icon="flag-outline"
-        label={t('tasks.priority')}
-        value={priority.label}
-        onPress={pickers?.pickPriority}
-      />
-      <FormRow
-        icon="timer-outline"
-        label={t('tasks.estimate')}
-        value={task.estimateMin ? formatDuration(task.estimateMin) : t('tasks.noEstimate')}
-        onPress={pickers?.pickEstimate}
-      />
-      {parent ? (
-        <FormRow
-          icon="file-tree-outline"
-          label={t('tasks.parent')}
-          value={parent.title}
-          onPress={() => navigation.navigate('Task', { taskId: parent.id }, { pop: true })}
-        />
-      ) : (
-        <FormRow
-          icon="folder-outline"
-          label={t('tasks.project')}
-          value={project?.title ?? t('projects.inbox')}
-          onPress={role === 'owner' ? allPickers.pickProject : undefined}
-        />
-      )}
-    </RowCard>
+        {parent ? (
+          <FormRow
+            icon="file-tree-outline"
+            label={t('tasks.parent')}
+            value={parent.title}
+            onPress={() => navigation.navigate('Task', { taskId: parent.id }, { pop: true })}
+          />
+        ) : (
+          <FormRow
+            icon="folder-outline"
+            label={t('tasks.project')}
+            value={project?.title ?? t('projects.inbox')}
+            onPress={role === 'owner' ? allPickers.pickProject : undefined}
+          />
+        )}
+      </RowCard>
+      {start !== null && task.reminderMin !== null && <PermissionNotice />}
+    </>
   );
 }

@@ -1,0 +1,68 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useFormatters } from '../../i18n/LocaleProvider';
+import { createStyles } from '../../theme/createStyles';
+import { GUTTERS, MAX_BAR_FONT_SCALE } from '../../theme/tokens';
+import { Text } from '../Text';
+import { getTimelineHeight, TIMELINE_INSETS } from './timelineLayout';
+
+const HOUR_ROW_HEIGHT = 20;
+
+interface TimelineGridProps extends PropsWithChildren {
+  startHour?: number;
+  endHour?: number;
+}
+
+/** Hour lines with their labels. `children` position themselves by minute of the day. */
+export function TimelineGrid({
+  startHour = 0,
+  endHour = 24,
+  children,
+}: TimelineGridProps): ReactNode {
+  const styles = useStyles();
+  const { formatHour } = useFormatters();
+  const hours = Array.from({ length: endHour - startHour + 1 }, (_, index) => startHour + index);
+  const getOffset = (hour: number): number => getTimelineHeight((hour - startHour) * 60);
+  return (
+    <View style={[styles.grid, { height: getOffset(endHour) }]}>
+      {hours.map(hour => (
+        <View key={hour} aria-hidden style={[styles.hour, { top: getOffset(hour) }]}>
+          <Text
+            variant="badge"
+            color="mutedText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.label}
+          >
+            {formatHour(hour % 24)}
+          </Text>
+          <View style={styles.line} />
+        </View>
+      ))}
+      <View style={[styles.content, { top: getOffset(0) }]}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(palette => ({
+  grid: { marginVertical: HOUR_ROW_HEIGHT / 2 },
+  hour: {
+    position: 'absolute',
+    left: GUTTERS.card,
+    right: TIMELINE_INSETS.marginRight,
+    height: HOUR_ROW_HEIGHT,
+    marginTop: -HOUR_ROW_HEIGHT / 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  label: { width: TIMELINE_INSETS.marginLeft - GUTTERS.card, fontWeight: '400' },
+  line: { flex: 1, height: 1, backgroundColor: palette.border },
+  content: {
+    ...TIMELINE_INSETS,
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: 'box-none',
+  },
+}));

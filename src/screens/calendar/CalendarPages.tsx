@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { Button } from '../../components/Button';
+import { PagerTrack } from '../../components/pager/PagerTrack';
+import { useContentInsets } from '../../components/screen/screenInsets';
+import { SkeletonRows } from '../../components/SkeletonRows';
+import { TIMELINE_INSETS } from '../../components/timeline/timelineLayout';
+import { useSelector } from '../../context/WorkspaceProvider';
+import { addDaysToDate } from '../../domain/dates';
+import { useToday } from '../../utils/useNow';
+import { SyncStatus } from '../sync/SyncStatus';
+import { AllDayChips } from './AllDayChips';
+import { AllDayLanes } from './AllDayLanes';
+import type { CalendarDay } from './calendarDay';
+import { DayColumns } from './DayColumns';
+import { TimelineScrollView } from './TimelineScrollView';
+import { useCalendarDays } from './useCalendarDays';
+import { type DateSelection, type PageDayCount, useDatePager } from './useDatePager';
+import { WeekDays, WeekStrip } from './WeekStrip';
+
+interface CalendarPagesProps extends DateSelection {
+  dayCount: PageDayCount;
+  onOpenDay: (date: string) => void;
+}
+
+/** The day or week view: a header and a timeline that page together. */
+export function CalendarPages({
+  dayCount,
+  onOpenDay,
+  ...selection
+}: CalendarPagesProps): ReactNode {
+  const { t } = useTranslation();
+  const { top, bottom } = useContentInsets();
+  const today = useToday();
+  const isLoading = useSelector(state => state.cursor === null && state.connection === 'online');
+  const pager = useDatePager(selection, dayCount, TIMELINE_INSETS);
+  const days = useCalendarDays(addDaysToDate(pager.firstDate, -dayCount), 3 * dayCount);
+  const getPageDays = (pageOffset: number): CalendarDay[] =>
+    days.slice((pageOffset + 1) * dayCount, (pageOffset + 2) * dayCount);
+
+  const renderHeader = (pageOffset: number): ReactNode =>
+    dayCount === 1 ? (
+      getPageDays(pageOffset).map(day => <AllDayChips key={day.date} day={day} />)
+    ) : (
+      <>
+        <WeekDays dates={pager.listPageDates(pageOffset)} {...selection} onSelectDate={onOpenDay} />
+        <AllDayLanes days={getPageDays(pageOffset)} />
+      </>
+    );
+
+  return (
+    <View style={[styles.fill, { paddingTop: top }]}>
+      <SyncStatus />
+      {dayCount === 1 && <WeekStrip {...selection} />}
+      {isLoading ? (
+        <SkeletonRows />
+      ) : (
+        <GestureDetector gesture={pager.gesture} touchAction="pan-y">
+          <View collapsable={false} style={styles.fill}>
+            <PagerTrack pager={pager} renderPage={renderHeader} style={TIMELINE_INSETS} />
+            <TimelineScrollView>
+              <PagerTrack
+                pager={pager}
+                renderPage={pageOffset => <DayColumns days={getPageDays(pageOffset)} />}
+              />
+            </TimelineScrollView>
+          </View>
+        </GestureDetector>
+      )}
+      {!pager.listPageDates(0).includes(today) && (
+        <View style={[styles.todayButton, { bottom }]}>
+          <Button
+            icon="calendar-today-outline"
+            label={t('calendar.backToToday')}
+            size="small"
+            onPress={() => selection.onSelectDate(today)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  todayButton: { position: 'absolute', alignSelf: 'center' },
+});

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import type { ListItem } from '../../components/screen/ScreenList';
+import { useOpenCapture } from '../capture/useOpenCapture';
+import { useProjectPlanAction } from '../project-plan/useProjectPlanAction';
+import { buildEmptyItem } from '../sync/SyncedList';
+
+export function useEmptyItem(today: string, hasDoneTasks: boolean): ListItem {
+  const { t } = useTranslation();
+  const openCapture = useOpenCapture();
+  const planAction = useProjectPlanAction();
+  const addAction = {
+    icon: 'plus',
+    label: t('tasks.add'),
+    onPress: () => openCapture({ dueDate: today }),
+  } as const;
+  return buildEmptyItem(
+    hasDoneTasks
+      ? {
+          icon: 'check-all',
+          title: t('today.allDoneTitle'),
+          message: t('today.allDoneMessage'),
+          isCompact: true,
+        }
+      : {
+          icon: 'white-balance-sunny',
+          title: t('today.emptyTitle'),
+          message: t('today.emptyMessage'),
+          actions: planAction ? [addAction, planAction] : [addAction],
+        },
+  );
+}

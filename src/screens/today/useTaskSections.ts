@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { buildSection, type ListItem } from '../../components/screen/ScreenList';
+import { useSelector } from '../../context/WorkspaceProvider';
+import { toDateString } from '../../domain/dates';
+import { getTodaySections } from '../../domain/tasks/todaySections';
+import { selectCompletedTasks, selectOpenTasks } from '../../store/tasks/taskSelectors';
+import { useNow } from '../../utils/useNow';
+import { buildTaskItems } from '../tasks/TaskListRow';
+import { useRescheduleTasks } from '../tasks/useRescheduleTasks';
+
+export function useTaskSections(): Record<'overdueItems' | 'dueItems' | 'doneItems', ListItem[]> {
+  const { t } = useTranslation();
+  const rescheduleTasks = useRescheduleTasks();
+  const now = useNow();
+  const openTasks = useSelector(selectOpenTasks);
+  const completedTasks = useSelector(selectCompletedTasks);
+  const { overdueTasks, dueTasks, doneTasks } = useMemo(
+    () => getTodaySections(openTasks, completedTasks, now),
+    [openTasks, completedTasks, now],
+  );
+
+  return {
+    overdueItems: buildSection(
+      'overdue',
+      {
+        title: t('today.overdue'),
+        count: overdueTasks.length,
+        isDanger: true,
+        action: { label: t('tasks.reschedule'), onPress: () => rescheduleTasks(overdueTasks) },
+      },
+      buildTaskItems(overdueTasks),
+    ),
+    dueItems: buildSection(
+      'due',
+      { title: t('today.due'), count: dueTasks.length },
+      buildTaskItems(dueTasks, { listDate: toDateString(now) }),
+    ),
+    doneItems: buildSection(
+      'done',
+      { title: t('today.done'), count: doneTasks.length },
+      buildTaskItems(doneTasks),
+    ),
+  };
+}
