@@ -19,16 +19,30 @@ export class MediaRepository {
     return database.query(`SELECT ${MEDIA_COLUMNS} FROM media WHERE id = ANY($1)`, [ids]);
   }
 
-  /** The media that `userId` owns, or that a record in their change log references. */
-  findReadableByIds(database: Queryable, userId: string, ids: string[]): Promise<Media[]> {
+  /**
+   * The media that `userId` owns, or that a record in their change log references. With
+   * `referrerOwnerId`, only that user's records count. A deleted note stays in its collaborators'
+   * change logs so that it can be restored, but its images are for its owner alone.
+   */
+  findReadableByIds(
+    database: Queryable,
+    userId: string,
+    ids: string[],
+    referrerOwnerId?: string,
+  ): Promise<Media[]> {
     return database.query(
       `SELECT ${MEDIA_COLUMNS} FROM media
        WHERE id = ANY($2) AND (owner_id = $1 OR EXISTS (
          SELECT 1 FROM media_references AS reference
          JOIN change_log USING (entity_id, entity_type)
-         WHERE reference.media_id = media.id AND change_log.user_id = $1 AND NOT change_log.is_removed
+         LEFT JOIN note_versions ON note_versions.id = entity_id
+         LEFT JOIN notes ON notes.id = coalesce(note_versions.note_id, entity_id)
+         LEFT JOIN projects ON projects.id = notes.project_id
+         WHERE reference.media_id = media.id AND ($3::uuid IS NULL OR reference.owner_id = $3)
+           AND change_log.user_id = $1 AND NOT change_log.is_removed
+           AND (reference.owner_id = $1 OR (notes.deleted_at IS NULL AND projects.deleted_at IS NULL))
        ))`,
-      [userId, ids],
+      [userId, ids, referrerOwnerId],
     );
   }
 

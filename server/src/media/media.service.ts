@@ -108,7 +108,13 @@ export class MediaService {
     const addedIds = mediaIds.filter(id => !previousIds.includes(id));
     const droppedIds = previousIds.filter(id => !mediaIds.includes(id));
     await this.repository.lockForShare(transaction, addedIds);
-    const readableMedia = await this.repository.findReadableByIds(transaction, userId, addedIds);
+    // Referencing a shared image from a record of their own would let a collaborator outlast the share.
+    const readableMedia = await this.repository.findReadableByIds(
+      transaction,
+      userId,
+      addedIds,
+      referrer.ownerId,
+    );
     const readableIds = new Set([...authorizedIds, ...readableMedia.map(media => media.id)]);
     for (const id of addedIds) {
       if (!readableIds.has(id) && !(await hasTombstone(transaction, id))) {

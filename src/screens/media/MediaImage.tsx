@@ -59,6 +59,7 @@ function FittedImage({ uri, label, onRetry }: FittedImageProps): ReactNode {
   return (
     <Image
       accessible
+      role="img"
       aria-label={label}
       source={{ uri }}
       resizeMode="contain"
