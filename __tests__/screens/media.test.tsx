@@ -19,6 +19,7 @@ beforeEach(async () => {
     records: { note: notes, usage: [buildUsage({ storageMb: 490 })] },
   }));
   await pressControl('tab', 'Library');
+  await pressControl('radio', /^Notes/);
 });
 
 async function addPhotos(files = [buildPickedFile()]) {

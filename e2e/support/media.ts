@@ -22,6 +22,7 @@ async function drawPhoto(page) {
 
 export async function openNote(device, t, title) {
   await device.openTab(t('library.title'));
+  await device.getControl('radio', new RegExp(`^${t('notes.title')}`)).click();
   await device.pressButton(title);
 }
 

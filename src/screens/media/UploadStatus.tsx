@@ -7,7 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { createStyles } from '../../theme/createStyles';
-import { RADII, SIZES } from '../../theme/tokens';
+import { RADII, SHADOWS, SIZES } from '../../theme/tokens';
 import { useAnnouncement } from '../../utils/useAnnouncement';
 import { useUpload } from './useUpload';
 
@@ -74,7 +74,12 @@ export function UploadStatus({ mediaId, onCancel }: UploadStatusProps): ReactNod
 const ICON_GAP = 8;
 
 const useStyles = createStyles(palette => ({
-  panel: { paddingLeft: 12, borderRadius: RADII.tile, backgroundColor: palette.mutedSurface },
+  panel: {
+    paddingLeft: 12,
+    borderRadius: RADII.tile,
+    backgroundColor: palette.surface,
+    boxShadow: SHADOWS.card,
+  },
   summary: { flexDirection: 'row', alignItems: 'center', gap: ICON_GAP },
   statusText: { flexShrink: 1, fontVariant: ['tabular-nums'] },
   progress: { flex: 1 },
