@@ -4,6 +4,7 @@ import {
   changeBlockText,
   deleteBackward,
   insertImages,
+  moveCaretToEnd,
 } from '../../src/domain/notes/blockEdits';
 import { getNotePreview } from '../../src/domain/notes/blocks';
 import { addUndoStep } from '../../src/domain/notes/undoHistory';
@@ -64,12 +65,16 @@ it.each([
 
 it.each([
   [['[image]'], ['[image]', '|']],
-  [
-    ['a', ''],
-    ['a', '|'],
-  ],
+  [['a'], ['a|']],
+])('moveCaretToEnd turns %j into %j', (lines, expectedLines) => {
+  expect(formatEdit(moveCaretToEnd(buildBlocks(lines)))).toEqual(expectedLines);
+});
+
+it.each([
+  [['a'], ['a', '## |']],
+  [[''], ['## |']],
 ])('appendTextBlock turns %j into %j', (lines, expectedLines) => {
-  expect(formatEdit(appendTextBlock(buildBlocks(lines)))).toEqual(expectedLines);
+  expect(formatEdit(appendTextBlock(buildBlocks(lines), 'heading'))).toEqual(expectedLines);
 });
 
 it.each([

@@ -5,6 +5,8 @@ CREATE TABLE notes (
   title text NOT NULL,
   blocks jsonb NOT NULL CHECK (jsonb_typeof(blocks) = 'array'),
   version_id uuid NOT NULL,
+  -- Newest first. They identify a write that is replayed after a later one.
+  previous_version_ids uuid[] NOT NULL DEFAULT '{}',
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
   deleted_at timestamptz,

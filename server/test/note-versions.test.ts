@@ -95,6 +95,16 @@ describe('creates no version', () => {
     expect(await pullBlocks()).toEqual({ current: [ITEM_B], overridden: [] });
   });
 
+  it('for a REST request that is retried after a later edit', async () => {
+    const patch = { ...addItem.fields, updatedAt: addItem.updatedAt };
+    await user.updateRecord('/notes', note.id, patch);
+    await user.pushMutations(buildEdit(patch, [ITEM_B], '10:01'));
+
+    await user.updateRecord('/notes', note.id, patch);
+
+    expect(await pullBlocks()).toEqual({ current: [ITEM_B], overridden: [] });
+  });
+
   it('for an autosave that arrives together with the one that replaced it', async () => {
     const collapsed = buildMutation('note', note.id, { ...addItem.fields, blocks: [ITEM_B] });
 

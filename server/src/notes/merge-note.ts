@@ -9,6 +9,7 @@ import {
 import { type FieldChanges, mergeFields, type Stored } from '../records/merge-fields.js';
 import type { NoteVersionContent } from './note-versions.dto.js';
 import type { Note, NoteBlock, NoteFields } from './notes.dto.js';
+import type { StoredNote } from './notes.repository.js';
 
 export interface NoteMerge {
   note: Stored<Note>;
@@ -19,7 +20,7 @@ export interface NoteMerge {
 }
 
 export function mergeNote(
-  current: Stored<Note>,
+  { previousVersionIds, ...current }: StoredNote,
   { fields, updatedAt }: FieldChanges<NoteFields>,
 ): NoteMerge {
   const { blocks: blockFields, versionId = randomUUID(), baseVersionId, ...otherFields } = fields;
@@ -36,7 +37,10 @@ export function mergeNote(
     return merge;
   }
   if (note.blocks !== blocks) {
-    return { ...merge, overriddenVersion: { versionId, blocks, editedAt: updatedAt } };
+    const isReplay = previousVersionIds.includes(versionId);
+    return isReplay
+      ? { note }
+      : { ...merge, overriddenVersion: { versionId, blocks, editedAt: updatedAt } };
   }
   // A write with the current versionId repeats or extends the write that produced that version.
   const continuesCurrent = [baseVersionId, versionId].includes(current.versionId);

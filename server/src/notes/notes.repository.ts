@@ -5,6 +5,10 @@ import type { Stored } from '../records/merge-fields.js';
 import type { PurgedRecord } from '../records/tombstones.js';
 import type { Note, NoteQuery } from './notes.dto.js';
 
+export type StoredNote = Stored<Note> & { previousVersionIds: string[] };
+
+const MAX_PREVIOUS_VERSION_COUNT = 50;
+
 const NOTE_COLUMNS = `
   id, owner_id AS "ownerId", project_id AS "projectId", title, blocks, version_id AS "versionId",
   created_at AS "createdAt", updated_at AS "updatedAt", deleted_at AS "deletedAt"`;
@@ -44,9 +48,10 @@ export class NotesRepository {
   }
 
   /** Also blocks changes to the note's shares, which lock it FOR UPDATE. */
-  lockById(transaction: Transaction, id: string): Promise<Stored<Note> | undefined> {
+  lockById(transaction: Transaction, id: string): Promise<StoredNote | undefined> {
     return transaction.queryOptional(
-      `SELECT ${NOTE_COLUMNS}, field_updated_at AS "fieldUpdatedAt" FROM notes WHERE id = $1 FOR NO KEY UPDATE`,
+      `SELECT ${NOTE_COLUMNS}, field_updated_at AS "fieldUpdatedAt", previous_version_ids AS "previousVersionIds"
+       FROM notes WHERE id = $1 FOR NO KEY UPDATE`,
       [id],
     );
   }
@@ -72,7 +77,8 @@ export class NotesRepository {
        VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
        ON CONFLICT (id) DO UPDATE SET
          owner_id = $2, project_id = $3, title = $4, blocks = $5, version_id = $6,
-         updated_at = $8, deleted_at = $9, field_updated_at = $10`,
+         updated_at = $8, deleted_at = $9, field_updated_at = $10,
+         previous_version_ids = (notes.version_id || notes.previous_version_ids)[:${MAX_PREVIOUS_VERSION_COUNT}]`,
       [
         note.id,
         note.ownerId,

@@ -7,7 +7,7 @@ import { Database } from '../database/database.js';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
 import type { Role } from '../domain/roles.js';
-import { omitFieldStamps, type Stored } from '../records/merge-fields.js';
+import { omitFieldStamps } from '../records/merge-fields.js';
 import {
   buildNewRecordMetadata,
   changesField,
@@ -17,7 +17,7 @@ import {
 import { mergeNote } from './merge-note.js';
 import { NoteWriter } from './note-writer.js';
 import type { Note, NoteFields, NoteQuery } from './notes.dto.js';
-import { NotesRepository } from './notes.repository.js';
+import { NotesRepository, type StoredNote } from './notes.repository.js';
 
 @Injectable()
 export class NotesService {
@@ -99,12 +99,13 @@ function getAccessScope({ id, ownerId, projectId }: Note): AccessScope {
   return { ownerId, projectId, noteId: id };
 }
 
-function buildNewNote(write: RecordWrite<NoteFields>, userId: string): Stored<Note> {
+function buildNewNote(write: RecordWrite<NoteFields>, userId: string): StoredNote {
   return {
     ...buildNewRecordMetadata(write, userId),
     projectId: null,
     title: '',
     blocks: [],
     versionId: randomUUID(),
+    previousVersionIds: [],
   };
 }

@@ -86,16 +86,23 @@ export function removeBlock(blocks: NoteBlock[], block: NoteBlock): BlockEdit {
   return { blocks: replaceBlock(blocks, block, []) };
 }
 
-/** Puts the caret in an empty block at the end of the note, which is added unless there is one. */
-export function appendTextBlock(blocks: NoteBlock[], type?: TextBlockType): BlockEdit {
+/** Adds a paragraph only if the note does not end with text, so that a tap alone is not an edit. */
+export function moveCaretToEnd(blocks: NoteBlock[]): BlockEdit {
   const lastBlock = blocks.at(-1);
-  if (!lastBlock || !isEmptyTextBlock(lastBlock)) {
-    const block = buildTextBlock(type);
-    return { blocks: [...blocks, block], caret: { blockId: block.id, offset: 0 } };
-  }
-  return type && type !== lastBlock.type
-    ? toggleBlockType(blocks, lastBlock, type)
-    : { blocks, caret: { blockId: lastBlock.id, offset: 0 } };
+  return lastBlock && lastBlock.type !== 'image'
+    ? { blocks, caret: { blockId: lastBlock.id, offset: lastBlock.text?.length ?? 0 } }
+    : appendTextBlock(blocks, 'paragraph');
+}
+
+/** Starts a block at the end of the note, reusing the last one if it is empty. */
+export function appendTextBlock(blocks: NoteBlock[], type: TextBlockType): BlockEdit {
+  const lastBlock = blocks.at(-1);
+  const block =
+    lastBlock && isEmptyTextBlock(lastBlock) ? convertBlock(lastBlock, type) : buildTextBlock(type);
+  return {
+    blocks: [...removeBlock(blocks, block).blocks, block],
+    caret: { blockId: block.id, offset: 0 },
+  };
 }
 
 /** Inserts images below `block`, or at the end, with an empty block after them for the caret. */

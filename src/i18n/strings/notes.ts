@@ -3,7 +3,7 @@ export const notes = {
     title: 'Notes',
     new: 'New note',
     emptyTitle: 'No notes yet',
-    emptyMessage: 'Keep ideas, checklists and pictures in one place.',
+    emptyMessage: 'Keep ideas, checklists and photos here.',
     projectEmptyMessage: 'Notes that belong to this project appear here.',
     titleLabel: 'Note title',
     bodyPlaceholder: 'Start writing',

@@ -9,6 +9,7 @@ import {
   changeBlockText,
   deleteBackward,
   insertImages,
+  moveCaretToEnd,
   removeBlock,
   toggleBlockChecked,
   toggleBlockType,
@@ -110,7 +111,7 @@ export class NoteEditor {
   }
 
   focusEnd(): void {
-    this.applyEdit(appendTextBlock(this.blocks));
+    this.applyEdit(moveCaretToEnd(this.blocks));
   }
 
   undoEdit(): void {
