@@ -2,9 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Share } from '../../api/types';
 import type { Action } from '../../components/IconButton';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
-import { useShowToast } from '../../components/ToastProvider';
 import { useSelector } from '../../context/WorkspaceProvider';
-import { selectRole } from '../../store/access';
 import { SharingSheet } from './SharingSheet';
 import { useAcceptShare } from './useAcceptShare';
 
@@ -12,22 +10,15 @@ import { useAcceptShare } from './useAcceptShare';
 export function useShareAction(itemType: Share['itemType'], itemId: string): Action {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
-  const showToast = useShowToast();
-  // Undefined for a new note, which has no record until it has content.
-  const role = useSelector(state => {
-    const item = state.records[itemType].get(itemId);
-    return item && selectRole(state, item);
+  const isCollaborator = useSelector(({ records, userId }) => {
+    const item = records[itemType].get(itemId);
+    return item !== undefined && item.ownerId !== userId;
   });
   useAcceptShare(itemId);
 
-  const openSharing = (): void => {
-    if (role) {
-      openSheet(<SharingSheet itemType={itemType} itemId={itemId} />);
-    } else {
-      showToast({ message: t('sharing.emptyNote') });
-    }
-  };
-  return role === 'editor' || role === 'viewer'
+  const openSharing = (): Promise<void> =>
+    openSheet(<SharingSheet itemType={itemType} itemId={itemId} />);
+  return isCollaborator
     ? { icon: 'account-multiple-outline', label: t('sharing.people'), onPress: openSharing }
     : { icon: 'account-plus-outline', label: t('sharing.share'), onPress: openSharing };
 }

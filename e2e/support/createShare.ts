@@ -1,0 +1,8 @@
+export function createShare(owner, itemType, item, invitee, role) {
+  return owner.sendRequest('POST', '/shares', {
+    itemType,
+    itemId: item.id,
+    email: invitee.email,
+    role,
+  });
+}

@@ -1,0 +1,5 @@
+export async function openLibraryNote(device, t, title) {
+  await device.openTab(t('library.title'));
+  await device.getControl('radio', new RegExp(`^${t('notes.title')}`)).click();
+  await device.pressButton(title);
+}
