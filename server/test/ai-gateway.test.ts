@@ -1,3 +1,4 @@
+import { getEventListeners } from 'node:events';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { buildWav } from '../dev/sample-files/build-wav.js';
 import { AiGateway } from '../src/ai/ai.gateway.js';
@@ -92,6 +93,12 @@ describe('transcribeAudio', () => {
     await Promise.allSettled([stalledAttempt]);
   });
 
+  it("leaves no listener on the caller's signal", async () => {
+    await transcribeAudio(buildFiles(1));
+
+    expect(getEventListeners(signal, 'abort')).toEqual([]);
+  });
+
   it('charges each idempotency key', async () => {
     await transcribeAudio(buildFiles(5));
     await transcribeAudio(buildFiles(5), { idempotencyKey: 'recording:2' });
@@ -135,6 +142,12 @@ describe('embedTexts', () => {
       [1, 0.5],
       [3, 0.5],
     ]);
+  });
+
+  it("leaves no listener on the caller's signal", async () => {
+    await embedTexts(['text']);
+
+    expect(getEventListeners(signal, 'abort')).toEqual([]);
   });
 
   it('sends at most 16 texts per request', async () => {

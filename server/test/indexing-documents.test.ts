@@ -122,6 +122,7 @@ describe('files without searchable content', () => {
     ],
     ['2001-pages.pdf', 'failed', 'too_large', () => buildBlankPdf(2001)],
     ['long.txt', 'failed', 'too_large', () => 'a'.repeat(10_000_001)],
+    ['nested.html', 'failed', 'too_large', () => '<div>'.repeat(20_000)],
     ['blank.pdf', 'ready', 'no_text', () => buildBlankPdf(1)],
     ['photo.heic', 'ready', 'unsupported_format', () => heicHeader],
   ])('marks %s as %s with reason %s', async (fileName, indexStatus, indexReason, buildContent) => {

@@ -29,7 +29,8 @@ export class EmbeddingAdapter {
       const { data } = await createOpenAiClient(EMBEDDING_BASE_URL, AI_API_KEY).embeddings.create(
         // By default the SDK decodes base64, which turns the floats of a self-hosted server into zeros.
         { model: EMBEDDING_MODEL, input: texts, encoding_format: 'float' },
-        { signal },
+        // The SDK never removes its abort listener, and a job's signal lives as long as the worker.
+        { signal: AbortSignal.any([signal]) },
       );
       return embeddingsSchema
         .length(texts.length)

@@ -14,7 +14,7 @@ export class ExtractionPool implements OnApplicationShutdown {
     minThreads: 0,
     // One thread for each job that a worker runs at once, so that no timeout elapses in a queue.
     maxThreads: 6,
-    idleTimeout: 60_000,
+    idleTimeout: 5 * 60_000,
     // An idle thread must keep its event loop running for the OCR engine's own thread.
     atomics: 'disabled',
     resourceLimits: { maxOldGenerationSizeMb: 1024 },
@@ -33,7 +33,7 @@ export class ExtractionPool implements OnApplicationShutdown {
       if (timeoutSignal.aborted) {
         return { reason: 'timeout' };
       }
-      if ((error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY') {
+      if (isResourceLimitError(error)) {
         return { reason: 'too_large' };
       }
       throw error;
@@ -43,4 +43,9 @@ export class ExtractionPool implements OnApplicationShutdown {
   onApplicationShutdown(): Promise<void> {
     return this.pool.destroy();
   }
+}
+
+/** V8 throws a RangeError when deep nesting overflows the stack or a string is too long. */
+function isResourceLimitError(error: unknown): boolean {
+  return error instanceof RangeError || (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY';
 }

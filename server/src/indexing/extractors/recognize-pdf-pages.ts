@@ -12,7 +12,11 @@ export async function recognizePdfPages(
   pageIndexes: number[],
 ): Promise<Map<number, string>> {
   const library = await PDFiumLibrary.init();
-  const document = await library.loadDocument(content);
+  const document = await library.loadDocument(content).catch(() => undefined);
+  if (!document) {
+    // PDF.js repairs some files that PDFium refuses, and their text layer is still indexed.
+    return new Map();
+  }
   try {
     const textByIndex = new Map<number, string>();
     for (const index of pageIndexes) {
