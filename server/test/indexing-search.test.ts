@@ -17,7 +17,10 @@ async function searchBase(query) {
 }
 
 it('finds "invoice 4821" on page 2 of a scanned PDF', async () => {
-  const pdf = await buildPdf([{ image: await buildTextImage('Cover letter') }, { image: await buildTextImage('invoice 4821') }]);
+  const pdf = await buildPdf([
+    { image: await buildTextImage('Cover letter') },
+    { image: await buildTextImage('invoice 4821') },
+  ]);
   const item = await base.addFile('scan.pdf', pdf);
 
   expect(await searchBase('invoice 4821')).toMatchObject([{ entityId: item.id, page: 2 }]);

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { getItemLinkId, getKnowledgeAttachmentId } from '../../src/domain/knowledge.js';
-import type { Media } from '../../src/media/media.dto.js';
+import type { MediaKind } from '../../src/domain/media.js';
 import { buildPdf } from '../sample-files/build-pdf.js';
 import { buildWav } from '../sample-files/build-wav.js';
 import { CONTRACT_PAGES } from './demo-contract.js';
@@ -15,6 +15,7 @@ import {
 } from './demo-knowledge.js';
 import type { DemoWorkspace } from './demo-workspace.js';
 import type { SeedClient, SeedText } from './seed-client.js';
+import { uploadSeedFile } from './upload-seed-file.js';
 
 const SITE_VISIT_DURATION_SEC = 24;
 
@@ -37,7 +38,7 @@ async function seedBase({ owner, projectIds }: DemoWorkspace, base: DemoBase): P
     targetId,
   });
   for (const { title, text } of base.textFiles) {
-    await seedFileItem(owner, baseId, title, Buffer.from(owner.translateText(text)));
+    await seedFileItem(owner, baseId, 'document', title, Buffer.from(owner.translateText(text)));
   }
   return baseId;
 }
@@ -48,12 +49,14 @@ async function seedVenueItems(client: SeedClient, baseId: string): Promise<void>
   await seedFileItem(
     client,
     baseId,
+    'image',
     ['Floor plan.png', 'План зала.png', 'Plano de la sala.png'],
     floorPlan,
   );
   const siteVisitId = await seedFileItem(
     client,
     baseId,
+    'audio',
     ['Site visit.wav', 'Осмотр зала.wav', 'Visita al local.wav'],
     buildWav(SITE_VISIT_DURATION_SEC),
   );
@@ -66,6 +69,7 @@ async function seedVenueItems(client: SeedClient, baseId: string): Promise<void>
   const fromItemId = await seedFileItem(
     client,
     baseId,
+    'document',
     ['Old Mill contract.pdf', 'Договор аренды.pdf', 'Contrato del Molino.pdf'],
     contract,
   );
@@ -80,19 +84,13 @@ async function seedVenueItems(client: SeedClient, baseId: string): Promise<void>
 async function seedFileItem(
   client: SeedClient,
   baseId: string,
+  type: MediaKind,
   fileName: SeedText,
   content: Buffer,
 ): Promise<string> {
   const title = client.translateText(fileName);
-  const form = new FormData();
-  form.set('file', new Blob([content]), title);
-  const media = await client.sendRequest<Media>('POST', '/media', form);
-  return client.createRecord('/knowledge-items', {
-    baseId,
-    type: media.kind,
-    title,
-    mediaId: media.id,
-  });
+  const mediaId = await uploadSeedFile(client, title, content);
+  return client.createRecord('/knowledge-items', { baseId, type, title, mediaId });
 }
 
 async function seedNoteItem(

@@ -47,5 +47,8 @@ export class ExtractionPool implements OnApplicationShutdown {
 
 /** V8 throws a RangeError when deep nesting overflows the stack or a string is too long. */
 function isResourceLimitError(error: unknown): boolean {
-  return error instanceof RangeError || (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY';
+  return (
+    error instanceof RangeError ||
+    (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY'
+  );
 }

@@ -6,6 +6,8 @@ import { decodeText } from './decode-text.js';
 
 /** Saved pages often declare their charset after the 1,024 bytes that the HTML standard scans first. */
 const MAX_CHARSET_OFFSET = 65_536;
+/** By default Readability drops a whole section that ends in a list of links. */
+const READABILITY_OPTIONS = { linkDensityModifier: 0.3, disableJSONLD: true };
 
 /** A fetched article is reduced to its body. Other pages, and uploaded files, keep all their text. */
 export function extractHtml(file: SourceFile): Extraction {
@@ -19,6 +21,6 @@ export function extractHtml(file: SourceFile): Extraction {
   const { document } = parseHTML(html);
   const title = document.querySelector('title')?.textContent?.replace(/\s+/g, ' ').trim();
   const isArticle = document.querySelector('html > body') && isProbablyReaderable(document);
-  const article = isArticle ? new Readability(document).parse() : null;
+  const article = isArticle ? new Readability(document, READABILITY_OPTIONS).parse() : null;
   return { title, passages: [{ text: convertHtmlToText(article?.content ?? html) }] };
 }
