@@ -14,6 +14,15 @@ export const media = {
     pickFailed: 'Couldn’t open that file. Try again.',
     cameraDenied: 'Allow camera access to take photos.',
     openSettings: 'Open Settings',
+    player: {
+      play: 'Play',
+      pause: 'Pause',
+      playFrom: 'Play from {{time}}',
+      position: 'Playback position',
+      speed: 'Speed',
+      speedValue: '{{speed, number}}×',
+      failed: 'Couldn’t play this file. Check your connection and try again.',
+    },
     source: {
       notUploaded: 'Still uploading from another device',
       offline: 'Needs connection. It will load when you’re back online.',
@@ -36,6 +45,15 @@ export const media = {
     pickFailed: 'Не удалось открыть файл. Попробуйте ещё раз.',
     cameraDenied: 'Чтобы снимать, разрешите доступ к камере.',
     openSettings: 'В настройки',
+    player: {
+      play: 'Воспроизвести',
+      pause: 'Пауза',
+      playFrom: 'Слушать с {{time}}',
+      position: 'Позиция воспроизведения',
+      speed: 'Скорость',
+      speedValue: '{{speed, number}}×',
+      failed: 'Не удалось воспроизвести файл. Проверьте подключение и повторите.',
+    },
     source: {
       notUploaded: 'Файл ещё загружается с другого устройства',
       offline: 'Нужно подключение. Файл откроется, когда появится сеть.',
@@ -59,6 +77,15 @@ export const media = {
     pickFailed: 'No se ha podido abrir el archivo. Inténtalo de nuevo.',
     cameraDenied: 'Permite el acceso a la cámara para hacer fotos.',
     openSettings: 'Abrir Ajustes',
+    player: {
+      play: 'Reproducir',
+      pause: 'Pausar',
+      playFrom: 'Reproducir desde {{time}}',
+      position: 'Posición de reproducción',
+      speed: 'Velocidad',
+      speedValue: '{{speed, number}}×',
+      failed: 'No se ha podido reproducir el archivo. Comprueba la conexión e inténtalo de nuevo.',
+    },
     source: {
       notUploaded: 'Todavía se está subiendo desde otro dispositivo',
       offline: 'Se necesita conexión. Se cargará cuando vuelvas a tenerla.',
