@@ -83,7 +83,9 @@ export class EventsService {
     userId: string,
     write: RecordWrite<ImportedEventFields>,
   ): Promise<Event> {
-    const previousEvent = await this.lockOwnEvent(transaction, userId, write);
+    // No advisory lock: the caller serializes imports, and thousands of locks would fill the lock table.
+    const storedEvent = await this.repository.lockById(transaction, write.id);
+    const previousEvent = storedEvent && this.accessService.requireOwner(userId, storedEvent);
     const event = mergeEvent(previousEvent, write, userId);
     return this.saveEvent(transaction, event, previousEvent, 'import');
   }

@@ -1,4 +1,5 @@
 import { Inject, Injectable } from '@nestjs/common';
+import pg from 'pg';
 import { CONFIG, type Config } from '../config/config.js';
 import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
@@ -8,6 +9,10 @@ import { GoogleConnectionsRepository, type GoogleGrant } from './google-connecti
 import { GoogleError, isGoogleFailure } from './google-error.js';
 import { GoogleOAuthAdapter } from './google-oauth.adapter.js';
 import { GoogleTokenCipher } from './google-token.cipher.js';
+
+/** The first import of a large calendar holds the lock for seconds, and each waiter occupies a connection. */
+const LOCK_TIMEOUT_MS = 5000;
+const LOCK_NOT_AVAILABLE = '55P03';
 
 /** Gives pulls and pushes an authorized calendar, and keeps the stored grant current. */
 @Injectable()
@@ -53,13 +58,20 @@ export class GoogleCalendarGateway {
   }
 
   /** Runs `work` under the grant's lock, unless `grant` has been ended or replaced since it was read. */
-  runGrantTransaction<Result>(
+  async runGrantTransaction<Result>(
     grant: GoogleGrant,
     work: (transaction: Transaction, currentGrant: GoogleGrant) => Promise<Result>,
   ): Promise<Result | undefined> {
-    return this.database.runTransaction(async transaction => {
-      const currentGrant = await this.repository.lockGrant(transaction, grant.userId);
-      return currentGrant?.id === grant.id ? work(transaction, currentGrant) : undefined;
-    });
+    try {
+      return await this.database.runTransaction(async transaction => {
+        await transaction.query(`SET LOCAL lock_timeout = ${LOCK_TIMEOUT_MS}`);
+        const currentGrant = await this.repository.lockGrant(transaction, grant.userId);
+        return currentGrant?.id === grant.id ? work(transaction, currentGrant) : undefined;
+      });
+    } catch (error) {
+      throw error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE
+        ? new GoogleError('transient', `The calendar stayed locked for ${LOCK_TIMEOUT_MS} ms`)
+        : error;
+    }
   }
 }
