@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { GoogleConnectionsRepository } from '../src/google/google-connections.repository.js';
 import { GoogleTestUser, runDelayedJobs, useGoogleTestServer } from './support/google-test-user.js';
 
 const server = useGoogleTestServer();
@@ -142,6 +143,15 @@ describe('while a pull is in flight', () => {
     await user.pullCalendar();
 
     expect(await user.listLocalEvents()).toEqual([]);
+  });
+
+  it('returns 503 instead of waiting for a long import', async () => {
+    const response = await server.database.runTransaction(async transaction => {
+      await server.app.get(GoogleConnectionsRepository).lockGrant(transaction, user.api.id);
+      return user.api.http.post('/google/pull');
+    });
+
+    expect(response.body.code).toBe('google_unavailable');
   });
 
   it('imports an event once under ten concurrent pulls', async () => {
