@@ -35,6 +35,7 @@ CREATE TABLE search_chunks (
   segments jsonb NOT NULL
 ) WITH (toast_tuple_target = 8160);
 CREATE INDEX ON search_chunks USING gin (owner_id, lexemes) WITH (gin_pending_list_limit = 1024);
+CREATE INDEX ON search_chunks USING gin (owner_id, lexemes) WITH (fastupdate = off) WHERE is_title;
 CREATE INDEX ON search_chunks (entity_id, entity_type, is_title);
 CREATE INDEX ON search_chunks (owner_id, id) INCLUDE (entity_type, entity_id);
 

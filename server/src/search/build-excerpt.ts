@@ -1,6 +1,6 @@
-import type { QueryTerm } from './query-terms.js';
+import type { ExpandedQuery, QueryTerm } from './query-terms.js';
 import type { Highlight } from './search.dto.js';
-import { tokenizeText } from './tokenize.js';
+import { type Token, tokenizeText } from './tokenize.js';
 
 interface Excerpt {
   excerpt: string;
@@ -9,7 +9,7 @@ interface Excerpt {
   matchOffset: number;
 }
 
-interface TermMatch extends Highlight {
+interface TermMatch extends Token {
   term: QueryTerm;
 }
 
@@ -18,8 +18,8 @@ const LEADING_CONTEXT_LENGTH = 35;
 const ELLIPSIS = '…';
 
 /** Returns the part of `text` with the most significant matches, on one line. */
-export function buildExcerpt(text: string, terms: QueryTerm[]): Excerpt {
-  const anchor = findAnchor(findMatches(text, terms)) ?? { start: 0, end: 0 };
+export function buildExcerpt(text: string, query: ExpandedQuery): Excerpt {
+  const anchor = findAnchor(findMatches(text, query.keyTerms)) ?? { start: 0, end: 0 };
   const start = findExcerptStart(text, anchor);
   const end = findExcerptEnd(text, start, anchor);
   // Line breaks stay until the highlights are known, because they mark hyphenated words.
@@ -31,15 +31,21 @@ export function buildExcerpt(text: string, terms: QueryTerm[]): Excerpt {
   const excerpt = (start > 0 ? ELLIPSIS : '') + lines + (end < text.length ? ELLIPSIS : '');
   return {
     excerpt: excerpt.replaceAll('\n', ' '),
-    highlights: findHighlights(excerpt, terms),
+    highlights: findHighlights(excerpt, query),
     matchOffset: anchor.start,
   };
 }
 
-/** The ranges of `text` that match a term, in order and without overlaps. */
-export function findHighlights(text: string, terms: QueryTerm[]): Highlight[] {
+/** The ranges of `text` that match a term, in order and without overlaps. A stop word counts only beside a key term. */
+export function findHighlights(text: string, { terms, keyTerms }: ExpandedQuery): Highlight[] {
+  const matches = findMatches(text, terms);
+  const positions = new Set(
+    matches.flatMap(({ term, position }) =>
+      keyTerms.includes(term) ? [position - 1, position, position + 1] : [],
+    ),
+  );
   const highlights: Highlight[] = [];
-  for (const { start, end } of findMatches(text, terms)) {
+  for (const { start, end } of matches.filter(match => positions.has(match.position))) {
     const previous = highlights.at(-1);
     if (previous && start < previous.end) {
       previous.end = Math.max(previous.end, end);
@@ -51,9 +57,13 @@ export function findHighlights(text: string, terms: QueryTerm[]): Highlight[] {
 }
 
 function findMatches(text: string, terms: QueryTerm[]): TermMatch[] {
-  return tokenizeText(text).flatMap(({ word, start, end }) => {
-    const term = terms.find(({ weightByForm }) => weightByForm.has(word));
-    return term ? { term, start, end } : [];
+  // A word can be a form of two terms, such as the completion of a stop word.
+  const keyTermsFirst = terms.toSorted(
+    (left, right) => Number(left.isStopWord) - Number(right.isStopWord),
+  );
+  return tokenizeText(text).flatMap(token => {
+    const term = keyTermsFirst.find(({ forms }) => forms.includes(token.word));
+    return term ? { ...token, term } : [];
   });
 }
 

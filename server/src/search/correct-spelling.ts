@@ -4,7 +4,7 @@ import type { VocabularyWord } from './vocabulary.repository.js';
 
 const LATIN_LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const CYRILLIC_LETTERS = [...'абвгдежзийклмнопрстуфхцчшщъыьэюя'];
-const CLOSE_CORRECTION_WEIGHT = 0.7;
+const CLOSE_CORRECTION_WEIGHT = 0.9;
 const DISTANT_CORRECTION_WEIGHT = 0.4;
 const MIN_DISTANT_SIMILARITY = 0.45;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;

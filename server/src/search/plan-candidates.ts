@@ -3,11 +3,12 @@ import type { ExpandedQuery, QueryTerm } from './query-terms.js';
 /** The tsquery literals that select a query's candidates. */
 export interface CandidatePlan {
   anyRareTerm: string;
+  anyKeyTerm: string;
   allKeyTerms: string;
   phrase: string;
   /** Orders the matches of `anyRareTerm`. */
   weightedTerms: { tsquery: string; weight: number }[];
-  forms: string[];
+  scoredWords: string[];
 }
 
 /** Bounds the chunks that one search reads, so that its time does not grow with the workspace. */
@@ -16,10 +17,11 @@ export const MAX_POSTING_COUNT = 3000;
 export function planCandidates({ words, terms, keyTerms }: ExpandedQuery): CandidatePlan {
   return {
     anyRareTerm: selectRarestTerms(keyTerms).map(formatTerm).join(' | '),
+    anyKeyTerm: keyTerms.map(formatTerm).join(' | '),
     allKeyTerms: keyTerms.map(formatTerm).join(' & '),
     phrase: words.join(' <-> '),
     weightedTerms: keyTerms.map(term => ({ tsquery: formatTerm(term), weight: term.maxWeight })),
-    forms: terms.flatMap(term => [...term.weightByForm.keys()]),
+    scoredWords: terms.flatMap(term => [...term.weightByWord.keys()]),
   };
 }
 
@@ -36,5 +38,5 @@ function selectRarestTerms(terms: QueryTerm[]): QueryTerm[] {
 
 /** Words hold only letters, marks and digits, so they need no escaping. */
 function formatTerm(term: QueryTerm): string {
-  return `(${[...term.weightByForm.keys()].join(' | ')})`;
+  return `(${term.forms.join(' | ')})`;
 }

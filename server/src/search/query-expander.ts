@@ -7,7 +7,9 @@ import { VocabularyRepository } from './vocabulary.repository.js';
 
 const MAX_WORD_COUNT = 32;
 const MAX_CORRECTED_WORD_COUNT = 4;
-const COMPLETION_WEIGHT = 0.7;
+const COMPLETION_WEIGHT = 0.9;
+/** Lower, because a prefix that is a word itself may be all that the user meant to type. */
+const WORD_COMPLETION_WEIGHT = 0.7;
 
 /** Expands a query's words to their inflections, completions and corrections in the owners' vocabularies. */
 @Injectable()
@@ -41,16 +43,22 @@ export class QueryExpander {
       guessesByWord.set(word, await this.findCorrections(ownerIds, word));
     }
 
-    const terms = matches
-      .map(match => buildQueryTerm(match, guessesByWord.get(match.word) ?? [], totalChunkCount))
-      .filter(term => term.postingCount > 0);
+    const terms = matches.map(match =>
+      buildQueryTerm(match, guessesByWord.get(match.word) ?? [], totalChunkCount),
+    );
     const hasOnlyStopWords = matches.every(match => match.isStopWord);
-    return { words, terms, keyTerms: terms.filter(term => hasOnlyStopWords || !term.isStopWord) };
+    const keyTerms = terms.filter(
+      term => term.forms.length > 0 && (hasOnlyStopWords || !term.isStopWord),
+    );
+    return { words, terms, keyTerms };
   }
 
   private async findCompletions(ownerIds: string[], prefix: string): Promise<WeightedWord[]> {
     const completions = await this.vocabulary.findByPrefix(this.database, ownerIds, prefix);
-    return completions.map(completion => ({ ...completion, weight: COMPLETION_WEIGHT }));
+    const weight = completions.some(({ word }) => word === prefix)
+      ? WORD_COMPLETION_WEIGHT
+      : COMPLETION_WEIGHT;
+    return completions.map(completion => ({ ...completion, weight }));
   }
 
   private async findCorrections(ownerIds: string[], word: string): Promise<WeightedWord[]> {

@@ -3,8 +3,9 @@ import type { StemMatch, VocabularyWord } from './vocabulary.repository.js';
 /** One word of the query, expanded to the indexed words that count as a match. */
 export interface QueryTerm {
   isStopWord: boolean;
-  /** Each form's IDF, reduced by its distance from the typed word. */
-  weightByForm: Map<string, number>;
+  forms: string[];
+  /** The IDF of each form and related word, reduced by its distance from the typed word. */
+  weightByWord: Map<string, number>;
   maxWeight: number;
   /** The sum of the forms' chunk counts. */
   postingCount: number;
@@ -13,9 +14,9 @@ export interface QueryTerm {
 export interface ExpandedQuery {
   /** The normalized words as typed. */
   words: string[];
-  /** The terms that have at least one form. */
+  /** In the order of the query. */
   terms: QueryTerm[];
-  /** `terms` without stop words, unless the query has nothing else. A result must match one of them. */
+  /** A result must match one of these. Stop words count only if the query has no other words. */
   keyTerms: QueryTerm[];
 }
 
@@ -24,32 +25,39 @@ export interface WeightedWord extends VocabularyWord {
 }
 
 const INFLECTION_WEIGHT = 0.8;
-const STOP_WORD_WEIGHT = 0.2;
+const RELATED_WORD_WEIGHT = 0.6;
+const STOP_WORD_WEIGHT = 0.3;
 
-/** `guesses` are the completions or corrections of the word. */
+/** `guesses` are the completions or corrections of the word. Related words add to a score but are no match. */
 export function buildQueryTerm(
-  { word, isStopWord, inflections }: StemMatch,
+  { word, isStopWord, inflections, relatedWords }: StemMatch,
   guesses: WeightedWord[],
   totalChunkCount: number,
 ): QueryTerm {
-  const postingCount = sumChunkCounts([...inflections, ...guesses]);
+  const forms = [...inflections, ...guesses];
+  const postingCount = sumChunkCounts(forms);
   const termWeight = isStopWord ? STOP_WORD_WEIGHT : 1;
-  // Guesses stay out of this IDF, so that frequent completions do not devalue a complete word.
+  // Each IDF ignores the more distant words, so that frequent completions do not devalue a rare word.
   const inflectionIdf = getIdf(sumChunkCounts(inflections), totalChunkCount);
   const guessIdf = getIdf(postingCount, totalChunkCount);
+  const relatedWordIdf = getIdf(sumChunkCounts([...forms, ...relatedWords]), totalChunkCount);
 
-  const weightByForm = new Map<string, number>();
+  const weightByWord = new Map<string, number>();
+  for (const relatedWord of relatedWords) {
+    weightByWord.set(relatedWord.word, termWeight * RELATED_WORD_WEIGHT * relatedWordIdf);
+  }
   for (const guess of guesses) {
-    weightByForm.set(guess.word, termWeight * guess.weight * guessIdf);
+    weightByWord.set(guess.word, termWeight * guess.weight * guessIdf);
   }
   for (const inflection of inflections) {
     const formWeight = inflection.word === word ? 1 : INFLECTION_WEIGHT;
-    weightByForm.set(inflection.word, termWeight * formWeight * inflectionIdf);
+    weightByWord.set(inflection.word, termWeight * formWeight * inflectionIdf);
   }
   return {
     isStopWord,
-    weightByForm,
-    maxWeight: Math.max(0, ...weightByForm.values()),
+    forms: [...new Set(forms.map(form => form.word))],
+    weightByWord,
+    maxWeight: Math.max(0, ...weightByWord.values()),
     postingCount,
   };
 }

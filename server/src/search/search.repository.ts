@@ -48,31 +48,37 @@ export class SearchRepository {
   ): Promise<Candidate[]> {
     const parameters = listScopeParameters(scope);
     const addParameter = (value: unknown): string => `$${parameters.push(value)}`;
-    const selectMatches = (tsquery: string, limit: number): string =>
-      `(SELECT id, entity_type, lexemes FROM search_chunks AS chunk
-        WHERE lexemes @@ ${addParameter(tsquery)}::tsquery AND ${IS_IN_SCOPE} LIMIT ${limit}) AS match`;
+    const selectMatches = (tsquery: string, limit: number, condition = 'true'): string =>
+      `SELECT * FROM chunk_in_scope WHERE lexemes @@ ${addParameter(tsquery)}::tsquery AND ${condition} LIMIT ${limit}`;
     const termWeights = plan.weightedTerms.map(
       ({ tsquery, weight }) =>
         `(lexemes @@ ${addParameter(tsquery)}::tsquery)::integer * ${addParameter(weight)}::float8`,
     );
+    // Titles have a limit of their own, so that a title is found even by a word that all documents contain.
     // ts_rank's normalization 1 prefers short chunks, as BM25 does.
     return database.query(
-      `WITH ranked AS (
+      `WITH chunk_in_scope AS NOT MATERIALIZED (
+         SELECT id, entity_type, is_title, lexemes FROM search_chunks AS chunk WHERE ${IS_IN_SCOPE}
+       ), rare_term_match AS (
+         (${selectMatches(plan.anyRareTerm, MAX_POSTING_COUNT, 'is_title')})
+         UNION ALL (${selectMatches(plan.anyRareTerm, MAX_POSTING_COUNT, 'NOT is_title')})
+       ), exact_match AS (
+         (${selectMatches(plan.phrase, PHRASE_CANDIDATE_COUNT)})
+         UNION ALL (${selectMatches(plan.allKeyTerms, ALL_TERMS_CANDIDATE_COUNT)})
+       ), ranked AS (
          SELECT id, row_number() OVER (
            PARTITION BY entity_type
            ORDER BY ${termWeights.join(' + ')} DESC,
                     ts_rank(lexemes, ${addParameter(plan.anyRareTerm)}::tsquery, 1) DESC, id DESC) AS rank
-         FROM ${selectMatches(plan.anyRareTerm, MAX_POSTING_COUNT)}
+         FROM rare_term_match
        )
        SELECT id, entity_type AS "entityType", entity_id AS "entityId", is_title AS "isTitle", word_count AS "wordCount",
          (SELECT json_agg(json_build_object('word', lexeme, 'positions', positions))
-          FROM unnest(ts_filter(setweight(lexemes, 'A', ${addParameter(plan.forms)}::text[]), '{a}'))) AS occurrences,
+          FROM unnest(ts_filter(setweight(lexemes, 'A', ${addParameter(plan.scoredWords)}::text[]), '{a}'))) AS occurrences,
          coalesce((SELECT to_json(tsvector_to_array(title.lexemes)) ${FROM_TITLE_CHUNK}), '[]') AS "titleWords"
        FROM search_chunks AS chunk
        WHERE id = ANY(ARRAY(
-         SELECT id FROM ranked WHERE rank <= ${RARE_TERM_CANDIDATE_COUNT}
-         UNION SELECT id FROM ${selectMatches(plan.phrase, PHRASE_CANDIDATE_COUNT)}
-         UNION SELECT id FROM ${selectMatches(plan.allKeyTerms, ALL_TERMS_CANDIDATE_COUNT)}))`,
+         SELECT id FROM ranked WHERE rank <= ${RARE_TERM_CANDIDATE_COUNT} UNION SELECT id FROM exact_match))`,
       parameters,
     );
   }

@@ -86,10 +86,16 @@ export class SearchService {
     if (query.keyTerms.length === 0) {
       return [];
     }
-    return scoreCandidates(
-      await this.repository.findCandidates(this.database, scope, planCandidates(query)),
-      query,
-    );
+    const plan = planCandidates(query);
+    let candidates = await this.repository.findCandidates(this.database, scope, plan);
+    if (candidates.length === 0) {
+      // Rarity is counted per owner, so the rarest terms may occur only outside the scope.
+      candidates = await this.repository.findCandidates(this.database, scope, {
+        ...plan,
+        anyRareTerm: plan.anyKeyTerm,
+      });
+    }
+    return scoreCandidates(candidates, query);
   }
 
   private async loadWorkspaceScope(userId: string): Promise<SearchScope> {
@@ -118,12 +124,12 @@ export class SearchService {
   }
 }
 
-function buildResult(chunk: TitledChunk, { keyTerms }: ExpandedQuery): SearchResult {
+function buildResult(chunk: TitledChunk, query: ExpandedQuery): SearchResult {
   const { entityType, entityId, title, page } = chunk;
-  const titleHighlights = findHighlights(title, keyTerms);
+  const titleHighlights = findHighlights(title, query);
   const { excerpt, highlights, matchOffset } = chunk.isTitle
     ? { excerpt: title, highlights: titleHighlights, matchOffset: 0 }
-    : buildExcerpt(chunk.text, keyTerms);
+    : buildExcerpt(chunk.text, query);
   const startSec = findStartSec(chunk.segments, matchOffset);
   return { entityType, entityId, title, titleHighlights, excerpt, highlights, page, startSec };
 }

@@ -13,9 +13,12 @@ export interface StemMatch {
   isStopWord: boolean;
   /** The vocabulary's words with the same stem, including `word` itself. */
   inflections: VocabularyWord[];
+  /** The words with the same first letters: derivations and irregular forms that the stemmer misses. */
+  relatedWords: VocabularyWord[];
 }
 
 const MAX_FORMS_PER_KIND = 24;
+const ROOT_LENGTH = 5;
 
 const WORD_COLUMNS = 'word, sum(chunk_count) AS "chunkCount"';
 
@@ -32,14 +35,21 @@ export class VocabularyRepository {
   findByStems(database: Queryable, ownerIds: string[], words: string[]): Promise<StemMatch[]> {
     // A stock dictionary returns no lexeme for a stop word.
     return database.query(
-      `WITH query AS MATERIALIZED (SELECT word, get_word_stems(word) AS stems FROM unnest($2::text[]) AS word)
+      `WITH query AS MATERIALIZED (
+         SELECT word, get_word_stems(word) AS stems, substring(word FROM '^[^0-9]{${ROOT_LENGTH}}') AS root
+         FROM unnest($2::text[]) AS word
+       )
        SELECT word,
          '{}' IN (ts_lexize('english_stem', word), ts_lexize('spanish_stem', word), ts_lexize('russian_stem', word)) AS "isStopWord",
          (SELECT coalesce(json_agg(inflection), '[]') FROM (
             SELECT ${WORD_COLUMNS} FROM search_words WHERE owner_id = ANY($1) AND stems && query.stems
             GROUP BY word ORDER BY word = query.word DESC, "chunkCount" DESC, word LIMIT $3
-          ) AS inflection) AS inflections
-       FROM query`,
+          ) AS inflection) AS inflections,
+         (SELECT coalesce(json_agg(related), '[]') FROM (
+            SELECT ${WORD_COLUMNS} FROM search_words WHERE owner_id = ANY($1) AND word BETWEEN root AND root || chr(65535)
+            GROUP BY word ORDER BY "chunkCount" DESC, word LIMIT $3
+          ) AS related) AS "relatedWords"
+       FROM query ORDER BY array_position($2, word)`,
       [ownerIds, words, MAX_FORMS_PER_KIND],
     );
   }
