@@ -4,14 +4,17 @@ import type { Task } from '../api/types';
 import { createStyles } from '../theme/createStyles';
 import { GUTTERS, SIZES } from '../theme/tokens';
 import { CheckRing } from './CheckRing';
+import { type Highlight, HighlightedText } from './HighlightedText';
 import type { Action } from './IconButton';
 import { MetaLine, type MetaPart } from './MetaLine';
 import { getAccessibilityActionProps, SwipeRow } from './SwipeRow';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface TaskRowProps {
   title: string;
+  titleHighlights?: Highlight[];
+  /** Shown between the title and `meta`. */
+  excerpt?: ReactNode;
   status: Task['status'];
   ringTint: string;
   meta: MetaPart[];
@@ -26,6 +29,8 @@ interface TaskRowProps {
 
 export function TaskRow({
   title,
+  titleHighlights,
+  excerpt,
   status,
   ringTint,
   meta,
@@ -57,13 +62,14 @@ export function TaskRow({
           style={styles.content}
         >
           <View style={styles.labels}>
-            <Text
+            <HighlightedText
+              text={title}
+              highlights={titleHighlights}
               color={isDone ? 'mutedText' : 'text'}
               numberOfLines={2}
               style={isDone && styles.doneTitle}
-            >
-              {title}
-            </Text>
+            />
+            {excerpt}
             <MetaLine parts={meta} />
           </View>
           {badge}

@@ -10,6 +10,8 @@ import { HEADER_HEIGHT, ScreenHeader, type ScreenHeaderProps } from './ScreenHea
 import { ContentInsetsContext, useBottomBarOffset } from './screenInsets';
 
 interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
+  /** Replaces the title and the header buttons. */
+  header?: ReactNode;
   /** A row of controls that floats at the bottom and rises with the keyboard. */
   footer?: ReactNode;
 }
@@ -17,18 +19,23 @@ interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
 const FOOTER_GAP = 12;
 
 /** The frame of every screen. Its child is a ScreenList or a ScreenScrollView. */
-export function Screen({ footer, children, ...headerProps }: ScreenProps): ReactNode {
+export function Screen({ header, footer, children, ...headerProps }: ScreenProps): ReactNode {
   const styles = useStyles();
   const [footerHeight, setFooterHeight] = useState(SIZES.button);
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const footerOffset = useBottomBarOffset() + (hasTabBar ? SIZES.tabBar + FOOTER_GAP : 0);
-  const top = useSafeAreaInsets().top + HEADER_HEIGHT + 8;
+  const safeAreaTop = useSafeAreaInsets().top;
+  const top = safeAreaTop + HEADER_HEIGHT + 8;
   const bottom = footerOffset + (footer ? footerHeight + FOOTER_GAP : 0) + 8;
   const contentInsets = useMemo(() => ({ top, bottom }), [top, bottom]);
 
   return (
     <View style={styles.screen}>
-      <ScreenHeader {...headerProps} />
+      {header ? (
+        <View style={[styles.header, { top: safeAreaTop }]}>{header}</View>
+      ) : (
+        <ScreenHeader {...headerProps} />
+      )}
       <ContentInsetsContext value={contentInsets}>{children}</ContentInsetsContext>
       <CanvasFade edge="top" height={top} />
       {hasTabBar || footer ? <CanvasFade edge="bottom" height={bottom} /> : null}
@@ -51,6 +58,14 @@ export function Screen({ footer, children, ...headerProps }: ScreenProps): React
 
 const useStyles = createStyles(palette => ({
   screen: { flex: 1, backgroundColor: palette.canvas },
+  header: {
+    position: 'absolute',
+    zIndex: 1,
+    left: 0,
+    right: 0,
+    height: HEADER_HEIGHT,
+    justifyContent: 'flex-end',
+  },
   footerContainer: { position: 'absolute', left: GUTTERS.card, right: GUTTERS.card },
   footer: { flexDirection: 'row', alignItems: 'center', gap: 10 },
 }));

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Task } from '../../api/types';
 import { Badge } from '../../components/Badge';
+import type { Highlight } from '../../components/HighlightedText';
 import { getMetaLabel } from '../../components/MetaLine';
 import type { ListItem } from '../../components/screen/ScreenList';
 import { TaskRow } from '../../components/TaskRow';
@@ -17,12 +18,16 @@ const ROW_EXIT_DELAY_MS = 400;
 
 interface TaskListRowProps extends TaskListContext {
   task: Task;
-  isHighlighted: boolean;
+  isHighlighted?: boolean;
+  titleHighlights?: Highlight[];
+  excerpt?: ReactNode;
 }
 
-const TaskListRow = memo(function TaskListRowContent({
+export const TaskListRow = memo(function TaskListRowContent({
   task,
   isHighlighted,
+  titleHighlights,
+  excerpt,
   ...listContext
 }: TaskListRowProps): ReactNode {
   const { t } = useTranslation();
@@ -36,6 +41,8 @@ const TaskListRow = memo(function TaskListRowContent({
   return (
     <TaskRow
       title={task.title || t('common.untitled')}
+      titleHighlights={titleHighlights}
+      excerpt={excerpt}
       status={status}
       ringTint={priority.iconTint}
       meta={meta}

@@ -1,0 +1,193 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildProblemResponse } from '../../dev/fakes/FakeApi';
+import { buildProject, buildRecord, buildTask } from '../../test-support/factories';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../test-support/renderApp';
+
+const project = buildProject({ title: 'Deposit refunds' });
+const task = buildTask({ title: 'Send the venue deposit' });
+const base = buildRecord({ name: 'Venues', description: null });
+const item = buildRecord({
+  baseId: base.id,
+  type: 'document',
+  title: 'Contract.pdf',
+  noteId: null,
+  indexStatus: 'ready',
+});
+
+function buildResult(entityType, { id, title }, overrides = {}) {
+  return {
+    entityType,
+    entityId: id,
+    title,
+    titleHighlights: [],
+    excerpt: title,
+    highlights: [],
+    page: null,
+    startSec: null,
+    ...overrides,
+  };
+}
+
+async function openSearch(results = [], tasks = [task]) {
+  const app = await renderApp({
+    records: { project: [project], task: tasks, knowledgeBase: [base], knowledgeItem: [item] },
+  });
+  app.api.scriptReply('POST /search', () => Response.json({ results }));
+  await pressButton('Search');
+  return app;
+}
+
+async function typeQuery(query) {
+  await enterText('Search everything', query);
+  await advanceTime();
+  await advanceTime();
+}
+
+const queryButton = name => screen.queryByRole('button', { name });
+
+describe('online', () => {
+  it('sends one request for keystrokes in quick succession', async () => {
+    const { api } = await openSearch();
+
+    await enterText('Search everything', 'dep');
+    await typeQuery('deposit ');
+
+    expect(api.listRequests('POST /search')).toMatchObject([{ body: { query: 'deposit' } }]);
+  });
+
+  it('ignores a late answer to an earlier query', async () => {
+    const { api } = await openSearch();
+    let sendLateAnswer;
+    api.scriptReply('POST /search', () => new Promise(resolve => (sendLateAnswer = resolve)));
+    await typeQuery('contract');
+    api.scriptReply('POST /search', () => Response.json({ results: [] }));
+    await typeQuery('xylophone');
+
+    sendLateAnswer(Response.json({ results: [buildResult('knowledgeItem', item)] }));
+    await advanceTime();
+
+    expect(screen.getByText('No matches')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ page: 4 }, 'Contract.pdf, Page 4'],
+    [{ startSec: 0 }, 'Contract.pdf, 0:00'],
+    [{}, 'Contract.pdf'],
+  ])('labels a result at %j as "%s"', async (location, expectedLabel) => {
+    await openSearch([buildResult('knowledgeItem', item, location)]);
+
+    await typeQuery('deposit');
+
+    expect(queryButton(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('highlights the matches in an excerpt', async () => {
+    await openSearch([
+      buildResult('knowledgeItem', item, {
+        excerpt: 'La reunión',
+        highlights: [{ start: 3, end: 10 }],
+      }),
+    ]);
+
+    await typeQuery('reunion');
+
+    expect(screen.getByText('reunión')).toHaveStyle({ fontWeight: '600' });
+  });
+
+  it('filters the results by type', async () => {
+    await openSearch([buildResult('knowledgeItem', item), buildResult('task', task)]);
+    await typeQuery('deposit');
+
+    await pressControl('radio', 'Tasks 1');
+
+    expect(queryButton(task.title)).toBeOnTheScreen();
+    expect(queryButton(item.title)).toBeNull();
+  });
+
+  it('removes a result when its base is deleted', async () => {
+    const { api } = await openSearch([buildResult('knowledgeItem', item)]);
+    await typeQuery('contract');
+
+    api.setRecord('knowledgeBase', { ...base, deletedAt: base.createdAt });
+    await advanceTime();
+
+    expect(screen.getByText('No matches')).toBeOnTheScreen();
+  });
+});
+
+describe('after a failed request', () => {
+  async function failSearch() {
+    const app = await openSearch();
+    app.api.scriptReply('POST /search', () => buildProblemResponse(500, 'internal_error'));
+    await typeQuery('venue');
+    return app;
+  }
+
+  it('shows the error and matches cached titles', async () => {
+    await failSearch();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Something went wrong/);
+    expect(queryButton(task.title)).toBeOnTheScreen();
+  });
+
+  it('searches again on Retry', async () => {
+    const { api } = await failSearch();
+    api.scriptReply('POST /search', () =>
+      Response.json({ results: [buildResult('knowledgeItem', item)] }),
+    );
+
+    await pressButton('Retry');
+
+    expect(queryButton(item.title)).toBeOnTheScreen();
+  });
+});
+
+describe('offline', () => {
+  async function openOfflineSearch(tasks) {
+    const app = await openSearch([], tasks);
+    await act(() => app.services.connectivity.setOnline(false));
+    return app;
+  }
+
+  it('says that full search needs a connection and sends no request', async () => {
+    const { api } = await openOfflineSearch();
+
+    await typeQuery('deposit');
+
+    expect(screen.getByText(/Full search needs a connection/)).toBeOnTheScreen();
+    expect(api.listRequests('POST /search')).toEqual([]);
+  });
+
+  it('matches cached titles with every word, in any order and with a typo', async () => {
+    await openOfflineSearch();
+
+    await typeQuery('deposet venue');
+
+    expect(queryButton(task.title)).toBeOnTheScreen();
+    expect(queryButton(project.title)).toBeNull();
+  });
+
+  it('leaves out deleted records', async () => {
+    await openOfflineSearch([{ ...task, deletedAt: task.createdAt }]);
+
+    await typeQuery('venue');
+
+    expect(screen.getByText('No matches')).toBeOnTheScreen();
+  });
+
+  it('runs the full search on reconnecting', async () => {
+    const { api, services } = await openOfflineSearch();
+    await typeQuery('deposit');
+
+    await act(() => services.connectivity.setOnline(true));
+    await advanceTime();
+
+    expect(api.listRequests('POST /search')).toHaveLength(1);
+  });
+});

@@ -1,0 +1,36 @@
+import { expect, test } from '../support/fixtures';
+import { waitForSearchResult } from '../support/waitForSearchResult';
+
+test('Search', async ({ device, createAccount, t, translateText, saveScreenshot }) => {
+  const account = await createAccount({ hasDemoData: true, aiConsentCategories: ['audio'] });
+  const query = translateText(['deposit refund', 'залог', 'depósito']);
+  await waitForSearchResult(account, query, { page: 4 });
+  await waitForSearchResult(account, query, { startSec: expect.any(Number) });
+  const field = device.getField(t('search.workspaceField'));
+  await device.openApp(account);
+  await device.pressButton(t('search.title'));
+  await saveScreenshot('search-start');
+
+  const heldRoute = new Promise(resolve => device.page.route('**/search', resolve, { times: 1 }));
+  await field.fill(query);
+  await saveScreenshot('search-loading');
+  await (await heldRoute).abort();
+  await saveScreenshot('search-error');
+
+  await device.pressButton(t('common.retry'));
+  await device.getText(t('search.page', { page: 4 })).waitFor();
+  await saveScreenshot('search-results');
+
+  await field.fill('xylophone');
+  await device.getText(t('search.noMatchesTitle')).waitFor();
+  await saveScreenshot('search-no-matches');
+
+  await field.fill(translateText(['workshop', 'мастер-класс', 'taller']));
+  await device.page.getByRole('radio', { name: t('search.filters.project') }).click();
+  await saveScreenshot('search-filtered');
+
+  await device.page.getByRole('radio', { name: t('search.filters.all') }).click();
+  await device.setOffline(true);
+  await device.getText(t('search.offline')).waitFor();
+  await saveScreenshot('search-offline');
+});
