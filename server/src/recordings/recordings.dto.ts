@@ -1,9 +1,57 @@
-// SCAFFOLD
 import { z } from 'zod';
-import { instantSchema, recordMetadataShape } from '../common/schemas.js';
-export const recordingFieldsSchema = z.object({ deletedAt: instantSchema.nullable() });
+import { pageQuerySchema } from '../common/pagination.js';
+import {
+  idSchema,
+  instantSchema,
+  patchMetadataShape,
+  recordMetadataShape,
+  titleSchema,
+} from '../common/schemas.js';
+import {
+  MAX_AUDIO_SEGMENT_COUNT,
+  RECORDING_FAILURE_REASONS,
+  RECORDING_STATES,
+} from '../domain/recordings.js';
+
+const MAX_SEGMENT_DURATION_SEC = 24 * 3600;
+
+const audioSegmentSchema = z.object({
+  mediaId: idSchema,
+  durationSec: z.number().min(0).max(MAX_SEGMENT_DURATION_SEC),
+});
+
+export const recordingFieldsSchema = z.object({
+  title: titleSchema,
+  projectId: idSchema.nullable(),
+  language: z
+    .string()
+    .regex(/^[a-z]{2}$/, 'must be an ISO 639-1 code')
+    .nullable()
+    .describe('The spoken language. With null, the transcription server detects it'),
+  keepAudio: z.boolean().describe('If false, the audio is deleted once there is a transcript'),
+  audioSegments: z.array(audioSegmentSchema).max(MAX_AUDIO_SEGMENT_COUNT),
+  hasEnded: z.boolean().describe('Once true, neither it nor audioSegments can change'),
+  deletedAt: instantSchema.nullable(),
+});
 export type RecordingFields = z.infer<typeof recordingFieldsSchema>;
+
+export const recordingPatchSchema = recordingFieldsSchema.partial().extend(patchMetadataShape);
+export type RecordingPatch = z.infer<typeof recordingPatchSchema>;
+
 export const recordingSchema = recordingFieldsSchema
-  .extend(recordMetadataShape)
+  .extend({
+    ...recordMetadataShape,
+    state: z.enum(RECORDING_STATES),
+    failureReason: z.enum(RECORDING_FAILURE_REASONS).nullable(),
+    transcript: z.array(z.object({ startSec: z.number(), text: z.string() })).nullable(),
+    summary: z.string().nullable(),
+    actionItems: z
+      .array(z.object({ id: idSchema, title: z.string() }))
+      .describe('A task that is created from an item takes its id'),
+    isAudioDeleted: z.boolean(),
+  })
   .meta({ id: 'Recording' });
 export type Recording = z.infer<typeof recordingSchema>;
+
+export const recordingQuerySchema = pageQuerySchema.extend({ projectId: idSchema.optional() });
+export type RecordingQuery = z.infer<typeof recordingQuerySchema>;

@@ -1,4 +1,69 @@
-// SCAFFOLD
-export function createNativeAudioRecorder(): object {
-  return {};
+import { Platform } from 'react-native';
+import notifee, { AndroidForegroundServiceType, AndroidImportance } from 'react-native-notify-kit';
+import { openSettings, PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+import type { AudioRecorder, RecordingNotification } from '../AudioRecorder';
+import { startNativeSegment } from './startNativeSegment';
+
+const IS_ANDROID = Platform.OS === 'android';
+const MICROPHONE_PERMISSION = IS_ANDROID
+  ? PERMISSIONS.ANDROID.RECORD_AUDIO
+  : PERMISSIONS.IOS.MICROPHONE;
+const CHANNEL_ID = 'recording';
+
+/** Without this service Android records silence in the background. iOS needs only its `audio` background mode. */
+async function startForegroundService({
+  title,
+  channelName,
+}: RecordingNotification): Promise<void> {
+  if (!IS_ANDROID) {
+    return;
+  }
+  await notifee.createChannel({
+    id: CHANNEL_ID,
+    name: channelName,
+    importance: AndroidImportance.LOW,
+  });
+  await notifee.displayNotification({
+    id: CHANNEL_ID,
+    title,
+    android: {
+      channelId: CHANNEL_ID,
+      smallIcon: 'ic_notification',
+      ongoing: true,
+      asForegroundService: true,
+      foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE],
+    },
+  });
+}
+
+/** Call at start-up: the foreground service's task must be registered outside any component. */
+export function createNativeAudioRecorder(): AudioRecorder {
+  // The service runs until its task settles or stopForegroundService is called.
+  notifee.registerForegroundService(() => new Promise(() => {}));
+  let hasActiveSegment = false;
+  const releaseMicrophone = (): void => {
+    hasActiveSegment = false;
+  };
+
+  return {
+    canStartInBackground: IS_ANDROID,
+    requestPermission: async () => (await request(MICROPHONE_PERMISSION)) === RESULTS.GRANTED,
+    openSettings: () => openSettings('application'),
+    enableBackgroundRecording: startForegroundService,
+    disableBackgroundRecording: () => notifee.stopForegroundService(),
+
+    async startSegment(listener) {
+      if (hasActiveSegment) {
+        throw new Error('Another segment is being recorded');
+      }
+      hasActiveSegment = true;
+      try {
+        const segment = await startNativeSegment(listener);
+        return { stop: () => segment.stop().finally(releaseMicrophone) };
+      } catch (error) {
+        releaseMicrophone();
+        throw error;
+      }
+    },
+  };
 }

@@ -1,0 +1,38 @@
+export const RECORDING_STATES = [
+  'recording',
+  'uploading',
+  'processing',
+  'ready',
+  'failed',
+] as const;
+
+export const RECORDING_FAILURE_REASONS = [
+  'transcription_failed',
+  'transcription_limit_reached',
+  'no_speech',
+  'summary_failed',
+  'summary_limit_reached',
+] as const;
+
+export type RecordingFailureReason = (typeof RECORDING_FAILURE_REASONS)[number];
+
+export const MAX_AUDIO_SEGMENT_COUNT = 1000;
+
+export const RECORDING_DEFAULTS = {
+  title: '',
+  projectId: null,
+  language: null,
+  keepAudio: true,
+  audioSegments: [],
+  hasEnded: false,
+};
+
+/** The initial values of the fields that only the server writes. */
+export const RECORDING_RESULT_DEFAULTS = {
+  state: 'recording' as const,
+  failureReason: null,
+  transcript: null,
+  summary: null,
+  actionItems: [],
+  isAudioDeleted: false,
+};
