@@ -1,8 +1,8 @@
 import sharp from 'sharp';
-import type { Media } from '../../src/media/media.dto.js';
 import { DEMO_NOTES, type DemoBlock } from './demo-notes.js';
 import type { DemoWorkspace } from './demo-workspace.js';
 import type { SeedClient } from './seed-client.js';
+import { uploadSeedFile } from './upload-seed-file.js';
 
 export async function seedNotes({ owner, projectIds }: DemoWorkspace): Promise<void> {
   for (const { title, project, editedDayOffset, blocks } of DEMO_NOTES) {
@@ -28,7 +28,5 @@ async function buildBlockFields(
 
 async function uploadImage(client: SeedClient, svg: string): Promise<string> {
   const png = await sharp(Buffer.from(svg)).png().toBuffer();
-  const form = new FormData();
-  form.set('file', new Blob([new Uint8Array(png)]), 'floor-plan.png');
-  return (await client.sendRequest<Media>('POST', '/media', form)).id;
+  return uploadSeedFile(client, 'floor-plan.png', png);
 }
