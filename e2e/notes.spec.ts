@@ -15,6 +15,7 @@ const pollSavedText = () =>
 async function openLibraryItem(device, name) {
   await device.openApp(account);
   await device.openTab('Library');
+  await device.getControl('radio', /^Notes/).click();
   await device.pressButton(name);
 }
 

@@ -14,6 +14,7 @@ const project = buildProject();
 async function openLibrary(notes = []) {
   const app = await renderApp({ records: { project: [project], note: notes } });
   await pressControl('tab', 'Library');
+  await pressControl('radio', /^Notes/);
   return app;
 }
 

@@ -21,6 +21,7 @@ afterEach(() => {
 async function openNote(note, otherRecords = {}) {
   const app = await renderApp({ records: { note: [note], ...otherRecords } });
   await pressControl('tab', 'Library');
+  await pressControl('radio', /^Notes/);
   await pressButton('Outline');
   const getSavedLines = async () => {
     await advanceTime(2000);

@@ -3,9 +3,14 @@ import { MARATHON_PROJECT, WORKSHOP_PROJECT } from '../../server/dev/seed/demo-p
 import { PRICE_LIST_NOTE } from '../../server/dev/seed/demo-shares';
 import { test } from '../support/fixtures';
 
+async function openNotes(device, t) {
+  await device.openTab(t('library.title'));
+  await device.getControl('radio', new RegExp(`^${t('notes.title')}`)).click();
+}
+
 test('the library', async ({ device, createAccount, t, translateText, saveScreenshot }) => {
   await device.openApp(await createAccount({ hasDemoData: true }));
-  await device.openTab(t('library.title'));
+  await openNotes(device, t);
   await saveScreenshot('library-notes');
 
   await device.pressButton(translateText(PRICE_LIST_NOTE.title));
@@ -18,7 +23,7 @@ test('a note', async ({ device, page, createAccount, t, translateText, saveScree
   const title = translateText(WORKSHOP_NOTE.title);
   const account = await createAccount({ hasDemoData: true });
   await device.openApp(account);
-  await device.openTab(t('library.title'));
+  await openNotes(device, t);
   await device.pressButton(title);
   await device.getControl('img', t('media.image')).first().waitFor();
   await saveScreenshot('note');
@@ -42,7 +47,7 @@ test('a note', async ({ device, page, createAccount, t, translateText, saveScree
 
 test('a new note', async ({ device, createAccount, t, translateText, saveScreenshot }) => {
   await device.openApp(await createAccount());
-  await device.openTab(t('library.title'));
+  await openNotes(device, t);
   await saveScreenshot('library-notes-empty');
 
   await device.pressButton(t('notes.new'));

@@ -2,18 +2,24 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTERS, SIZES } from '../theme/tokens';
 import { Icon } from './Icon';
+import type { Action } from './IconButton';
 import { getMetaLabel, MetaLine, type MetaPart } from './MetaLine';
+import { getAccessibilityActionProps } from './SwipeRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface ListRowProps {
+export interface ListRowProps {
   title: string;
   meta?: MetaPart[];
+  /** Shown below `meta`. */
+  detail?: ReactNode;
   leading?: ReactNode;
   /** Shown before the chevron, as part of the pressable area. */
   badge?: ReactNode;
   /** A separate control that replaces the chevron. */
   control?: ReactNode;
+  /** Offered to screen readers. */
+  actions?: Action[];
   onPress?: () => void;
   onLongPress?: () => void;
 }
@@ -22,9 +28,11 @@ interface ListRowProps {
 export function ListRow({
   title,
   meta = [],
+  detail,
   leading,
   badge,
   control,
+  actions = [],
   onPress,
   onLongPress,
 }: ListRowProps): ReactNode {
@@ -34,6 +42,7 @@ export function ListRow({
       <View style={styles.labels}>
         <Text numberOfLines={2}>{title}</Text>
         <MetaLine parts={meta} />
+        {detail}
       </View>
       {badge}
       {onPress && !control && <Icon name="chevron-right" color="mutedText" />}
@@ -45,6 +54,7 @@ export function ListRow({
         <Touchable
           aria-label={title}
           accessibilityHint={getMetaLabel(meta)}
+          {...getAccessibilityActionProps(actions)}
           onPress={onPress}
           onLongPress={onLongPress}
           style={styles.content}

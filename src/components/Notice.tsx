@@ -5,6 +5,7 @@ import { usePalette } from '../theme/ThemeProvider';
 import { RADII } from '../theme/tokens';
 import { useAnnouncement } from '../utils/useAnnouncement';
 import { Button, type ButtonProps } from './Button';
+import { ChipRow } from './Chip';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -14,6 +15,8 @@ interface NoticeProps {
   hue?: Hue;
   icon?: IconName;
   action?: Pick<ButtonProps, 'label' | 'onPress'>;
+  /** Shown after `action`. */
+  secondaryAction?: Pick<ButtonProps, 'label' | 'onPress'>;
 }
 
 /** A tinted banner that explains a state and offers the way forward. */
@@ -22,6 +25,7 @@ export function Notice({
   hue = 'red',
   icon = 'alert-circle-outline',
   action,
+  secondaryAction,
 }: NoticeProps): ReactNode {
   const { fill, accent } = usePalette().hues[hue];
   useAnnouncement(hue === 'red' ? message : null);
@@ -32,7 +36,12 @@ export function Notice({
         <Text role={hue === 'red' ? 'alert' : undefined} variant="control" style={styles.message}>
           {message}
         </Text>
-        {action && <Button {...action} size="small" />}
+        {action && (
+          <ChipRow>
+            <Button {...action} size="small" />
+            {secondaryAction && <Button {...secondaryAction} size="small" variant="secondary" />}
+          </ChipRow>
+        )}
       </View>
     </View>
   );

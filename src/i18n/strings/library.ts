@@ -1,5 +1,5 @@
 export const library = {
   en: { title: 'Library' },
-  ru: { title: 'Библиотека' },
+  ru: { title: 'Материалы' },
   es: { title: 'Biblioteca' },
 };

@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/screen/Screen';
 import { useSectionItems } from '../../components/screen/useSectionItems';
 import { useTabHeaderActions } from '../../hooks/useTabHeaderActions';
+import { useLibraryKnowledgeSection } from '../knowledge/knowledgeSections';
 import { useLibraryNotesSection } from '../notes/noteSections';
 import { SyncedList } from '../sync/SyncedList';
 
 export function LibraryScreen(): ReactNode {
   const { t } = useTranslation();
   const { settingsAction, searchAction } = useTabHeaderActions();
+  const knowledgeSection = useLibraryKnowledgeSection();
   const notesSection = useLibraryNotesSection();
-  const items = useSectionItems([notesSection]);
+  const items = useSectionItems([knowledgeSection, notesSection]);
   return (
     <Screen title={t('library.title')} leading={settingsAction} actions={[searchAction]}>
       <SyncedList items={items} />

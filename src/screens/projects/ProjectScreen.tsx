@@ -9,6 +9,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { selectRole } from '../../store/access';
 import { selectProject } from '../../store/projects/projectSelectors';
 import { selectOrderedOpenTasks } from '../../store/tasks/taskSelectors';
+import { useAttachedBasesSection } from '../knowledge/knowledgeSections';
 import { useProjectNotesSection } from '../notes/noteSections';
 import { useShareAction } from '../sharing/useShareAction';
 import { SyncedList } from '../sync/SyncedList';
@@ -40,9 +41,11 @@ function ProjectContent({
   const taskItems = useProjectTaskItems(project.id, canEdit, highlightedTaskId);
   const openTaskCount = useSelector(state => selectOrderedOpenTasks(state, project.id).length);
   const notesSection = useProjectNotesSection(project.id, canEdit);
+  const knowledgeSection = useAttachedBasesSection({ targetType: 'project', targetId: project.id });
   const sectionItems = useSectionItems([
     { key: 'tasks', label: t('projects.tasks'), count: openTaskCount, items: taskItems },
     notesSection,
+    ...(role === 'owner' ? [knowledgeSection] : []),
   ]);
   return (
     <Screen actions={[shareAction, ...menuActions]}>

@@ -1,5 +1,41 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
-export function NativePdfView(): ReactNode {
-  return null;
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ReactNativeBlobUtil from 'react-native-blob-util';
+import Pdf from 'react-native-pdf';
+import type { PdfViewProps } from '../PdfView';
+import { createCachePath } from './nativeFilePaths';
+
+const FIT_WIDTH = 0;
+
+/** Relative to the system's cache. It puts the download in the directory that signing out clears. */
+function createCacheFileName(): string {
+  return `${createCachePath().replace(`${ReactNativeBlobUtil.fs.dirs.CacheDir}/`, '')}.pdf`;
 }
+
+export function NativePdfView({
+  uri,
+  initialPage,
+  onPageChange,
+  onError,
+}: PdfViewProps): ReactNode {
+  const [cacheFileName] = useState(createCacheFileName);
+  return (
+    <Pdf
+      source={{ uri, cacheFileName }}
+      // The library's default accepts any TLS certificate.
+      trustAllCerts={false}
+      page={initialPage}
+      fitPolicy={FIT_WIDTH}
+      // The screen shows its own loading indicator.
+      renderActivityIndicator={() => <View />}
+      onLoadComplete={pageCount =>
+        onPageChange({ page: Math.min(initialPage, pageCount), pageCount })
+      }
+      onPageChanged={(page, pageCount) => onPageChange({ page, pageCount })}
+      onError={onError}
+      style={styles.view}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ view: { flex: 1, backgroundColor: 'transparent' } });

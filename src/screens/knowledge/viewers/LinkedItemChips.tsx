@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { KnowledgeItem } from '../../../api/types';
+import { Chip } from '../../../components/Chip';
+import { useOpenSheet } from '../../../components/sheet/sheetContexts';
+import { useSelector } from '../../../context/WorkspaceProvider';
+import { useWorkspaceNavigation } from '../../../navigation/routes';
+import { selectLinkedItems } from '../../../store/knowledge/knowledgeSelectors';
+import { usePalette } from '../../../theme/ThemeProvider';
+import { GUTTERS } from '../../../theme/tokens';
+import { TILES_BY_ITEM_TYPE } from '../itemTiles';
+import { LinkItemsSheet } from '../sheets/LinkItemsSheet';
+import { useItemTitle } from '../useItemTitle';
+
+/** A chip that changes the links of `item`, followed by one that opens each linked item. */
+export function LinkedItemChips({ item }: { item: KnowledgeItem }): ReactNode {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const linkedItems = useSelector(state => selectLinkedItems(state, item.id));
+  const count = linkedItems.length;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
+      <Chip
+        icon="link-variant-plus"
+        label={count > 0 ? t('knowledge.linkCount', { count }) : t('knowledge.linkItems')}
+        onPress={() => openSheet(<LinkItemsSheet item={item} />)}
+      />
+      {linkedItems.map(linkedItem => (
+        <ItemChip key={linkedItem.id} item={linkedItem} />
+      ))}
+    </ScrollView>
+  );
+}
+
+function ItemChip({ item }: { item: KnowledgeItem }): ReactNode {
+  const navigation = useWorkspaceNavigation();
+  const { hues } = usePalette();
+  const title = useItemTitle(item);
+  const { icon, hue } = TILES_BY_ITEM_TYPE[item.type];
+  return (
+    <Chip
+      icon={icon}
+      iconTint={hues[hue].accent}
+      label={title}
+      // Links are symmetric, so the item may already be open below this screen.
+      onPress={() =>
+        navigation.navigate('KnowledgeItem', { itemId: item.id }, { pop: true, merge: true })
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: 8, paddingHorizontal: GUTTERS.card },
+});

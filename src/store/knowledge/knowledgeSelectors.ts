@@ -1,0 +1,69 @@
+import type { KnowledgeBase, KnowledgeItem } from '../../api/types';
+import { compareStrings, groupByKey } from '../../domain/collections';
+import { memoizeLatest } from '../memoizeLatest';
+import { selectNote } from '../notes/noteSelectors';
+import type { Tables } from '../records';
+import type { WorkspaceState } from '../workspaceStore';
+
+function listNewestFirst<Entity extends KnowledgeBase | KnowledgeItem>(
+  table: ReadonlyMap<string, Entity>,
+): Entity[] {
+  return [...table.values()]
+    .filter(record => record.deletedAt === null)
+    .sort((left, right) => compareStrings(right.createdAt, left.createdAt));
+}
+
+const listBases = memoizeLatest((bases: Tables['knowledgeBase']) => listNewestFirst(bases));
+
+const groupItemsByBaseId = memoizeLatest((items: Tables['knowledgeItem']) =>
+  groupByKey(listNewestFirst(items), item => item.baseId),
+);
+
+/** Lists each link under both of its items. */
+const groupLinksByItemId = memoizeLatest((links: Tables['itemLink']) =>
+  groupByKey(
+    [...links.values()]
+      .filter(link => link.deletedAt === null)
+      .flatMap(({ fromItemId, toItemId }) => [
+        { itemId: fromItemId, linkedItemId: toItemId },
+        { itemId: toItemId, linkedItemId: fromItemId },
+      ]),
+    link => link.itemId,
+  ),
+);
+
+/** Newest first. */
+export function selectBases(state: WorkspaceState): KnowledgeBase[] {
+  return listBases(state.records.knowledgeBase);
+}
+
+export function selectBase(state: WorkspaceState, baseId: string): KnowledgeBase | undefined {
+  const base = state.records.knowledgeBase.get(baseId);
+  return base?.deletedAt === null ? base : undefined;
+}
+
+/** Undefined while the item, its base or its note is deleted. */
+export function selectItem(state: WorkspaceState, itemId: string): KnowledgeItem | undefined {
+  const item = state.records.knowledgeItem.get(itemId);
+  const isLive =
+    item?.deletedAt === null &&
+    selectBase(state, item.baseId) &&
+    (item.noteId === null || selectNote(state, item.noteId));
+  return isLive ? item : undefined;
+}
+
+/** Newest first. */
+export function selectBaseItems(state: WorkspaceState, baseId: string): KnowledgeItem[] {
+  const items = groupItemsByBaseId(state.records.knowledgeItem).get(baseId) ?? [];
+  return items.filter(item => selectItem(state, item.id));
+}
+
+export function selectLinkedItems(state: WorkspaceState, itemId: string): KnowledgeItem[] {
+  const links = groupLinksByItemId(state.records.itemLink).get(itemId) ?? [];
+  return links.flatMap(link => selectItem(state, link.linkedItemId) ?? []);
+}
+
+/** A note item shows its note's title, and a link its address until the server has read the page. */
+export function selectItemTitle(state: WorkspaceState, item: KnowledgeItem): string {
+  return selectNote(state, item.noteId)?.title || item.title || item.url || '';
+}
