@@ -1,3 +1,5 @@
+import { runDelayedJobs } from './google-test-user.js';
+
 /** A Monday that stays in the future. */
 export const BOOKING_DATE = '2099-03-02';
 
@@ -36,10 +38,7 @@ export async function listSlotTimes(server, link) {
 
 /** Runs all jobs without waiting for their debounce, and returns the mail that `email` has received. */
 export async function receiveMail(server, email) {
-  await server.database.query(
-    'SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), run_at => now())',
-  );
-  await server.runDueJobs();
+  await runDelayedJobs(server);
   return server.fakes.smtp.findMessages(email);
 }
 

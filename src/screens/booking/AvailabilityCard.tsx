@@ -1,11 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { type Control, useController } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { type Control, useController, type UseControllerProps } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { canFitSlot, isDateWindowValid } from '../../../server/src/domain/booking-rules';
 import { RowCard } from '../../components/Card';
 import { ErrorText } from '../../components/ErrorText';
-import { FormRowLayout, type FormRowLayoutProps } from '../../components/FormRow';
+import { FormRowLayout } from '../../components/FormRow';
 import { DateSheet } from '../../components/sheet/DateSheet';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
 import { TextButton } from '../../components/TextButton';
@@ -18,12 +18,8 @@ import { selectUser } from '../../store/account';
 import type { BookingLinkForm } from './bookingLinkForm';
 import { MinutesRow } from './MinutesRow';
 
-interface FormProps {
-  control: Control<BookingLinkForm>;
-}
-
 /** The fields that determine a link's slots. */
-export function AvailabilityCard({ control }: FormProps): ReactNode {
+export function AvailabilityCard({ control }: { control: Control<BookingLinkForm> }): ReactNode {
   const { t } = useTranslation();
   const userTimeZone = useSelector(state => selectUser(state).tz);
   const { field: weekdaysField } = useController({ control, name: 'weekdays' });
@@ -31,8 +27,18 @@ export function AvailabilityCard({ control }: FormProps): ReactNode {
   return (
     <RowCard>
       <MinutesRow control={control} name="durationMin" />
-      <DateWindowRow control={control} />
-      <DailyHoursRow control={control} />
+      <DateRow control={control} name="fromDate" rules={{ deps: 'toDate' }} />
+      <DateRow
+        control={control}
+        name="toDate"
+        rules={{ validate: (_, values) => isDateWindowValid(values) || t('booking.invalidDates') }}
+      />
+      <TimeRow control={control} name="dayStart" rules={{ deps: 'dayEnd' }} />
+      <TimeRow
+        control={control}
+        name="dayEnd"
+        rules={{ validate: (_, values) => canFitSlot(values) || t('booking.invalidHours') }}
+      />
       {timeZoneField.value !== userTimeZone && (
         <FormRowLayout icon="earth" label={t('booking.timeZone')} description={timeZoneField.value}>
           <TextButton
@@ -48,86 +54,50 @@ export function AvailabilityCard({ control }: FormProps): ReactNode {
   );
 }
 
-function DateWindowRow({ control }: FormProps): ReactNode {
+function DateRow(props: UseControllerProps<BookingLinkForm, 'fromDate' | 'toDate'>): ReactNode {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   const openSheet = useOpenSheet();
-  const from = useController({ control, name: 'fromDate', rules: { deps: 'toDate' } });
-  const to = useController({
-    control,
-    name: 'toDate',
-    rules: { validate: (_, values) => isDateWindowValid(values) || t('booking.invalidDates') },
-  });
+  const { field, fieldState } = useController(props);
+  const label = t(`booking.${field.name}`);
   return (
-    <RangeRow
-      icon="calendar-blank-outline"
-      label={t('booking.dates')}
-      errorMessage={to.fieldState.error?.message}
-    >
-      {[from.field, to.field].map(({ name, value, onChange }) => (
+    <View style={fieldState.invalid && styles.invalidRow}>
+      <FormRowLayout
+        icon={field.name === 'fromDate' ? 'calendar-start-outline' : 'calendar-end-outline'}
+        label={label}
+      >
         <ValueChip
-          key={name}
-          label={t(`booking.${name}`)}
-          value={formatShortDate(value)}
+          label={label}
+          value={formatShortDate(field.value)}
           onPress={() =>
-            openSheet(<DateSheet title={t(`booking.${name}`)} date={value} onSelect={onChange} />)
+            openSheet(<DateSheet title={label} date={field.value} onSelect={field.onChange} />)
           }
         />
-      ))}
-    </RangeRow>
+      </FormRowLayout>
+      <ErrorText message={fieldState.error?.message} />
+    </View>
   );
 }
 
-function DailyHoursRow({ control }: FormProps): ReactNode {
+function TimeRow(props: UseControllerProps<BookingLinkForm, 'dayStart' | 'dayEnd'>): ReactNode {
   const { t } = useTranslation();
   const { TimePicker } = useServices();
-  const start = useController({ control, name: 'dayStart', rules: { deps: 'dayEnd' } });
-  const end = useController({
-    control,
-    name: 'dayEnd',
-    rules: { validate: (_, values) => canFitSlot(values) || t('booking.invalidHours') },
-  });
+  const { field, fieldState } = useController(props);
+  const label = t(`booking.${field.name}`);
   return (
-    <RangeRow
-      icon="clock-outline"
-      label={t('booking.hours')}
-      errorMessage={end.fieldState.error?.message}
-    >
-      {[start.field, end.field].map(({ name, value, onChange }) => (
-        <TimePicker key={name} label={t(`booking.${name}`)} value={value} onChange={onChange} />
-      ))}
-    </RangeRow>
-  );
-}
-
-/** A label and two pickers, which wrap below it when they do not fit. */
-function RangeRow({
-  errorMessage,
-  children,
-  ...layoutProps
-}: PropsWithChildren<FormRowLayoutProps & { errorMessage?: string }>): ReactNode {
-  return (
-    <View style={errorMessage !== undefined && styles.invalidRange}>
-      <View style={styles.range}>
-        <FormRowLayout {...layoutProps} />
-        <View style={styles.pickers}>{children}</View>
-      </View>
-      <ErrorText message={errorMessage} />
+    <View style={fieldState.invalid && styles.invalidRow}>
+      <FormRowLayout
+        icon={field.name === 'dayStart' ? 'clock-time-nine-outline' : 'clock-time-five-outline'}
+        label={label}
+      >
+        <TimePicker label={label} value={field.value} onChange={field.onChange} />
+      </FormRowLayout>
+      <ErrorText message={fieldState.error?.message} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   weekdays: { paddingTop: 12, paddingBottom: 14 },
-  invalidRange: { paddingBottom: 10 },
-  range: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-  pickers: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: 6,
-    paddingVertical: 3,
-  },
+  invalidRow: { paddingBottom: 10 },
 });
