@@ -13,7 +13,7 @@ import { useTestServer } from './support/test-server.js';
 const CONFIRMED = 'Confirmed: Intro call · Sam';
 const CANCELLED = 'Cancelled: Intro call · Sam';
 
-const server = useTestServer();
+const server = useTestServer({ LOG_LEVEL: 'silent' });
 let owner, link, booking, event, guestEmail;
 beforeEach(async () => {
   guestEmail = `${randomUUID()}@example.test`;
@@ -21,6 +21,7 @@ beforeEach(async () => {
   link = await createLink(owner);
   booking = await createBooking(server, link, { guestContact: guestEmail });
   [event] = await owner.listRecords('/events');
+  await server.runDueJobs();
 });
 
 const pullBooking = () => owner.pullRecord('booking', booking.id);
@@ -129,6 +130,17 @@ it("attaches a calendar file that replaces the guest's copy after a move", async
   expect(getIcsLines(message)).toEqual(
     expect.arrayContaining([`UID:${booking.id}`, 'SEQUENCE:1', 'DTSTART:20990302T140000Z']),
   );
+});
+
+it('drops a mail that became outdated while the SMTP server refused it', async () => {
+  server.fakes.smtp.isRefusing = true;
+  await moveEvent('14:00', '15:00');
+  await receiveMail(server, guestEmail);
+  server.fakes.smtp.isRefusing = false;
+
+  await cancelAsOwner();
+
+  expect(await listSubjects(guestEmail)).toEqual([CONFIRMED, CANCELLED]);
 });
 
 it('sends no mail when the event is renamed', async () => {

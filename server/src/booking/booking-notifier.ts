@@ -11,8 +11,7 @@ import { parseGuestEmail } from './booking-text.js';
 import { BookingsRepository, type StoredBooking } from './bookings.repository.js';
 import { buildGuestMail, buildOwnerMail } from './mail/booking-mail.js';
 
-const NOTIFY_GUEST_JOB = new Job<{ bookingId: string }>('notify_booking_guest');
-const NOTIFICATION_DEBOUNCE_SEC = 20;
+const NOTIFY_GUEST_JOB = new Job<{ bookingId: string }>('notify_booking_guest', 12);
 
 @Injectable()
 export class BookingNotifier {
@@ -30,40 +29,38 @@ export class BookingNotifier {
     await this.mailService.enqueueMail(transaction, buildOwnerMail(booking, owner));
   }
 
-  /** Mails the guest if `booking` differs from the last mail and either of them lies in the future. */
-  async notifyGuest(transaction: Transaction, booking: StoredBooking): Promise<void> {
-    const email = parseGuestEmail(booking.guestContact);
-    const times = booking.cancelledAt === null ? booking : { start: null, end: null };
-    const hasChanged = times.start !== booking.notifiedStart || times.end !== booking.notifiedEnd;
-    const isUpcoming = [times.end, booking.notifiedEnd].some(end => end !== null && isFuture(end));
-    if (!email || !hasChanged || !isUpcoming) {
-      return;
-    }
-    const owner = await this.accountRepository.getById(transaction, booking.ownerId);
-    const message = buildGuestMail(booking, owner.name, this.config.PUBLIC_URL);
-    await this.mailService.enqueueMail(transaction, { ...message, to: email });
-    await this.repository.recordNotification(transaction, booking.id, times);
-  }
-
-  /** Debounced, so that a series of edits sends one mail and a deletion followed by Undo sends none. */
-  scheduleGuestNotification(transaction: Transaction, bookingId: string): Promise<void> {
+  /** Replaces a pending notification about `booking`, so `delaySec` acts as a debounce. */
+  notifyGuest(transaction: Transaction, booking: StoredBooking, delaySec = 0): Promise<void> {
     return NOTIFY_GUEST_JOB.enqueue(
       transaction,
-      { bookingId },
+      { bookingId: booking.id },
       {
-        jobKey: `${NOTIFY_GUEST_JOB.name}:${bookingId}`,
-        runAt: addSeconds(new Date(), NOTIFICATION_DEBOUNCE_SEC),
+        jobKey: `${NOTIFY_GUEST_JOB.name}:${booking.id}`,
+        queueName: `${NOTIFY_GUEST_JOB.name}:${booking.ownerId}`,
+        runAt: addSeconds(new Date(), delaySec),
       },
     );
   }
 
+  /**
+   * Mails the guest if the booking differs from the last mail and either lies in the future. The mail
+   * is built at delivery, so that a retried confirmation cannot arrive after a cancellation.
+   */
   @OnJob(NOTIFY_GUEST_JOB)
-  sendScheduledNotification({ bookingId }: { bookingId: string }): Promise<void> {
-    return this.database.runTransaction(async transaction => {
-      const booking = await this.repository.lockById(transaction, bookingId);
-      if (booking) {
-        await this.notifyGuest(transaction, booking);
-      }
-    });
+  async sendGuestMail({ bookingId }: { bookingId: string }): Promise<void> {
+    const booking = await this.repository.findStoredById(this.database, bookingId);
+    const email = booking && parseGuestEmail(booking.guestContact);
+    if (!email) {
+      return;
+    }
+    const times = booking.cancelledAt === null ? booking : { start: null, end: null };
+    const hasChanged = times.start !== booking.notifiedStart || times.end !== booking.notifiedEnd;
+    const isUpcoming = [times.end, booking.notifiedEnd].some(end => end !== null && isFuture(end));
+    if (hasChanged && isUpcoming) {
+      const owner = await this.accountRepository.getById(this.database, booking.ownerId);
+      const message = buildGuestMail(booking, owner.name, this.config.PUBLIC_URL);
+      await this.mailService.sendMail({ ...message, to: email });
+      await this.repository.recordNotification(this.database, booking.id, times);
+    }
   }
 }

@@ -42,6 +42,10 @@ export class BookingsRepository {
     );
   }
 
+  findStoredById(database: Queryable, id: string): Promise<StoredBooking | undefined> {
+    return database.queryOptional(`SELECT ${STORED_COLUMNS} FROM bookings WHERE id = $1`, [id]);
+  }
+
   findByGuestToken(database: Queryable, guestToken: string): Promise<StoredBooking | undefined> {
     return database.queryOptional(`SELECT ${STORED_COLUMNS} FROM bookings WHERE guest_token = $1`, [
       guestToken,
@@ -94,11 +98,11 @@ export class BookingsRepository {
   }
 
   async recordNotification(
-    transaction: Transaction,
+    database: Queryable,
     id: string,
     { start, end }: { start: string | null; end: string | null },
   ): Promise<void> {
-    await transaction.query(
+    await database.query(
       `UPDATE bookings SET notified_start_at = $2, notified_end_at = $3, notification_count = notification_count + 1
        WHERE id = $1`,
       [id, start, end],

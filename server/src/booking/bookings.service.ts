@@ -15,6 +15,9 @@ import { BookingNotifier } from './booking-notifier.js';
 import type { Booking } from './bookings.dto.js';
 import { BookingsRepository, type StoredBooking } from './bookings.repository.js';
 
+/** A series of edits sends one mail, and a deletion followed by Undo sends none. */
+const EVENT_CHANGE_DEBOUNCE_SEC = 20;
+
 @Injectable()
 export class BookingsService {
   constructor(
@@ -88,7 +91,7 @@ export class BookingsService {
     const cancelledAt = event.deletedAt !== null && event.deletedAt < end ? event.deletedAt : null;
     if (start !== booking.start || end !== booking.end || cancelledAt !== booking.cancelledAt) {
       await this.saveBooking(transaction, { ...booking, start, end, cancelledAt });
-      await this.notifier.scheduleGuestNotification(transaction, booking.id);
+      await this.notifier.notifyGuest(transaction, booking, EVENT_CHANGE_DEBOUNCE_SEC);
     }
   }
 
