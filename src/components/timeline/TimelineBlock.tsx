@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Interval, LanePosition } from '../../domain/events/assignLanes';
 import type { Hue } from '../../theme/palette';
 import { usePalette } from '../../theme/ThemeProvider';
@@ -25,17 +25,8 @@ interface TimelineBlockProps {
 }
 
 /** A tinted block with an accent bar, for use inside a TimelineGrid. */
-export function TimelineBlock({
-  position,
-  title,
-  subtitle,
-  hue,
-  icon,
-  isCompact,
-  accessibilityHint,
-  onPress,
-}: TimelineBlockProps): ReactNode {
-  const { fill, accent } = usePalette().hues[hue];
+export function TimelineBlock({ isCompact, accessibilityHint, onPress, ...content }: TimelineBlockProps): ReactNode {
+  const { position, title, subtitle } = content;
   const height = getTimelineHeight(position.end - position.start);
   const frame = {
     height,
@@ -44,13 +35,10 @@ export function TimelineBlock({
     width: toPercentage(position.laneSpan, position.laneCount),
   };
   const hitSlop = Math.max((SIZES.touchTarget - height) / 2, 0);
-  const titleVariant = isCompact ? 'tab' : 'chip';
-  const lineCount = Math.floor(
-    (height - 2 * VERTICAL_PADDING) / TYPOGRAPHY[titleVariant].lineHeight,
-  );
-  const hasSubtitle = !isCompact && lineCount > 1;
-  // A compact block that shares its column clips its title instead of wrapping it letter by letter.
-  const columnWidth = toPercentage(position.laneCount, position.laneSpan);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_BAR_FONT_SCALE);
+  const lineHeight = TYPOGRAPHY[isCompact ? 'tab' : 'chip'].lineHeight * fontScale;
+  const lineCount = Math.max(Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight), 1);
+  const Content = isCompact ? CompactContent : FullContent;
 
   return (
     <Touchable
@@ -60,46 +48,59 @@ export function TimelineBlock({
       onPress={onPress}
       style={[styles.frame, frame]}
     >
-      <View style={[isCompact ? styles.compactBlock : styles.block, { backgroundColor: fill }]}>
-        <View style={[isCompact ? styles.topBar : styles.sideBar, { backgroundColor: accent }]} />
-        <View
-          style={[
-            isCompact ? [styles.compactLabels, { width: columnWidth }] : styles.labels,
-            lineCount > 1 ? styles.topAligned : styles.centered,
-          ]}
-        >
-          <Text
-            variant={titleVariant}
-            numberOfLines={Math.max(hasSubtitle ? lineCount - 1 : lineCount, 1)}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
-            {icon && <Icon name={icon} size={isCompact ? 10 : 13} color="secondaryText" />}
-            {icon ? ` ${title}` : title}
-          </Text>
-          {hasSubtitle && (
-            <Text
-              variant="subtitle"
-              color="secondaryText"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
-              {subtitle}
-            </Text>
-          )}
-        </View>
-      </View>
+      <Content {...content} lineCount={lineCount} />
     </Touchable>
+  );
+}
+
+type ContentProps = Omit<TimelineBlockProps, 'onPress'> & { lineCount: number };
+
+function FullContent({ title, subtitle, hue, icon, lineCount }: ContentProps): ReactNode {
+  const { fill, accent } = usePalette().hues[hue];
+  const hasSubtitle = lineCount > 1;
+  return (
+    <View style={[styles.block, { backgroundColor: fill }]}>
+      <View style={[styles.sideBar, { backgroundColor: accent }]} />
+      <View style={[styles.labels, hasSubtitle ? styles.topAligned : styles.centered]}>
+        <Text variant="chip" numberOfLines={hasSubtitle ? lineCount - 1 : 1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {icon && <Icon name={icon} size={13} color="secondaryText" />}
+          {icon ? ` ${title}` : title}
+        </Text>
+        {hasSubtitle && (
+          <Text variant="subtitle" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** One word a line at the width of the whole column, so that a long word is clipped instead of broken. */
+function CompactContent({ position, title, hue, icon, lineCount }: ContentProps): ReactNode {
+  const { fill, accent } = usePalette().hues[hue];
+  const columnWidth = toPercentage(position.laneCount, position.laneSpan);
+  return (
+    <View style={[styles.compactBlock, { backgroundColor: fill }]}>
+      <View style={[styles.topBar, { backgroundColor: accent }]} />
+      {title.split(/\s+/, lineCount).map((word, index) => (
+        <Text key={index} variant="tab" numberOfLines={1} ellipsizeMode="clip" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={[styles.word, { minWidth: columnWidth }]}>
+          {index === 0 && icon && <Icon name={icon} size={10} color="secondaryText" />}
+          {word}
+        </Text>
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', padding: 1 },
   block: { flex: 1, flexDirection: 'row', borderRadius: 10, overflow: 'hidden' },
-  compactBlock: { flex: 1, borderRadius: 6, overflow: 'hidden' },
   sideBar: { width: 3, margin: 5, borderRadius: 2 },
-  topBar: { height: 3 },
-  labels: { flex: 1, paddingLeft: 3, paddingRight: 6 },
-  compactLabels: { flex: 1, paddingLeft: 2 },
+  labels: { flex: 1, paddingLeft: 3, paddingRight: 4 },
   topAligned: { paddingTop: VERTICAL_PADDING },
   centered: { justifyContent: 'center' },
+  compactBlock: { flex: 1, borderRadius: 6, overflow: 'hidden' },
+  topBar: { height: 3, marginBottom: 2 },
+  word: { paddingLeft: 2, fontWeight: '500', letterSpacing: -0.3 },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { FormRowLayout } from '../../components/FormRow';
 import { DateSheet } from '../../components/sheet/DateSheet';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
@@ -42,7 +43,8 @@ export function DateTimeRow({
     );
   }
   return (
-    <FormRowLayout label={t(`events.${edge}`)}>
+    <View style={styles.row}>
+<Text style={styles.label}>{t(`events.${edge}`)}</Text>
       <ValueChip
         label={dateLabel}
         value={formatDay(date)}
@@ -53,6 +55,12 @@ export function DateTimeRow({
       {time !== null && (
         <TimePicker label={t(`events.${edge}Time`)} value={time} onChange={onChangeTime} />
       )}
-    </FormRowLayout>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Wraps, because large text leaves no room for two chips beside the label.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', columnGap: 6, paddingVertical: 3 },
+  label: { flexGrow: 1 },
+});
