@@ -85,6 +85,36 @@ test('a task reminder', async ({ device, createAccount, t, translateText, saveSc
   await saveScreenshot('task-reminder-options');
 });
 
+test('a booked event', async ({ device, createAccount, t, translateText, saveScreenshot }) => {
+  const account = await createAccount();
+  const today = account.getDate(0);
+  const { slug, title } = await account.createRecord('/booking-links', {
+    title: translateText(['Intro call', 'Знакомство', 'Primera llamada']),
+    fromDate: today,
+    toDate: today,
+    dayStart: '12:00',
+    dayEnd: '13:00',
+    durationMin: 60,
+  });
+  const { slots } = await account.sendRequest(
+    'GET',
+    `/booking/${slug}/slots?from=${today}&to=${today}`,
+  );
+  await account.sendRequest('POST', `/booking/${slug}`, {
+    start: slots[0],
+    guestName: 'Maya',
+    guestContact: 'maya@example.test',
+  });
+  await device.openApp(account);
+  await device.openTab(t('calendar.title'));
+  const block = device.page.getByRole('button', { name: title });
+  await block.waitFor();
+  await saveScreenshot('calendar-booked');
+
+  await block.click();
+  await saveScreenshot('event-booked');
+});
+
 test('a read-only event', async ({ device, createAccount, translateText, saveScreenshot }) => {
   const account = await createAccount();
   const { title } = await account.createRecord('/events', {

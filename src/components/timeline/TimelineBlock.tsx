@@ -25,7 +25,12 @@ interface TimelineBlockProps {
 }
 
 /** A tinted block with an accent bar, for use inside a TimelineGrid. */
-export function TimelineBlock({ isCompact, accessibilityHint, onPress, ...content }: TimelineBlockProps): ReactNode {
+export function TimelineBlock({
+  isCompact,
+  accessibilityHint,
+  onPress,
+  ...content
+}: TimelineBlockProps): ReactNode {
   const { position, title, subtitle } = content;
   const height = getTimelineHeight(position.end - position.start);
   const frame = {
@@ -62,12 +67,21 @@ function FullContent({ title, subtitle, hue, icon, lineCount }: ContentProps): R
     <View style={[styles.block, { backgroundColor: fill }]}>
       <View style={[styles.sideBar, { backgroundColor: accent }]} />
       <View style={[styles.labels, hasSubtitle ? styles.topAligned : styles.centered]}>
-        <Text variant="chip" numberOfLines={hasSubtitle ? lineCount - 1 : 1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <Text
+          variant="chip"
+          numberOfLines={hasSubtitle ? lineCount - 1 : 1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {icon && <Icon name={icon} size={13} color="secondaryText" />}
           {icon ? ` ${title}` : title}
         </Text>
         {hasSubtitle && (
-          <Text variant="subtitle" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          <Text
+            variant="subtitle"
+            color="secondaryText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}
@@ -84,7 +98,14 @@ function CompactContent({ position, title, hue, icon, lineCount }: ContentProps)
     <View style={[styles.compactBlock, { backgroundColor: fill }]}>
       <View style={[styles.topBar, { backgroundColor: accent }]} />
       {title.split(/\s+/, lineCount).map((word, index) => (
-        <Text key={index} variant="tab" numberOfLines={1} ellipsizeMode="clip" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={[styles.word, { minWidth: columnWidth }]}>
+        <Text
+          key={index}
+          variant="tab"
+          numberOfLines={1}
+          ellipsizeMode="clip"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={[styles.word, { minWidth: columnWidth }]}
+        >
           {index === 0 && icon && <Icon name={icon} size={10} color="secondaryText" />}
           {word}
         </Text>

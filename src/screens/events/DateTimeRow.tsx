@@ -44,7 +44,7 @@ export function DateTimeRow({
   }
   return (
     <View style={styles.row}>
-<Text style={styles.label}>{t(`events.${edge}`)}</Text>
+      <Text style={styles.label}>{t(`events.${edge}`)}</Text>
       <ValueChip
         label={dateLabel}
         value={formatDay(date)}
@@ -61,6 +61,13 @@ export function DateTimeRow({
 
 const styles = StyleSheet.create({
   // Wraps, because large text leaves no room for two chips beside the label.
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', columnGap: 6, paddingVertical: 3 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 6,
+    paddingVertical: 3,
+  },
   label: { flexGrow: 1 },
 });
