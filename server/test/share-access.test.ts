@@ -119,10 +119,12 @@ describe.each`
       expect(await writeRecord(actor, entityType, randomUUID(), fields)).toBe(edit);
     });
 
-    it(`copying an image into another note is ${read}`, async () => {
+    it("copying an image into the actor's own note is allowed only for the owner", async () => {
       const { blocks } = records.note;
 
-      expect(await writeRecord(actor, 'note', randomUUID(), { blocks })).toBe(read);
+      const outcome = await writeRecord(actor, 'note', randomUUID(), { blocks });
+
+      expect(outcome).toBe(actorName === 'owner' ? 'allowed' : 'not_found');
     });
   });
 
