@@ -10,3 +10,8 @@ export class UserUpdatedEvent {
     readonly previousUser: User,
   ) {}
 }
+
+/** Handlers end every access to or through the account. Its rows and files are removed later, by a job. */
+export class AccountDeletingEvent {
+  constructor(readonly user: User) {}
+}
