@@ -1,4 +1,11 @@
-export const SEARCH_ENTITY_TYPES = ['knowledgeItem', 'note', 'task', 'project', 'event'] as const;
+export const SEARCH_ENTITY_TYPES = [
+  'knowledgeItem',
+  'note',
+  'task',
+  'project',
+  'event',
+  'recording',
+] as const;
 
 export type SearchEntityType = (typeof SEARCH_ENTITY_TYPES)[number];
 

@@ -29,7 +29,13 @@ export const recordingFieldsSchema = z.object({
     .nullable()
     .describe('The spoken language. With null, the transcription server detects it'),
   keepAudio: z.boolean().describe('If false, the audio is deleted once there is a transcript'),
-  audioSegments: z.array(audioSegmentSchema).max(MAX_AUDIO_SEGMENT_COUNT),
+  audioSegments: z
+    .array(audioSegmentSchema)
+    .max(MAX_AUDIO_SEGMENT_COUNT)
+    .refine(
+      segments => new Set(segments.map(segment => segment.mediaId)).size === segments.length,
+      'must not repeat a mediaId',
+    ),
   hasEnded: z.boolean().describe('Once true, neither it nor audioSegments can change'),
   deletedAt: instantSchema.nullable(),
 });

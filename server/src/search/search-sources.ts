@@ -92,6 +92,12 @@ export const SEARCH_SOURCES: Record<SearchEntityType, SearchSource> = {
     isReadable: `owner_id = ${USER_ID}`,
     hasConsent: buildConsentCondition('events', 'calendar'),
   },
+  recording: {
+    table: 'recordings',
+    isLive: 'deleted_at IS NULL',
+    isReadable: `owner_id = ${USER_ID}`,
+    hasConsent: buildConsentCondition('recordings', 'audio'),
+  },
 };
 
 /** Evaluates a condition on the entity of the row with the alias `chunk`. It is false if the entity is gone. */
