@@ -42,7 +42,9 @@ describe('the state of a recording', () => {
   it('returns 409 for Transcribe before the upload has finished', async () => {
     const { user, recording } = await createWithPendingUpload();
 
-    await user.http.post(`/recordings/${recording.id}/transcribe`).expect(409);
+    const response = await user.http.post(`/recordings/${recording.id}/transcribe`);
+
+    expect(response.status).toBe(409);
   });
 });
 
@@ -52,24 +54,31 @@ describe('PATCH /recordings/:id', () => {
     async fields => {
       const { user, id } = await createTestRecording(server);
 
-      await user.http.patch(`/recordings/${id}`).send(fields).expect(409);
+      const response = await user.http.patch(`/recordings/${id}`).send(fields);
+
+      expect(response.status).toBe(409);
     },
   );
 
   it('returns 400 for a language that is not an ISO 639-1 code', async () => {
     const user = await server.createUser();
 
-    await user.http.patch(`/recordings/${randomUUID()}`).send({ language: 'Russian' }).expect(400);
+    const response = await user.http
+      .patch(`/recordings/${randomUUID()}`)
+      .send({ language: 'Russian' });
+
+    expect(response.status).toBe(400);
   });
 
   it('returns 400 for a repeated mediaId', async () => {
     const user = await server.createUser();
     const segment = await uploadSegment(user, 1);
 
-    await user.http
+    const response = await user.http
       .patch(`/recordings/${randomUUID()}`)
-      .send({ audioSegments: [segment, segment] })
-      .expect(400);
+      .send({ audioSegments: [segment, segment] });
+
+    expect(response.status).toBe(400);
   });
 
   it('ignores server-only fields', async () => {
@@ -90,7 +99,9 @@ describe("another user's recording", () => {
     const { id } = await createTestRecording(server);
     const otherUser = await server.createUser(AUDIO_CONSENT);
 
-    await otherUser.http[method](`/recordings/${id}${suffix}`).send({}).expect(404);
+    const response = await otherUser.http[method](`/recordings/${id}${suffix}`).send({});
+
+    expect(response.status).toBe(404);
   });
 
   it('is not covered by a share of its project', async () => {
@@ -115,7 +126,9 @@ describe("another user's recording", () => {
     const fields = await buildFields(await server.createUser());
     const otherUser = await server.createUser();
 
-    await otherUser.http.patch(`/recordings/${randomUUID()}`).send(fields).expect(404);
+    const response = await otherUser.http.patch(`/recordings/${randomUUID()}`).send(fields);
+
+    expect(response.status).toBe(404);
   });
 });
 

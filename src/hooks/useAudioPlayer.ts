@@ -1,6 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShowToast } from '../components/ToastProvider';
 import { useServices } from '../context/ServicesContext';
+import { useWorkspace } from '../context/WorkspaceProvider';
 import type { Playback } from '../services/AudioPlayer';
 
 type PlaybackStatus = 'paused' | 'loading' | 'playing' | 'failed';
@@ -24,7 +27,10 @@ export interface AudioPlayerControls {
  * At the end of a file it rewinds and calls `onEnd`, which may play the next file.
  */
 export function useAudioPlayer(onEnd?: () => void): AudioPlayerControls {
+  const { t } = useTranslation();
   const { audioPlayer } = useServices();
+  const { recordingSession } = useWorkspace();
+  const showToast = useShowToast();
   const [status, setStatus] = useState<PlaybackStatus>('paused');
   const [positionSec, setPositionSec] = useState(0);
   const [durationSec, setDurationSec] = useState(0);
@@ -67,7 +73,11 @@ export function useAudioPlayer(onEnd?: () => void): AudioPlayerControls {
     setPositionSec(newPositionSec);
   };
   const play = (uri: string, startSec = positionSec): void => {
-    if (loadedFile.current?.uri === uri) {
+    if (recordingSession.stateStore.getState().status === 'recording') {
+      // Playback would take over iOS's only audio session and end the recording.
+      seekTo(startSec);
+      showToast({ message: t('recordings.playbackBlocked') });
+    } else if (loadedFile.current?.uri === uri) {
       seekTo(startSec);
       loadedFile.current.playback.resume();
       setStatus('playing');

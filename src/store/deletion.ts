@@ -15,6 +15,7 @@ const RESTORABLE_TYPES = [
   'knowledgeBase',
   'knowledgeItem',
   'bookingLink',
+  'recording',
 ] as const;
 
 export type RestorableType = (typeof RESTORABLE_TYPES)[number];
@@ -26,15 +27,16 @@ export interface DeletedRecord {
   deletedAt: string;
 }
 
-function isDiscardedNote(records: Tables, id: string): boolean {
+/** An empty note and a recording without audio have nothing to restore. */
+function isEmptyRecord(records: Tables, id: string): boolean {
   const note = records.note.get(id);
-  return note !== undefined && isNoteEmpty(note);
+  return note ? isNoteEmpty(note) : records.recording.get(id)?.audioSegments.length === 0;
 }
 
 const listDeletedRecords = memoizeLatest((records: Tables, userId: string): DeletedRecord[] =>
   RESTORABLE_TYPES.flatMap(entityType =>
     [...records[entityType].values()].flatMap(record =>
-      record.deletedAt !== null && record.ownerId === userId && !isDiscardedNote(records, record.id)
+      record.deletedAt !== null && record.ownerId === userId && !isEmptyRecord(records, record.id)
         ? [
             {
               entityType,
@@ -62,8 +64,8 @@ export function restoreRecord(store: WorkspaceStore, entityType: RestorableType,
   if (!record) {
     return;
   }
-  // An event stays visible while its project is deleted.
-  if (entityType !== 'event' && 'projectId' in record && typeof record.projectId === 'string') {
+  const isHiddenWithProject = entityType !== 'event' && entityType !== 'recording';
+  if (isHiddenWithProject && 'projectId' in record && typeof record.projectId === 'string') {
     restoreRecord(store, 'project', record.projectId);
   }
   if ('parentTaskId' in record && typeof record.parentTaskId === 'string') {

@@ -5,6 +5,7 @@ import type { FileClient } from '../api/FileClient';
 import type { FileStore, LocalFile } from '../services/FileStore';
 import type { TransferOptions } from '../services/FileTransfer';
 import { selectRetainedMediaIds } from '../store/media/mediaSelectors';
+import type { Tables } from '../store/records';
 import type { WorkspaceStore } from '../store/workspaceStore';
 
 interface RemoteFile extends Omit<LocalFile, 'uri'> {
@@ -28,7 +29,9 @@ export class MediaFiles {
   ) {
     this.directory = `${store.getState().userId}/media`;
     this.unsubscribe = store.subscribe((state, previousState) => {
-      if (state.confirmedRecords.note.size < previousState.confirmedRecords.note.size) {
+      const { note, media } = state.confirmedRecords;
+      const previousRecords = previousState.confirmedRecords;
+      if (note.size < previousRecords.note.size || hasNewDeletion(media, previousRecords.media)) {
         Promise.allSettled([this.removeUnusedFiles()]);
       }
     });
@@ -42,8 +45,7 @@ export class MediaFiles {
   }
 
   async findLocalUri(mediaId: string): Promise<string | null> {
-    const isDeleted = Boolean(this.store.getState().records.media.get(mediaId)?.deletedAt);
-    return isDeleted ? null : this.fileStore.findUri(this.getKey(mediaId));
+    return this.isDeleted(mediaId) ? null : this.fileStore.findUri(this.getKey(mediaId));
   }
 
   /** Downloads the image once and keeps it for offline use. */
@@ -77,6 +79,10 @@ export class MediaFiles {
 
   private getKey(mediaId: string): string {
     return `${this.directory}/${mediaId}`;
+  }
+
+  private isDeleted(mediaId: string): boolean {
+    return Boolean(this.store.getState().records.media.get(mediaId)?.deletedAt);
   }
 
   private async loadImage(mediaId: string): Promise<string> {
@@ -113,9 +119,20 @@ export class MediaFiles {
     if (storedKeys.length === 0 || state.cursor === null) {
       return;
     }
-    const retainedIds = [...selectRetainedMediaIds(state), ...this.addedMediaIds];
+    const retainedIds = [...selectRetainedMediaIds(state), ...this.addedMediaIds].filter(
+      id => !this.isDeleted(id),
+    );
     const retainedKeys = new Set(retainedIds.map(id => this.getKey(id)));
     const unusedKeys = storedKeys.filter(key => !retainedKeys.has(key));
     await Promise.all(unusedKeys.map(key => this.fileStore.removeFile(key)));
   }
+}
+
+function hasNewDeletion(media: Tables['media'], previousMedia: Tables['media']): boolean {
+  return (
+    media !== previousMedia &&
+    [...media.values()].some(
+      ({ id, deletedAt }) => deletedAt !== null && previousMedia.get(id)?.deletedAt === null,
+    )
+  );
 }

@@ -7,6 +7,7 @@ import { TablesDraft } from '../store/records';
 import { createWorkspaceStore, type WorkspaceStore } from '../store/workspaceStore';
 import { loadPersistedState } from './loadPersistedState';
 import { MediaFiles } from './MediaFiles';
+import { RecordingSession } from './RecordingSession';
 import { StatePersister } from './StatePersister';
 import { SyncEngine } from './SyncEngine';
 import { UploadQueue } from './UploadQueue';
@@ -21,6 +22,7 @@ export interface Workspace {
   syncEngine: SyncEngine;
   mediaFiles: MediaFiles;
   uploadQueue: UploadQueue;
+  recordingSession: RecordingSession;
   persister: StatePersister;
   /** Stops syncing. The stored data, including the queue, stays for the user's next sign-in. */
   close: () => Promise<void>;
@@ -29,7 +31,10 @@ export interface Workspace {
 }
 
 export async function openWorkspace(
-  services: Pick<Services, 'storage' | 'connectivity' | 'fileStore' | 'fileTransfer'>,
+  services: Pick<
+    Services,
+    'storage' | 'connectivity' | 'fileStore' | 'fileTransfer' | 'audioRecorder'
+  >,
   session: Session,
   onUnauthorized: () => void,
 ): Promise<Workspace> {
@@ -52,10 +57,12 @@ export async function openWorkspace(
   const fileClient = new FileClient(services.fileTransfer, session, onUnauthorized);
   const mediaFiles = new MediaFiles(store, api, fileClient, services.fileStore);
   const uploadQueue = new UploadQueue(store, fileClient, mediaFiles);
-  const close = (): Promise<void> => {
+  const recordingSession = new RecordingSession(store, uploadQueue, services.audioRecorder);
+  const close = async (): Promise<void> => {
     syncEngine.stop();
     uploadQueue.stop();
     mediaFiles.stop();
+    await recordingSession.stopRecording();
     return persister.stop();
   };
   const eraseData = async (): Promise<void> => {
@@ -72,6 +79,7 @@ export async function openWorkspace(
     syncEngine,
     mediaFiles,
     uploadQueue,
+    recordingSession,
     persister,
     close,
     eraseData,

@@ -80,6 +80,8 @@ export const DARK_PALETTE: Palette = {
   priorities: ['#8b919c', '#f5b033', '#f2540f', '#f87171'],
 };
 
+export const RECORDER_COLORS = { active: '#ff453a', inactive: '#4b4b52', onActive: '#ffffff' };
+
 export const LOGO_COLORS = { background: '#0f172a', sail: '#f5b033', hull: '#ffffff' };
 
 export function getPriorityColor(palette: Palette, priority: number): string {

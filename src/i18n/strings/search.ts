@@ -24,6 +24,7 @@ export const search = {
       task: 'Tasks',
       project: 'Projects',
       event: 'Events',
+      recording: 'Recordings',
     },
     types: {
       knowledgeItem: 'Knowledge base',
@@ -31,6 +32,7 @@ export const search = {
       task: 'Task',
       project: 'Project',
       event: 'Event',
+      recording: 'Recording',
     },
   },
   ru: {
@@ -60,6 +62,7 @@ export const search = {
       task: 'Задачи',
       project: 'Проекты',
       event: 'События',
+      recording: 'Записи',
     },
     types: {
       knowledgeItem: 'База знаний',
@@ -67,6 +70,7 @@ export const search = {
       task: 'Задача',
       project: 'Проект',
       event: 'Событие',
+      recording: 'Запись',
     },
   },
   es: {
@@ -96,6 +100,7 @@ export const search = {
       task: 'Tareas',
       project: 'Proyectos',
       event: 'Eventos',
+      recording: 'Grabaciones',
     },
     types: {
       knowledgeItem: 'Base de conocimiento',
@@ -103,6 +108,7 @@ export const search = {
       task: 'Tarea',
       project: 'Proyecto',
       event: 'Evento',
+      recording: 'Grabación',
     },
   },
 };

@@ -5,6 +5,7 @@ import { useSectionItems } from '../../components/screen/useSectionItems';
 import { useTabHeaderActions } from '../../hooks/useTabHeaderActions';
 import { useLibraryKnowledgeSection } from '../knowledge/knowledgeSections';
 import { useLibraryNotesSection } from '../notes/noteSections';
+import { useRecordingsSection } from '../recordings/useRecordingsSection';
 import { SyncedList } from '../sync/SyncedList';
 
 export function LibraryScreen(): ReactNode {
@@ -12,7 +13,8 @@ export function LibraryScreen(): ReactNode {
   const { settingsAction, searchAction } = useTabHeaderActions();
   const knowledgeSection = useLibraryKnowledgeSection();
   const notesSection = useLibraryNotesSection();
-  const items = useSectionItems([knowledgeSection, notesSection]);
+  const recordingsSection = useRecordingsSection();
+  const items = useSectionItems([knowledgeSection, notesSection, recordingsSection]);
   return (
     <Screen title={t('library.title')} leading={settingsAction} actions={[searchAction]}>
       <SyncedList items={items} />

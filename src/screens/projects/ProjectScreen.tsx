@@ -12,6 +12,7 @@ import { selectOrderedOpenTasks } from '../../store/tasks/taskSelectors';
 import { useAttachedBasesSection } from '../knowledge/knowledgeSections';
 import { useProjectNotesSection } from '../notes/noteSections';
 import { useShareAction } from '../sharing/useShareAction';
+import { useRecordingsSection } from '../recordings/useRecordingsSection';
 import { SyncedList } from '../sync/SyncedList';
 import { ProjectSummary } from './ProjectSummary';
 import { useProjectMenuActions } from './useProjectMenuActions';
@@ -42,10 +43,11 @@ function ProjectContent({
   const openTaskCount = useSelector(state => selectOrderedOpenTasks(state, project.id).length);
   const notesSection = useProjectNotesSection(project.id, canEdit);
   const knowledgeSection = useAttachedBasesSection({ targetType: 'project', targetId: project.id });
+  const recordingsSection = useRecordingsSection(project.id);
   const sectionItems = useSectionItems([
     { key: 'tasks', label: t('projects.tasks'), count: openTaskCount, items: taskItems },
     notesSection,
-    ...(role === 'owner' ? [knowledgeSection] : []),
+    ...(role === 'owner' ? [knowledgeSection, recordingsSection] : []),
   ]);
   return (
     <Screen actions={[shareAction, ...menuActions]}>

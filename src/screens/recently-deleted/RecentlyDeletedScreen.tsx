@@ -26,6 +26,7 @@ const TYPE_ICONS: Record<RestorableType, IconName> = {
   knowledgeBase: 'book-open-variant-outline',
   knowledgeItem: 'file-document-outline',
   bookingLink: 'link-variant',
+  recording: 'microphone-outline',
 };
 
 export function RecentlyDeletedScreen(): ReactNode {

@@ -1,5 +1,78 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
-export function RecorderScreen(): ReactNode {
-  return null;
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/screen/Screen';
+import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
+import { useSelector, useWorkspace } from '../../context/WorkspaceProvider';
+import type { RecordingOptions } from '../../domain/recordings';
+import { useDeleteRecord } from '../../hooks/useDeleteRecord';
+import type { ScreenProps } from '../../navigation/routes';
+import { updateRecording } from '../../store/recordings/recordingActions';
+import {
+  selectActiveRecordingId,
+  selectDefaultOptions,
+  selectRecording,
+} from '../../store/recordings/recordingSelectors';
+import { ThemeProvider } from '../../theme/ThemeProvider';
+import { MicrophoneDeniedNotice } from './MicrophoneDeniedNotice';
+import { RecorderControls } from './RecorderControls';
+import { RecorderDisplay } from './RecorderDisplay';
+import { RecordingOptionsCard } from './RecordingOptionsCard';
+import { useSessionState } from './useSessionState';
+
+/** Shows the recording session, which continues after this screen closes. */
+export function RecorderScreen({ route, navigation }: ScreenProps<'Recorder'>): ReactNode {
+  const { t } = useTranslation();
+  const { store, recordingSession } = useWorkspace();
+  const deleteRecord = useDeleteRecord();
+  const status = useSessionState(state => state.status);
+  const problem = useSessionState(state => state.problem);
+  const recording = useSelector(state => selectRecording(state, selectActiveRecordingId(state)));
+  const [initialOptions, setInitialOptions] = useState<RecordingOptions>(() => ({
+    ...selectDefaultOptions(store.getState()),
+    projectId: route.params.projectId ?? null,
+  }));
+
+  const changeOptions = (changes: Partial<RecordingOptions>): void =>
+    recording
+      ? updateRecording(store, recording.id, changes)
+      : setInitialOptions({ ...initialOptions, ...changes });
+  const discardRecording = async (recordingId: string): Promise<void> => {
+    navigation.goBack();
+    // Deleted before it ends, so that the server does not transcribe it.
+    deleteRecord('recording', recordingId);
+    await recordingSession.stopRecording();
+  };
+
+  return (
+    <ThemeProvider appearance="dark">
+      <Screen
+        title={t(`recordings.sessionStatus.${status}`)}
+        leading={
+          status === 'idle'
+            ? 'close'
+            : { icon: 'chevron-down', label: t('recordings.minimize'), onPress: navigation.goBack }
+        }
+        actions={
+          recording && [
+            {
+              icon: 'trash-can-outline',
+              label: t('recordings.delete'),
+              onPress: () => discardRecording(recording.id),
+            },
+          ]
+        }
+        footer={<RecorderControls options={initialOptions} />}
+      >
+        <ScreenScrollView>
+          <RecorderDisplay isCompact={problem !== null} />
+          {problem === 'permissionDenied' && <MicrophoneDeniedNotice />}
+          {problem !== 'permissionDenied' && problem !== null && (
+            <Notice message={t(`recordings.problems.${problem}`)} />
+          )}
+          <RecordingOptionsCard options={recording ?? initialOptions} onChange={changeOptions} />
+        </ScreenScrollView>
+      </Screen>
+    </ThemeProvider>
+  );
 }

@@ -24,6 +24,11 @@ export function useOpenSearchResult(): (location: ResultLocation) => void {
         return navigation.navigate('Project', { projectId: entityId });
       case 'event':
         return navigation.navigate('Event', { eventId: entityId });
+      case 'recording':
+        return navigation.navigate('Recording', {
+          recordingId: entityId,
+          startSec: startSec ?? undefined,
+        });
     }
   };
 }

@@ -60,6 +60,14 @@ export function useResultDescription({
         );
         return { icon: 'folder-outline', hue: project?.color ?? 'gray', subtitle };
       }
+      case 'recording': {
+        const project = selectProject(state, records.recording.get(entityId)?.projectId);
+        return {
+          icon: 'microphone-outline',
+          hue: 'red',
+          subtitle: joinParts(typeName, project?.title),
+        };
+      }
       case 'event': {
         const event = records.event.get(entityId);
         const startLabel =

@@ -3,6 +3,7 @@ import { useConfirm } from '../../components/sheet/useConfirm';
 import { useSession } from '../../context/SessionProvider';
 import { useWorkspace } from '../../context/WorkspaceProvider';
 import { selectPendingUploads } from '../../store/media/mediaSelectors';
+import { selectActiveRecordingId } from '../../store/recordings/recordingSelectors';
 
 /** Returns a function that signs out and clears the device, after asking if that would lose changes. */
 export function useSignOut(): () => Promise<void> {
@@ -16,7 +17,8 @@ export function useSignOut(): () => Promise<void> {
     const count =
       state.pendingMutations.length +
       state.rejectedChanges.length +
-      selectPendingUploads(state).length;
+      selectPendingUploads(state).length +
+      (selectActiveRecordingId(state) === null ? 0 : 1);
     const confirmation = {
       title: t('settings.signOutTitle'),
       message: t('settings.signOutMessage', { count }),

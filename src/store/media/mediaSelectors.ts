@@ -1,4 +1,5 @@
 import type { ErrorCode } from '../../api/ApiError';
+import { hasAudio } from '../../domain/recordings';
 import { selectUsage } from '../account';
 import { type LocalValue, selectLocalValue } from '../localValues';
 import type { WorkspaceState } from '../workspaceStore';
@@ -53,16 +54,20 @@ export function selectAvailableBytes(state: WorkspaceState): number {
     : Infinity;
 }
 
-/** The media whose files stay on the device: pending uploads, and the images that the user can read. */
+/** The media whose files stay on the device: pending uploads, readable images and recordings' audio. */
 export function selectRetainedMediaIds(state: WorkspaceState): string[] {
-  const { media, note, noteVersion } = state.records;
+  const { media, note, noteVersion, recording } = state.records;
   const ownImages = [...media.values()].filter(
     ({ kind, deletedAt }) => kind === 'image' && deletedAt === null,
   );
   const blocks = [...note.values(), ...noteVersion.values()].flatMap(record => record.blocks);
+  const audioSegments = [...recording.values()]
+    .filter(hasAudio)
+    .flatMap(record => record.audioSegments);
   return [
     ...selectPendingUploads(state).map(upload => upload.mediaId),
     ...ownImages.map(image => image.id),
     ...blocks.flatMap(block => block.imageId ?? []),
+    ...audioSegments.map(segment => segment.mediaId),
   ];
 }

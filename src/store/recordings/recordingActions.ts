@@ -3,8 +3,9 @@ import {
   RECORDING_DEFAULTS,
   RECORDING_RESULT_DEFAULTS,
 } from '../../../server/src/domain/recordings';
-import type { AudioSegment, RecordingOptions } from '../../domain/recordings';
-import { selectUser } from '../account';
+import type { ActionItem, AudioSegment, RecordingOptions } from '../../domain/recordings';
+import { deleteRecord, restoreRecord } from '../deletion';
+import { setLocalValue } from '../localValues';
 import {
   buildCreate,
   buildUpdate,
@@ -12,10 +13,17 @@ import {
   type Fields,
   type UpdateOptions,
 } from '../mutations';
+import { selectProject } from '../projects/projectSelectors';
+import { createTasks } from '../tasks/taskActions';
 import type { WorkspaceStore } from '../workspaceStore';
+import {
+  ACTIVE_RECORDING_ID,
+  selectActiveRecordingId,
+  selectDefaultOptions,
+} from './recordingSelectors';
 
 /** Returns the new recording's id. */
-export function createRecording(
+function createRecording(
   store: WorkspaceStore,
   { projectId, ...options }: RecordingOptions,
 ): string {
@@ -48,8 +56,25 @@ export function appendAudioSegment(
   updateRecording(store, recordingId, { audioSegments: [...segments, segment] });
 }
 
-export function endRecording(store: WorkspaceStore, recordingId: string): void {
+function endRecording(store: WorkspaceStore, recordingId: string): void {
   updateRecording(store, recordingId, { hasEnded: true }, { localFields: { state: 'uploading' } });
+}
+
+export function beginActiveRecording(store: WorkspaceStore, options: RecordingOptions): void {
+  setLocalValue(store, ACTIVE_RECORDING_ID, createRecording(store, options));
+}
+
+/** Ends the recording that this device is making, if any. One without audio is deleted. */
+export function endActiveRecording(store: WorkspaceStore): void {
+  const recordingId = selectActiveRecordingId(store.getState());
+  if (recordingId === null) {
+    return;
+  }
+  if (store.getState().records.recording.get(recordingId)?.audioSegments.length === 0) {
+    deleteRecord(store, 'recording', recordingId);
+  }
+  endRecording(store, recordingId);
+  setLocalValue(store, ACTIVE_RECORDING_ID, null);
 }
 
 /** Saves one audio file, whose `mediaId` comes from `UploadQueue.addFile`, and returns the recording's id. */
@@ -58,9 +83,25 @@ export function saveAudioAsRecording(
   segment: AudioSegment,
   projectId: string | null = null,
 ): string {
-  const language = selectUser(store.getState()).locale;
-  const recordingId = createRecording(store, { projectId, language, keepAudio: true });
+  const recordingId = createRecording(store, {
+    ...selectDefaultOptions(store.getState()),
+    projectId,
+  });
   appendAudioSegment(store, recordingId, segment);
   endRecording(store, recordingId);
   return recordingId;
+}
+
+/** The task takes the item's id, so every device shows the item as added and none adds it twice. */
+export function addActionItemAsTask(
+  store: WorkspaceStore,
+  item: ActionItem,
+  projectId: string | null,
+): void {
+  const state = store.getState();
+  if (state.records.task.has(item.id)) {
+    restoreRecord(store, 'task', item.id);
+  } else {
+    createTasks(store, [{ ...item, projectId: selectProject(state, projectId)?.id ?? null }]);
+  }
 }

@@ -30,6 +30,7 @@ export function selectCanOpenRecord(
     case 'project':
       return selectProject(state, id) !== undefined;
     case 'event':
-      return records.event.get(id)?.deletedAt === null;
+    case 'recording':
+      return records[entityType].get(id)?.deletedAt === null;
   }
 }

@@ -1,0 +1,136 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildProject, buildUsage } from '../../test-support/factories';
+import {
+  buildRecording,
+  buildSummarizedRecording,
+  createRecordingsApi,
+} from '../../test-support/recordingFactories';
+import { advanceTime, pressButton, pressControl, renderApp } from '../../test-support/renderApp';
+
+async function openList(recording, { user = { aiConsentCategories: ['audio'] }, records } = {}) {
+  const api = createRecordingsApi({ user, records: { recording: [recording], ...records } });
+  const transcribeRoute = `POST /recordings/${recording.id}/transcribe`;
+  api.scriptReply(transcribeRoute, () => {
+    api.setRecord('recording', { ...recording, state: 'processing', failureReason: null });
+    return Response.json({});
+  });
+  const { services } = await renderApp({ api });
+  await pressControl('tab', 'Library');
+  await pressControl('radio', /^Recordings/);
+  return { api, services, listTranscribeRequests: () => api.listRequests(transcribeRoute) };
+}
+
+async function openRecording(recording, options) {
+  const app = await openList(recording, options);
+  await pressButton('Site visit');
+  return app;
+}
+
+describe('playback', () => {
+  it("plays a timestamp from its segment's file", async () => {
+    const { services } = await openRecording(buildSummarizedRecording());
+
+    await pressButton('5:10 The deposit is 600.');
+
+    expect(services.audioPlayer.playbacks.map(playback => playback.request)).toMatchObject([
+      { uri: 'https://api.daykeel.test/media/second-segment', startSec: 10 },
+    ]);
+  });
+
+  it('continues with the next segment', async () => {
+    const { services } = await openRecording(buildSummarizedRecording());
+    await pressButton('Play');
+
+    await act(() => services.audioPlayer.playbacks[0].request.onEnd());
+    await advanceTime();
+
+    expect(services.audioPlayer.playbacks[1].request).toMatchObject({
+      uri: 'https://api.daykeel.test/media/second-segment',
+      startSec: 0,
+    });
+  });
+
+  it('is refused during a recording', async () => {
+    const { services } = await openList(buildSummarizedRecording());
+    await pressButton('Record a meeting');
+    await pressButton('Start recording');
+    await pressButton('Minimize');
+    await pressButton('Site visit');
+
+    await pressButton('Play');
+
+    expect(screen.getByText('Pause the recording to play audio.')).toBeOnTheScreen();
+    expect(services.audioPlayer.playbacks).toEqual([]);
+  });
+});
+
+it("adds an action item as a task of the recording's project", async () => {
+  const project = buildProject();
+  const { api } = await openRecording(buildSummarizedRecording({ projectId: project.id }), {
+    records: { project: [project] },
+  });
+
+  await pressButton('Add task: Send the deposit');
+
+  expect(api.listRecords('task')).toMatchObject([
+    { title: 'Send the deposit', projectId: project.id },
+  ]);
+  expect(screen.getByText('Added')).toBeVisible();
+});
+
+it('copies the summary, action items and transcript', async () => {
+  const { services } = await openRecording(buildSummarizedRecording());
+  const copyText = jest.spyOn(services.clipboard, 'copyText');
+
+  await pressButton('More');
+  await pressButton(/^Copy/);
+
+  expect(copyText).toHaveBeenCalledWith(
+    'Site visit\n\nThe hall is free.\n\n- Send the deposit\n\n0:00 Welcome.\n5:10 The deposit is 600.',
+  );
+});
+
+it('deletes only the audio after a confirmation', async () => {
+  const { api } = await openRecording(buildSummarizedRecording());
+  await pressButton('More');
+  await pressButton('Delete audio only');
+
+  await pressButton('Delete');
+
+  expect(api.listRecords('recording')).toMatchObject([{ keepAudio: false, deletedAt: null }]);
+});
+
+describe('a recording without a transcript', () => {
+  it('is transcribed on Retry after a failure', async () => {
+    await openRecording(buildRecording({ state: 'failed', failureReason: 'transcription_failed' }));
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Transcribing…')).toBeVisible();
+  });
+
+  it('sends nothing if consent is declined', async () => {
+    const { listTranscribeRequests } = await openRecording(buildRecording(), { user: {} });
+    await pressButton('Transcribe');
+
+    await pressButton('Not now');
+
+    expect(listTranscribeRequests()).toEqual([]);
+  });
+
+  it('offers the plans if it is longer than the minutes left', async () => {
+    await openRecording(buildRecording(), {
+      records: { usage: [buildUsage({ transcriptionMinutes: 24 })] },
+    });
+
+    expect(screen.getByRole('button', { name: 'See plans' })).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Transcribe' })).toBeNull();
+  });
+
+  it('has no Transcribe button with AI off', async () => {
+    await openRecording(buildRecording(), { user: { aiEnabled: false } });
+
+    expect(screen.getByText(/turn on AI in Settings/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Transcribe' })).toBeNull();
+  });
+});

@@ -1,0 +1,187 @@
+import { AppState } from 'react-native';
+import { selectRecordings } from '../../src/store/recordings/recordingSelectors';
+import { openTestWorkspace, runSync } from '../../test-support/openTestWorkspace';
+import { createRecordingsApi } from '../../test-support/recordingFactories';
+
+const OPTIONS = { projectId: null, language: 'en', keepAudio: true };
+
+let api, device, session, audioRecorder;
+beforeEach(async () => {
+  AppState.currentState = 'active';
+  api = createRecordingsApi();
+  device = await openTestWorkspace(api);
+  session = device.recordingSession;
+  audioRecorder = device.services.audioRecorder;
+});
+
+const startRecording = (options = OPTIONS) =>
+  session.startRecording(options, { title: 'Recording', channelName: 'Recordings' });
+
+async function recordMinutes(minuteCount) {
+  for (let minute = 0; minute < minuteCount; minute++) {
+    audioRecorder.captureAudio(60);
+    await runSync();
+  }
+}
+
+const getRecording = ({ store } = device) => selectRecordings(store.getState())[0];
+const listDurationsSec = target =>
+  getRecording(target).audioSegments.map(segment => segment.durationSec);
+
+/** Stops all writes without the clean-up that `close` runs, and opens the app again. */
+async function terminateAndRelaunch() {
+  device.syncEngine.stop();
+  device.uploadQueue.stop();
+  await device.persister.stop();
+  return openTestWorkspace(api, device.services);
+}
+
+it('keeps 10 minutes if the app is terminated 12 minutes into a foreground recording', async () => {
+  device.services.connectivity.setOnline(false);
+  await startRecording();
+  await recordMinutes(12);
+
+  const relaunchedDevice = await terminateAndRelaunch();
+
+  expect(getRecording(relaunchedDevice).hasEnded).toBe(true);
+  expect(listDurationsSec(relaunchedDevice)).toEqual([300, 300]);
+});
+
+it("does not end another device's recording at launch", async () => {
+  await startRecording();
+  await recordMinutes(5);
+
+  const otherDevice = await openTestWorkspace(api);
+
+  expect(getRecording(otherDevice).hasEnded).toBe(false);
+});
+
+it('saves the open segment when the workspace closes', async () => {
+  await startRecording();
+  await recordMinutes(2);
+
+  expect(listDurationsSec(await device.restartApp())).toEqual([120]);
+});
+
+it('closes one segment if several progress events pass 5 minutes', async () => {
+  const startSegment = jest.spyOn(audioRecorder, 'startSegment');
+  await startRecording();
+
+  audioRecorder.captureAudio(300);
+  audioRecorder.captureAudio(1);
+  await runSync();
+
+  expect(startSegment).toHaveBeenCalledTimes(2);
+});
+
+describe('in the background', () => {
+  beforeEach(async () => {
+    await startRecording();
+    AppState.currentState = 'background';
+  });
+
+  it('keeps the segment open until the app returns', async () => {
+    await recordMinutes(11);
+
+    AppState.currentState = 'active';
+    await recordMinutes(1);
+
+    expect(listDurationsSec()).toEqual([720]);
+  });
+
+  it('closes segments if the recorder can restart there', async () => {
+    audioRecorder.canStartInBackground = true;
+
+    await recordMinutes(11);
+
+    expect(listDurationsSec()).toEqual([300, 300]);
+  });
+});
+
+it('enables background recording from start to stop', async () => {
+  await startRecording();
+  await session.pauseRecording();
+  expect(audioRecorder.isBackgroundRecordingEnabled).toBe(true);
+
+  await session.stopRecording();
+  expect(audioRecorder.isBackgroundRecordingEnabled).toBe(false);
+});
+
+it('stays paused if Resume finds the microphone busy', async () => {
+  await startRecording();
+  await session.pauseRecording();
+  audioRecorder.isMicrophoneBusy = true;
+
+  await session.resumeRecording();
+
+  expect(session.stateStore.getState()).toMatchObject({
+    status: 'paused',
+    problem: 'microphoneUnavailable',
+  });
+});
+
+it('saves the last segment on a second Stop after the device was full', async () => {
+  await startRecording();
+  await recordMinutes(1);
+  device.services.fileStore.isFull = true;
+  await session.stopRecording();
+
+  device.services.fileStore.isFull = false;
+  await session.stopRecording();
+
+  expect(listDurationsSec()).toEqual([60]);
+});
+
+it('lists no recording if nothing was captured', async () => {
+  await startRecording();
+
+  await session.stopRecording();
+
+  expect(getRecording()).toBeUndefined();
+});
+
+it('keeps the recording if the server rejects its project', async () => {
+  api.getRejectionCode = mutation => (mutation.fields.projectId ? 'not_found' : undefined);
+  await startRecording({ ...OPTIONS, projectId: 'deleted-project' });
+
+  await recordMinutes(5);
+
+  expect(api.listRecords('recording')).toMatchObject([{ audioSegments: [{ durationSec: 300 }] }]);
+});
+
+it('uploads an offline recording after reconnecting', async () => {
+  const { connectivity, fileTransfer } = device.services;
+  connectivity.setOnline(false);
+  await startRecording();
+  await recordMinutes(6);
+  await session.stopRecording();
+
+  connectivity.setOnline(true);
+  await runSync();
+
+  expect(fileTransfer.uploads).toHaveLength(2);
+});
+
+describe('the audio on the phone', () => {
+  beforeEach(async () => {
+    await startRecording({ ...OPTIONS, keepAudio: false });
+    await recordMinutes(1);
+    await session.stopRecording();
+    await runSync();
+  });
+
+  it('outlasts the upload and a restart', async () => {
+    await device.restartApp();
+
+    expect(device.services.fileStore.urisByKey.size).toBe(1);
+  });
+
+  it('is removed once the server has deleted its media', async () => {
+    const [media] = api.listRecords('media');
+
+    api.setRecord('media', { ...media, deletedAt: new Date().toISOString() });
+    await runSync();
+
+    expect(device.services.fileStore.urisByKey.size).toBe(0);
+  });
+});

@@ -1,0 +1,85 @@
+import { StackActions } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { useServices } from '../../context/ServicesContext';
+import { useWorkspace } from '../../context/WorkspaceProvider';
+import { hasAudio, type RecordingOptions } from '../../domain/recordings';
+import { useAiConsent } from '../../hooks/useAiAccess';
+import { useWorkspaceNavigation } from '../../navigation/routes';
+import {
+  selectActiveRecordingId,
+  selectCanTranscribe,
+  selectRecording,
+} from '../../store/recordings/recordingSelectors';
+import { useAudioDisclosure } from './useAudioDisclosure';
+import { useSessionState } from './useSessionState';
+
+/** `options` are those of a recording that has not started yet. */
+export function RecorderControls({ options }: { options: RecordingOptions }): ReactNode {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const { store, recordingSession } = useWorkspace();
+  const navigation = useWorkspaceNavigation();
+  const requestConsent = useAiConsent();
+  const disclosure = useAudioDisclosure();
+  const status = useSessionState(state => state.status);
+  const [isStopping, setIsStopping] = useState(false);
+
+  const startRecording = (): Promise<void> => {
+    haptics.playHaptic('impact');
+    return recordingSession.startRecording(options, {
+      title: t('recordings.notificationTitle'),
+      channelName: t('recordings.title'),
+    });
+  };
+  const stopRecording = async (): Promise<void> => {
+    setIsStopping(true);
+    await recordingSession.pauseRecording();
+    const recordingId = selectActiveRecordingId(store.getState());
+    const recording = selectRecording(store.getState(), recordingId);
+    // The server transcribes by itself only if the consent reaches it before the end of the recording.
+    if (recording && hasAudio(recording) && selectCanTranscribe(store.getState())) {
+      await requestConsent(disclosure);
+    }
+    await recordingSession.stopRecording();
+    setIsStopping(false);
+    if (selectRecording(store.getState(), recordingId)?.hasEnded) {
+      navigation.dispatch(StackActions.replace('Recording', { recordingId }));
+    }
+  };
+
+  if (status === 'idle') {
+    return (
+      <Button isWide icon="microphone" label={t('recordings.record')} onPress={startRecording} />
+    );
+  }
+  const isPaused = status === 'paused';
+  return (
+    <>
+      <View style={styles.half}>
+        <Button
+          variant="secondary"
+          icon={isPaused ? 'microphone' : 'pause'}
+          label={t(isPaused ? 'recordings.resume' : 'recordings.pause')}
+          isDisabled={isStopping}
+          onPress={() =>
+            isPaused ? recordingSession.resumeRecording() : recordingSession.pauseRecording()
+          }
+        />
+      </View>
+      <View style={styles.half}>
+        <Button
+          icon="stop"
+          label={t('recordings.stop')}
+          isLoading={isStopping}
+          onPress={stopRecording}
+        />
+      </View>
+    </>
+  );
+}
+
+// Equal widths keep Stop in position when the other label changes.
+const styles = StyleSheet.create({ half: { flex: 1 } });

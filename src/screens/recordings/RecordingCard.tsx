@@ -1,0 +1,70 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
+import { RecordCard } from '../../components/RecordCard';
+import { SwipeRow } from '../../components/SwipeRow';
+import { useSelector } from '../../context/WorkspaceProvider';
+import type { Recording } from '../../domain/recordings';
+import { useOpenContextMenu } from '../../hooks/useOpenContextMenu';
+import { useWorkspaceNavigation } from '../../navigation/routes';
+import { selectProject } from '../../store/projects/projectSelectors';
+import { selectActiveRecordingId } from '../../store/recordings/recordingSelectors';
+import type { Hue } from '../../theme/palette';
+import { useRecordingActions } from './useRecordingActions';
+import { useRecordingLabels } from './useRecordingLabels';
+
+const STATE_HUES = {
+  recording: 'red',
+  uploading: 'blue',
+  processing: 'violet',
+  failed: 'amber',
+} satisfies Record<string, Hue>;
+
+interface RecordingCardProps {
+  recording: Recording;
+  /** Leaves out the project, which its screen already shows. */
+  isProjectList: boolean;
+}
+
+export const RecordingCard = memo(function RecordingCardContent({
+  recording,
+  isProjectList,
+}: RecordingCardProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useWorkspaceNavigation();
+  const { title, date, duration } = useRecordingLabels(recording);
+  const { actions, deleteAction } = useRecordingActions(recording);
+  const openMenu = useOpenContextMenu(title, actions);
+  const project = useSelector(state => selectProject(state, recording.projectId));
+  const isActive = useSelector(state => selectActiveRecordingId(state) === recording.id);
+  const openRecording = (): void =>
+    isActive
+      ? navigation.navigate('Recorder', {})
+      : navigation.navigate('Recording', { recordingId: recording.id });
+
+  return (
+    <SwipeRow actions={isActive ? [] : [{ ...deleteAction, label: t('common.delete') }]}>
+      <RecordCard
+        icon="microphone-outline"
+        hue="red"
+        title={title}
+        description={recording.summary ?? ''}
+        actions={isActive ? [] : actions}
+        onPress={openRecording}
+        onLongPress={isActive ? undefined : openMenu}
+      >
+        {recording.state !== 'ready' && (
+          <Badge
+            hue={STATE_HUES[recording.state]}
+            label={t(`recordings.states.${recording.state}`)}
+          />
+        )}
+        <Badge label={date} />
+        {recording.hasEnded && <Badge icon="clock-outline" label={duration} />}
+        {!isProjectList && project && (
+          <Badge icon="folder-outline" label={project.title || t('common.untitled')} />
+        )}
+      </RecordCard>
+    </SwipeRow>
+  );
+});
