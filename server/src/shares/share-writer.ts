@@ -1,8 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { AccessService } from '../access/access.service.js';
+import { DomainEvents } from '../common/domain-events.js';
 import type { Transaction } from '../database/transaction.js';
 import { type SharedItem, SharedItemsRepository } from './shared-items.repository.js';
-import type { ItemKey } from './shares.dto.js';
+import type { ItemKey, Share } from './shares.dto.js';
+import { ShareAccessChangedEvent } from './shares.events.js';
 import { type ShareRow, SharesRepository } from './shares.repository.js';
 
 export interface LockedShare extends ShareRow {
@@ -16,6 +18,7 @@ export class ShareWriter {
     private readonly repository: SharesRepository,
     private readonly itemsRepository: SharedItemsRepository,
     private readonly accessService: AccessService,
+    private readonly domainEvents: DomainEvents,
   ) {}
 
   /** Must precede every change to the item's shares. */
@@ -68,10 +71,17 @@ export class ShareWriter {
     }
   }
 
+  async updateRole(transaction: Transaction, share: ShareRow, role: Share['role']): Promise<void> {
+    await this.repository.updateRole(transaction, share.id, role);
+    await this.deliverShare(transaction, share);
+    await this.domainEvents.publishEvent(transaction, new ShareAccessChangedEvent(share));
+  }
+
   async revokeShare(transaction: Transaction, share: ShareRow): Promise<void> {
     transaction.recordRemoval('share', share.id, await this.listRecipientIds(transaction, share));
     await this.repository.deleteById(transaction, share.id);
     await this.deliverContent(transaction, share);
+    await this.domainEvents.publishEvent(transaction, new ShareAccessChangedEvent(share));
   }
 
   /** A share is visible to the owner and to everyone with a share of the same item. */

@@ -94,8 +94,7 @@ export class SharesService {
     share: ShareRow,
     role: Share['role'],
   ): Promise<Share> {
-    await this.repository.updateRole(transaction, share.id, role);
-    await this.writer.deliverShare(transaction, share);
+    await this.writer.updateRole(transaction, share, role);
     return this.repository.getById(transaction, share.id);
   }
 
