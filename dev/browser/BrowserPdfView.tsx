@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import type { PdfPosition, PdfViewProps } from '../../src/services/PdfView';
 
 const FRAME_STYLE = { flex: 1, width: '100%', border: 0, colorScheme: 'light' };
@@ -11,21 +11,15 @@ export function BrowserPdfView({
   onError,
 }: PdfViewProps): ReactNode {
   const frame = useRef<HTMLIFrameElement>(null);
-  const handleMessage = useEffectEvent(({ source, data }: MessageEvent<PdfPosition | 'error'>) => {
-    if (source !== frame.current?.contentWindow) {
-      return;
-    }
-    if (data === 'error') {
-      onError();
-    } else {
-      onPageChange(data);
-    }
-  });
   useEffect(() => {
-    const listener = (event: MessageEvent): void => handleMessage(event);
-    window.addEventListener('message', listener);
-    return () => window.removeEventListener('message', listener);
-  }, []);
+    const listeners = new AbortController();
+    const { signal } = listeners;
+    const handlePageChange = (event: Event): void =>
+      onPageChange((event as CustomEvent<PdfPosition>).detail);
+    frame.current?.addEventListener('pagechange', handlePageChange, { signal });
+    frame.current?.addEventListener('pdferror', onError, { signal });
+    return () => listeners.abort();
+  }, [onPageChange, onError]);
 
   const query = new URLSearchParams({ uri, page: String(initialPage) });
   return <iframe ref={frame} title="PDF" src={`/pdf-viewer.html?${query}`} style={FRAME_STYLE} />;

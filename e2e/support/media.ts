@@ -1,7 +1,7 @@
 export const UPLOAD_URL = /\/media\?id=/;
 
 /** Draws a landscape, in the form that Playwright's file chooser takes. */
-async function drawPhoto(page) {
+export async function drawPhoto(page) {
   const dataUrl = await page.evaluate(() => {
     const canvas = Object.assign(document.createElement('canvas'), { width: 900, height: 500 });
     const context = canvas.getContext('2d');

@@ -31,7 +31,11 @@ export function TranscriptRow({
   const rowStyle = [styles.row, isCurrent && styles.current];
   const content = (
     <>
-      <Text variant="section" color={onPress ? 'link' : 'secondaryText'} style={styles.time}>
+      <Text
+        variant="section"
+        color={onPress && !isCurrent ? 'link' : 'secondaryText'}
+        style={styles.time}
+      >
         {time}
       </Text>
       <Text variant="control" color="secondaryText" selectable={!onPress} style={styles.text}>
@@ -63,7 +67,7 @@ const useStyles = createStyles(palette => ({
     paddingVertical: 11,
     borderRadius: RADII.tile,
   },
-  current: { backgroundColor: palette.mutedSurface },
+  current: { backgroundColor: palette.selectedFill },
   time: { minWidth: 40, marginTop: 1, fontVariant: ['tabular-nums'] },
   text: { flex: 1 },
 }));

@@ -2,8 +2,8 @@ import { getDocument } from '/pdfjs/pdfjs.mjs';
 
 const query = new URLSearchParams(window.location.search);
 
-function sendToApp(message) {
-  window.parent.postMessage(message, window.location.origin);
+function sendToApp(eventType, detail) {
+  window.frameElement.dispatchEvent(new window.CustomEvent(eventType, { detail }));
 }
 
 /** Appends a canvas of the page's proportions, and draws the page when it nears the viewport. */
@@ -17,7 +17,7 @@ function appendPage(page) {
       if (entries.some(entry => entry.isIntersecting)) {
         observer.disconnect();
         const scale = (canvas.clientWidth / width) * window.devicePixelRatio;
-        drawPage(page, canvas, scale).catch(() => sendToApp('error'));
+        drawPage(page, canvas, scale).catch(() => sendToApp('pdferror'));
       }
     },
     { root: document, rootMargin: '100%' },
@@ -45,7 +45,7 @@ async function showDocument(url, initialPage) {
     const index = canvases.findLastIndex(
       canvas => canvas.getBoundingClientRect().top < window.innerHeight / 3,
     );
-    sendToApp({ page: index + 1, pageCount });
+    sendToApp('pagechange', { page: index + 1, pageCount });
   };
   window.scrollTo(
     0,
@@ -55,4 +55,4 @@ async function showDocument(url, initialPage) {
   reportPosition();
 }
 
-showDocument(query.get('uri'), Number(query.get('page'))).catch(() => sendToApp('error'));
+showDocument(query.get('uri'), Number(query.get('page'))).catch(() => sendToApp('pdferror'));

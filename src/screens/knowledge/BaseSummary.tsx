@@ -48,13 +48,13 @@ export function BaseSummary({ base, isSearchable }: BaseSummaryProps): ReactNode
       <AttachmentChips baseId={base.id} />
       {isSearchable && (
         <Touchable
-          aria-label={t('knowledge.searchBase')}
+          aria-label={t('search.baseField')}
           onPress={() => navigation.navigate('Search', { baseId: base.id })}
           style={styles.searchField}
         >
           <Icon name="magnify" size={22} color="mutedText" />
           <Text variant="control" color="mutedText">
-            {t('knowledge.searchBase')}
+            {t('search.baseField')}
           </Text>
         </Touchable>
       )}

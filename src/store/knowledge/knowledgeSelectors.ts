@@ -5,7 +5,7 @@ import { selectNote } from '../notes/noteSelectors';
 import type { Tables } from '../records';
 import type { WorkspaceState } from '../workspaceStore';
 
-function listNewestFirst<Entity extends KnowledgeBase | KnowledgeItem>(
+function listNewestFirst<Entity extends Pick<KnowledgeBase, 'createdAt' | 'deletedAt'>>(
   table: ReadonlyMap<string, Entity>,
 ): Entity[] {
   return [...table.values()]
@@ -22,12 +22,10 @@ const groupItemsByBaseId = memoizeLatest((items: Tables['knowledgeItem']) =>
 /** Lists each link under both of its items. */
 const groupLinksByItemId = memoizeLatest((links: Tables['itemLink']) =>
   groupByKey(
-    [...links.values()]
-      .filter(link => link.deletedAt === null)
-      .flatMap(({ fromItemId, toItemId }) => [
-        { itemId: fromItemId, linkedItemId: toItemId },
-        { itemId: toItemId, linkedItemId: fromItemId },
-      ]),
+    listNewestFirst(links).flatMap(({ fromItemId, toItemId }) => [
+      { itemId: fromItemId, linkedItemId: toItemId },
+      { itemId: toItemId, linkedItemId: fromItemId },
+    ]),
     link => link.itemId,
   ),
 );

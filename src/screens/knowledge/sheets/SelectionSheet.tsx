@@ -67,7 +67,7 @@ export function SelectionSheet({ title, options, emptyMessage }: SelectionSheetP
           ))}
         </RowCard>
       ) : (
-        <Footnote message={query ? t('knowledge.noMatches') : emptyMessage} />
+        <Footnote message={query ? t('search.noMatchesTitle') : emptyMessage} />
       )}
       {matches.length > MAX_VISIBLE_OPTION_COUNT && (
         <Footnote message={t('knowledge.filterForMore')} />

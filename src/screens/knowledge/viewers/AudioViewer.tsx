@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
@@ -18,9 +19,10 @@ export function AudioViewer({ item, location, header, overview }: ViewerProps): 
   const playFrom = uri === null ? undefined : (startSec?: number) => player.play(uri, startSec);
   const transcriptItems = useTranscriptItems({ item, location }, player.positionSec, playFrom);
 
+  const isFocused = useIsFocused();
   const autoplaySec = useRef(location.startSec ?? null);
   const startAutoplay = useEffectEvent(() => {
-    if (autoplaySec.current !== null) {
+    if (autoplaySec.current !== null && isFocused) {
       player.seekTo(autoplaySec.current);
       playFrom?.(autoplaySec.current);
     }

@@ -31,7 +31,7 @@ export function TextViewer({
     renderSection: ({ page, text: sectionText }, index) => (
       <View style={styles.section}>
         {page !== null && page !== text.sections[index - 1]?.page && (
-          <Badge label={t('knowledge.page', { page })} />
+          <Badge label={t('search.page', { page })} />
         )}
         <Text selectable style={styles.text}>
           {sectionText}
