@@ -16,6 +16,7 @@ const RESTORABLE_TYPES = [
   'knowledgeItem',
   'bookingLink',
   'recording',
+  'agent',
 ] as const;
 
 export type RestorableType = (typeof RESTORABLE_TYPES)[number];

@@ -27,6 +27,7 @@ const TYPE_ICONS: Record<RestorableType, IconName> = {
   knowledgeItem: 'file-document-outline',
   bookingLink: 'link-variant',
   recording: 'microphone-outline',
+  agent: 'robot-outline',
 };
 
 export function RecentlyDeletedScreen(): ReactNode {
