@@ -96,6 +96,18 @@ it('links to system settings if the microphone is denied', async () => {
   expect(api.listRecords('recording')).toEqual([]);
 });
 
+it('forgets a failed start when the recorder is opened again', async () => {
+  const { audioRecorder } = await openRecorder();
+  audioRecorder.isMicrophoneBusy = true;
+  await pressButton('Start recording');
+  expect(screen.getByText(/^The microphone is busy/)).toBeVisible();
+
+  await pressButton('Close');
+  await pressButton('Record a meeting');
+
+  expect(screen.queryByText(/^The microphone is busy/)).toBeNull();
+});
+
 it('hides the transcription options with AI off', async () => {
   await openRecorder({ user: { aiEnabled: false } });
 

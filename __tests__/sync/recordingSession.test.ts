@@ -4,6 +4,8 @@ import { openTestWorkspace, runSync } from '../../test-support/openTestWorkspace
 import { createRecordingsApi } from '../../test-support/recordingFactories';
 
 const OPTIONS = { projectId: null, language: 'en', keepAudio: true };
+const SILENCE_LEVEL = 0;
+const SPEECH_LEVEL = 0.8;
 
 let api, device, session, audioRecorder;
 beforeEach(async () => {
@@ -19,7 +21,7 @@ const startRecording = (options = OPTIONS) =>
 
 async function recordMinutes(minuteCount) {
   for (let minute = 0; minute < minuteCount; minute++) {
-    audioRecorder.captureAudio(60);
+    audioRecorder.captureAudio(60, SILENCE_LEVEL);
     await runSync();
   }
 }
@@ -67,11 +69,29 @@ it('closes one segment if several progress events pass 5 minutes', async () => {
   const startSegment = jest.spyOn(audioRecorder, 'startSegment');
   await startRecording();
 
-  audioRecorder.captureAudio(300);
-  audioRecorder.captureAudio(1);
+  audioRecorder.captureAudio(300, SILENCE_LEVEL);
+  audioRecorder.captureAudio(1, SILENCE_LEVEL);
   await runSync();
 
   expect(startSegment).toHaveBeenCalledTimes(2);
+});
+
+it.each([
+  ['at the next pause in speech', SILENCE_LEVEL, 305],
+  ['15 s later if speech does not pause', SPEECH_LEVEL, 315],
+])('closes a full segment %s', async (_description, inputLevel, expectedDurationSec) => {
+  await startRecording();
+
+  for (const [durationSec, level] of [
+    [300, SPEECH_LEVEL],
+    [5, inputLevel],
+    [10, SPEECH_LEVEL],
+  ]) {
+    audioRecorder.captureAudio(durationSec, level);
+    await runSync();
+  }
+
+  expect(listDurationsSec()).toEqual([expectedDurationSec]);
 });
 
 describe('in the background', () => {
@@ -87,6 +107,14 @@ describe('in the background', () => {
     await recordMinutes(1);
 
     expect(listDurationsSec()).toEqual([720]);
+  });
+
+  it('pauses at the limit of 6 hours', async () => {
+    audioRecorder.captureAudio(21_600);
+    await runSync();
+
+    expect(session.stateStore.getState().problem).toBe('lengthLimit');
+    expect(listDurationsSec()).toEqual([21_600]);
   });
 
   it('closes segments if the recorder can restart there', async () => {

@@ -19,6 +19,9 @@ import type { UploadQueue } from './UploadQueue';
 
 /** An MP4 file is unreadable until it is closed, so a crash loses the open segment. */
 const SEGMENT_DURATION_SEC = 5 * 60;
+/** A full segment continues until speech pauses, so that the gap before the next one cuts no word. */
+const MAX_SEGMENT_EXTENSION_SEC = 15;
+const MIN_SPEECH_LEVEL = 0.3;
 /** A single segment of this length still fits the upload limit. */
 const MAX_DURATION_SEC = 6 * 3600;
 
@@ -91,6 +94,13 @@ export class RecordingSession {
     });
   }
 
+  /** Forgets why the last start failed, since its cause may be gone. */
+  clearStartProblem(): void {
+    if (this.stateStore.getState().status === 'idle') {
+      this.stateStore.setState({ problem: null });
+    }
+  }
+
   /** Runs operations one at a time, each only if the status is then one of `statuses`. Never rejects. */
   private enqueueOperation(
     statuses: SessionState['status'][],
@@ -157,10 +167,9 @@ export class RecordingSession {
     const elapsedSec = this.closedDurationSec + segmentDurationSec;
     this.stateStore.setState({ elapsedSec: Math.floor(elapsedSec), inputLevel });
     const canRestart = this.recorder.canStartInBackground || AppState.currentState === 'active';
-    if (
-      (segmentDurationSec >= SEGMENT_DURATION_SEC && canRestart) ||
-      elapsedSec >= MAX_DURATION_SEC
-    ) {
+    const extensionSec = inputLevel < MIN_SPEECH_LEVEL ? 0 : MAX_SEGMENT_EXTENSION_SEC;
+    const isSegmentFull = segmentDurationSec >= SEGMENT_DURATION_SEC + extensionSec;
+    if ((isSegmentFull && canRestart) || elapsedSec >= MAX_DURATION_SEC) {
       this.rotateSegment(this.segment);
     }
   }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/screen/Screen';
@@ -14,6 +14,7 @@ import {
   selectRecording,
 } from '../../store/recordings/recordingSelectors';
 import { ThemeProvider } from '../../theme/ThemeProvider';
+import { useAppStateChange } from '../../utils/useAppStateChange';
 import { MicrophoneDeniedNotice } from './MicrophoneDeniedNotice';
 import { RecorderControls } from './RecorderControls';
 import { RecorderDisplay } from './RecorderDisplay';
@@ -32,6 +33,12 @@ export function RecorderScreen({ route, navigation }: ScreenProps<'Recorder'>): 
     ...selectDefaultOptions(store.getState()),
     projectId: route.params.projectId ?? null,
   }));
+  useEffect(() => () => recordingSession.clearStartProblem(), [recordingSession]);
+  useAppStateChange(isActive => {
+    if (!isActive) {
+      recordingSession.clearStartProblem();
+    }
+  });
 
   const changeOptions = (changes: Partial<RecordingOptions>): void =>
     recording
