@@ -19,7 +19,7 @@ export const VENUE_MEETING: DemoMeeting = {
   durationSec: 96,
   summary: [
     'The big room is free for both workshop days. The deposit is 600 and is refundable if the date moves.',
-    'Большой зал свободен в оба дня мастер-класса. Залог — 600, при переносе даты его вернут.',
+    'Большой зал свободен в оба дня семинара. Залог — 600, при переносе даты его вернут.',
     'La sala grande está libre los dos días del taller. El depósito es de 600 y se devuelve si cambia la fecha.',
   ],
   actionItems: [

@@ -11,7 +11,7 @@ export function useRecordingLabels(recording: Recording): {
   const { t } = useTranslation();
   const { formatDue, formatDuration } = useFormatters();
   const startedAt = new Date(recording.createdAt);
-  const seconds = Math.round(getTotalDurationSec(recording.audioSegments));
+  const seconds = Math.floor(getTotalDurationSec(recording.audioSegments));
   return {
     title: recording.title || t('recordings.untitled'),
     date: formatDue({ dueDate: toDateString(startedAt), dueTime: toTimeString(startedAt) }),
