@@ -101,6 +101,17 @@ describe('an upload', () => {
     expect(screen.getByText('Nothing here yet')).toBeOnTheScreen();
   });
 
+  it('leaves nothing to restore when it is cancelled', async () => {
+    await pressButton('Cancel upload');
+
+    await pressButton('Back');
+    await pressControl('tab', 'Projects');
+    await pressButton(/^Recently deleted/);
+
+    expect(screen.getByRole('heading', { name: 'Recently deleted' })).toBeOnTheScreen();
+    expect(screen.queryByText('Floor plan.jpg')).toBeNull();
+  });
+
   it('is retried after a failure', async () => {
     fileTransfer.errorCode = 'storage_unavailable';
     fileTransfer.uploads[0].sendResponse();

@@ -4,7 +4,7 @@ import { buildBase, buildItem, buildItemLink } from '../../test-support/knowledg
 import { buildMedia, scriptMediaUrl } from '../../test-support/media';
 import { buildNote } from '../../test-support/noteFactories';
 import { openKnowledgeBase } from '../../test-support/openKnowledgeBase';
-import { advanceTime, pressButton } from '../../test-support/renderApp';
+import { advanceTime, pressButton, pressControl } from '../../test-support/renderApp';
 
 const base = buildBase();
 const media = buildMedia({ fileName: 'Contract.pdf', kind: 'document' });
@@ -142,6 +142,22 @@ it('plays a video from a pressed timestamp', async () => {
   await pressButton('12:48 We can refund it.');
 
   expect(screen.getByTestId('video-view')).toHaveTextContent('playing from 768');
+});
+
+it('mounts no video view during a recording', async () => {
+  await arrangeItem({ type: 'video' });
+  await pressButton('Back');
+  await pressControl('radio', /^Recordings/);
+  await pressButton('Record a meeting');
+  await pressButton('Start recording');
+  await pressButton('Minimize');
+  await pressControl('radio', /^Knowledge/);
+  await pressButton('Venues');
+
+  await pressButton('Contract');
+
+  expect(screen.getByText('Pause the recording to play audio.')).toBeOnTheScreen();
+  expect(screen.queryByTestId('video-view')).toBeNull();
 });
 
 describe('extracted text', () => {

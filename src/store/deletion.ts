@@ -28,8 +28,12 @@ export interface DeletedRecord {
   deletedAt: string;
 }
 
-/** An empty note and a recording without audio have nothing to restore. */
+/** An item whose upload was cancelled, an empty note and a recording without audio have nothing to restore. */
 function isEmptyRecord(records: Tables, id: string): boolean {
+  const mediaId = records.knowledgeItem.get(id)?.mediaId;
+  if (mediaId) {
+    return records.media.get(mediaId)?.deletedAt !== null;
+  }
   const note = records.note.get(id);
   return note ? isNoteEmpty(note) : records.recording.get(id)?.audioSegments.length === 0;
 }

@@ -36,7 +36,7 @@
       }
       /* Focusing an input of a sheet that is still sliding in must not scroll its container. */
       [role='dialog'] > div {
-        overflow: clip;
+        overflow: clip !important;
       }
       /* As on a phone, a covered screen keeps its size and so its scroll position. */
       [aria-hidden='true'][style*='display: none'] {

@@ -1,27 +1,11 @@
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
-import type { KnowledgeItem } from '../../api/types';
-import type { IconName } from '../../components/Icon';
 import { useSelector } from '../../context/WorkspaceProvider';
 import { toDateString, toTimeString } from '../../domain/dates';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { selectProject } from '../../store/projects/projectSelectors';
 import type { SearchResult } from '../../store/search/searchSelectors';
-import type { Hue } from '../../theme/palette';
-
-interface Tile {
-  icon: IconName;
-  hue: Hue;
-}
-
-const TILES_BY_ITEM_TYPE: Record<KnowledgeItem['type'], Tile> = {
-  document: { icon: 'file-document-outline', hue: 'blue' },
-  note: { icon: 'note-text-outline', hue: 'amber' },
-  image: { icon: 'image-outline', hue: 'green' },
-  audio: { icon: 'waveform', hue: 'violet' },
-  video: { icon: 'play-box-outline', hue: 'gray' },
-  link: { icon: 'web', hue: 'gray' },
-};
+import { type Tile, TILES_BY_ITEM_TYPE } from '../knowledge/itemTiles';
 
 const joinParts = (...parts: (string | false | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');

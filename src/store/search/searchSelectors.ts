@@ -1,7 +1,10 @@
 import type { SearchEntityType } from '../../../server/src/domain/search';
 import type { Schemas } from '../../api/types';
+import { selectEvent } from '../events/eventSelectors';
+import { selectItem } from '../knowledge/knowledgeSelectors';
 import { selectNote } from '../notes/noteSelectors';
 import { selectProject } from '../projects/projectSelectors';
+import { selectRecording } from '../recordings/recordingSelectors';
 import { selectTask } from '../tasks/taskSelectors';
 import type { WorkspaceState } from '../workspaceStore';
 
@@ -13,16 +16,9 @@ export function selectCanOpenRecord(
   entityType: SearchEntityType,
   id: string,
 ): boolean {
-  const { records } = state;
   switch (entityType) {
-    case 'knowledgeItem': {
-      const item = records.knowledgeItem.get(id);
-      return (
-        item?.deletedAt === null &&
-        records.knowledgeBase.get(item.baseId)?.deletedAt === null &&
-        (item.noteId === null || selectCanOpenRecord(state, 'note', item.noteId))
-      );
-    }
+    case 'knowledgeItem':
+      return selectItem(state, id) !== undefined;
     case 'note':
       return selectNote(state, id) !== undefined;
     case 'task':
@@ -30,7 +26,8 @@ export function selectCanOpenRecord(
     case 'project':
       return selectProject(state, id) !== undefined;
     case 'event':
+      return selectEvent(state, id) !== undefined;
     case 'recording':
-      return records[entityType].get(id)?.deletedAt === null;
+      return selectRecording(state, id) !== undefined;
   }
 }

@@ -1,12 +1,15 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenList } from '../../../components/screen/ScreenList';
 import { useServices } from '../../../context/ServicesContext';
 import type { VideoViewHandle } from '../../../services/VideoView';
 import { GUTTERS, RADII } from '../../../theme/tokens';
 import { MediaPlaceholder } from '../../media/MediaPlaceholder';
+import { useSessionState } from '../../recordings/useSessionState';
 import { FixedContent } from './FixedContent';
 import { useTranscriptItems } from './useTranscriptItems';
 import { useViewSource } from './useViewSource';
@@ -14,24 +17,31 @@ import type { ViewerProps } from './viewerProps';
 
 /** The video stays in view while its transcript scrolls. */
 export function VideoViewer({ item, location, header, overview }: ViewerProps): ReactNode {
+  const { t } = useTranslation();
   const { VideoView } = useServices();
   const { uri, status, retry, reportError } = useViewSource(item);
+  // On iOS, mounting a video view takes over the audio session and would end the recording.
+  const isRecording = useSessionState(state => state.status === 'recording');
+  const canPlay = uri !== null && !isRecording;
   const video = useRef<VideoViewHandle>(null);
   const [positionSec, setPositionSec] = useState(location.startSec ?? 0);
   const transcriptItems = useTranscriptItems(
     { item, location },
     positionSec,
-    uri === null ? undefined : startSec => video.current?.playFrom(startSec),
+    canPlay ? startSec => video.current?.playFrom(startSec) : undefined,
   );
   useFocusEffect(useCallback(() => () => video.current?.pause(), []));
 
+  const placeholder = isRecording ? (
+    <Notice hue="gray" icon="microphone-outline" message={t('recordings.playbackBlocked')} />
+  ) : (
+    <MediaPlaceholder status={status} retry={retry} />
+  );
   return (
     <Screen {...header}>
       <FixedContent>
         <View style={styles.inset}>
-          {uri === null ? (
-            <MediaPlaceholder status={status} retry={retry} />
-          ) : (
+          {canPlay ? (
             <View style={styles.frame}>
               <VideoView
                 ref={video}
@@ -41,6 +51,8 @@ export function VideoViewer({ item, location, header, overview }: ViewerProps): 
                 onError={reportError}
               />
             </View>
+          ) : (
+            placeholder
           )}
         </View>
         <ScreenList items={[{ key: 'overview', element: overview }, ...transcriptItems]} />
