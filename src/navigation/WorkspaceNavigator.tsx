@@ -14,6 +14,7 @@ import { NewEventScreen } from '../screens/events/NewEventScreen';
 import { KnowledgeBaseScreen } from '../screens/knowledge/KnowledgeBaseScreen';
 import { KnowledgeItemScreen } from '../screens/knowledge/KnowledgeItemScreen';
 import { McpTokensScreen } from '../screens/mcp/McpTokensScreen';
+import { NewMcpTokenScreen } from '../screens/mcp/NewMcpTokenScreen';
 import { NoteScreen } from '../screens/notes/NoteScreen';
 import { PlansScreen } from '../screens/plans/PlansScreen';
 import { ProjectPlanScreen } from '../screens/project-plan/ProjectPlanScreen';
@@ -93,6 +94,7 @@ export function WorkspaceNavigator(): ReactNode {
           <Stack.Screen name="Recorder" component={RecorderScreen} />
           <Stack.Screen name="DailyPlanReview" component={DailyPlanReviewScreen} />
           <Stack.Screen name="AgentEditor" component={AgentEditorScreen} />
+          <Stack.Screen name="NewMcpToken" component={NewMcpTokenScreen} />
         </Stack.Group>
       </Stack.Navigator>
       <RecordingIndicator />

@@ -53,6 +53,7 @@ export type WorkspaceRoutes = {
   Agent: { agentId: string };
   AgentEditor: { agentId?: string };
   McpTokens: undefined;
+  NewMcpToken: undefined;
 };
 
 export type ScreenProps<Name extends keyof WorkspaceRoutes> = NativeStackScreenProps<

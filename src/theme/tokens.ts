@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 export const TYPOGRAPHY = {
   pageTitle: { fontSize: 26, lineHeight: 32, fontWeight: '700', letterSpacing: -0.3 },
@@ -11,6 +11,11 @@ export const TYPOGRAPHY = {
   section: { fontSize: 14, lineHeight: 19, fontWeight: '600' },
   chip: { fontSize: 14, lineHeight: 19, fontWeight: '500' },
   subtitle: { fontSize: 13, lineHeight: 18 },
+  code: {
+    fontSize: 13,
+    lineHeight: 19,
+    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+  },
   badge: { fontSize: 11, lineHeight: 15, fontWeight: '600' },
   tab: { fontSize: 10, lineHeight: 13, fontWeight: '600' },
 } satisfies Record<string, TextStyle>;

@@ -4,6 +4,7 @@ import { seedBooking } from './seed-booking.js';
 import type { SeedClient } from './seed-client.js';
 import { seedEvents } from './seed-events.js';
 import { seedKnowledge } from './seed-knowledge.js';
+import { seedMcpTokens } from './seed-mcp-tokens.js';
 import { seedNotes } from './seed-notes.js';
 import { seedProjects } from './seed-projects.js';
 import { seedRecordings } from './seed-recordings.js';
@@ -30,4 +31,5 @@ export async function seedDemoWorkspace(
   await seedBooking(workspace);
   await seedRecordings(workspace);
   await seedAgents(workspace);
+  await seedMcpTokens(workspace);
 }

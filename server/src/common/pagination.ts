@@ -12,7 +12,9 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
+export function createPageSchema<ItemSchema extends z.ZodType>(
+  itemSchema: ItemSchema,
+): z.ZodObject<{ items: z.ZodArray<ItemSchema>; nextCursor: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 

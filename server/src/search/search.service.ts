@@ -33,12 +33,17 @@ export class SearchService {
   ) {}
 
   /** Searches everything that the user can read, or one of their bases. Never call it inside a transaction. */
-  async searchWorkspace(userId: string, { query, baseId }: SearchRequest): Promise<SearchResult[]> {
+  async findWorkspaceHits(userId: string, { query, baseId }: SearchRequest): Promise<SearchHit[]> {
     const base = baseId && (await this.basesService.requireLiveBase(this.database, userId, baseId));
     const scope = base
       ? await this.loadBaseScope(userId, [base.id])
       : await this.loadWorkspaceScope(userId);
-    const results = (await this.findHits(scope, query)).map(hit => hit.result);
+    return this.findHits(scope, query);
+  }
+
+  /** Like `findWorkspaceHits`, with one result per location. */
+  async searchWorkspace(userId: string, request: SearchRequest): Promise<SearchResult[]> {
+    const results = (await this.findWorkspaceHits(userId, request)).map(hit => hit.result);
     // Two results at one location would open the same thing.
     return limitPerKey(
       results,

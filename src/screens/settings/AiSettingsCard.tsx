@@ -7,6 +7,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useSelector, useWorkspace } from '../../context/WorkspaceProvider';
 import { useWorkspaceNavigation } from '../../navigation/routes';
 import { selectUser, updateUser } from '../../store/account';
+import { useMcpTokens } from '../mcp/useMcpTokens';
 
 export function AiSettingsCard(): ReactNode {
   const { t } = useTranslation();
@@ -14,6 +15,7 @@ export function AiSettingsCard(): ReactNode {
   const navigation = useWorkspaceNavigation();
   const user = useSelector(selectUser);
   const isModelMissing = useSelector(state => state.capabilities?.ai === false);
+  const { tokens } = useMcpTokens();
   return (
     <RowCard>
       <SwitchRow
@@ -34,6 +36,12 @@ export function AiSettingsCard(): ReactNode {
           onPress={() => navigation.navigate('AiConsent')}
         />
       )}
+      <FormRow
+        icon="key-outline"
+        label={t('mcp.title')}
+        value={tokens?.length ? String(tokens.length) : undefined}
+        onPress={() => navigation.navigate('McpTokens')}
+      />
     </RowCard>
   );
 }

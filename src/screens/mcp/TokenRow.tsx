@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ErrorText } from '../../components/ErrorText';
+import { FormRowLayout } from '../../components/FormRow';
+import { IconButton } from '../../components/IconButton';
+import { useConfirm } from '../../components/sheet/useConfirm';
+import { useShowToast } from '../../components/ToastProvider';
+import { useWorkspace } from '../../context/WorkspaceProvider';
+import { toDateString, toTimeString } from '../../domain/dates';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFormatters } from '../../i18n/LocaleProvider';
+import { usePalette } from '../../theme/ThemeProvider';
+import { SIZES } from '../../theme/tokens';
+import type { McpToken } from './useMcpTokens';
+
+interface TokenRowProps {
+  token: McpToken;
+  isDisabled: boolean;
+  onRevoked: () => void;
+}
+
+export function TokenRow({ token, isDisabled, onRevoked }: TokenRowProps): ReactNode {
+  const { id, label, lastUsedAt } = token;
+  const { t } = useTranslation();
+  const { api } = useWorkspace();
+  const { formatShortDate, formatTime } = useFormatters();
+  const palette = usePalette();
+  const confirm = useConfirm();
+  const showToast = useShowToast();
+  const revocation = useAsyncAction(async () => {
+    await api.sendRequest((client, signal) =>
+      client.DELETE('/mcp/tokens/{id}', { params: { path: { id } }, signal }),
+    );
+    showToast({ message: t('mcp.revoked') });
+    onRevoked();
+  });
+
+  const confirmRevocation = async (): Promise<void> => {
+    const isConfirmed = await confirm({
+      title: t('mcp.revokeTitle', { label }),
+      message: t('mcp.revokeMessage'),
+      confirmLabel: t('mcp.revoke'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await revocation.run();
+    }
+  };
+  const formatLastUse = (instant: Date): string =>
+    t('mcp.lastUsed', {
+      date: formatShortDate(toDateString(instant)),
+      time: formatTime(toTimeString(instant)),
+    });
+
+  return (
+    <>
+      <FormRowLayout
+        icon="key-outline"
+        label={label}
+        description={lastUsedAt ? formatLastUse(new Date(lastUsedAt)) : t('mcp.neverUsed')}
+      >
+        {revocation.isRunning ? (
+          <ActivityIndicator
+            aria-label={t('common.loading')}
+            color={palette.mutedText}
+            style={styles.spinner}
+          />
+        ) : (
+          <IconButton
+            icon="trash-can-outline"
+            variant="muted"
+            label={t('mcp.revokeToken', { label })}
+            isDisabled={isDisabled}
+            onPress={confirmRevocation}
+          />
+        )}
+      </FormRowLayout>
+      <ErrorText
+        message={
+          revocation.errorMessage && t('mcp.revokeFailed', { reason: revocation.errorMessage })
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { width: SIZES.touchTarget } });
