@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FakeServices } from '../../dev/fakes/FakeServices';
 import { createFakeApi } from '../../test-support/createFakeApi';
-import { buildProject, buildTask } from '../../test-support/factories';
+import { buildProject, buildTask, OTHER_USER_ID } from '../../test-support/factories';
 import { advanceTime, pressButton, pressControl, renderApp } from '../../test-support/renderApp';
 
 const renderTasks = (...tasks) => renderApp({ records: { task: tasks.map(buildTask) } });
@@ -49,6 +49,36 @@ describe('the list', () => {
     await pressButton('Undo');
 
     expect(screen.getByText('Due today · 1')).toBeOnTheScreen();
+  });
+});
+
+describe('an overdue task of a view-only project', () => {
+  const project = buildProject({ ownerId: OTHER_USER_ID });
+  const viewedTask = buildTask({
+    ownerId: OTHER_USER_ID,
+    projectId: project.id,
+    dueDate: '2027-01-10',
+  });
+
+  it('is skipped by Reschedule', async () => {
+    const { api } = await renderApp({
+      records: { project: [project], task: [viewedTask, buildTask({ dueDate: '2027-01-11' })] },
+    });
+
+    await pressButton('Reschedule');
+    await pressButton('Tomorrow');
+
+    expect(api.listRecords('task')).toMatchObject([
+      { dueDate: '2027-01-10' },
+      { dueDate: '2027-01-13' },
+    ]);
+  });
+
+  it('has no Reschedule button if it is the only one', async () => {
+    await renderApp({ records: { project: [project], task: [viewedTask] } });
+
+    expect(screen.getByText('Overdue · 1')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Reschedule' })).toBeNull();
   });
 });
 

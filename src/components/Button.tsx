@@ -20,6 +20,7 @@ export interface ButtonProps {
   isWide?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
+  accessibilityLabel?: string;
 }
 
 const CONTENT_COLORS: Record<ButtonVariant, ContentColor> = {
@@ -38,13 +39,14 @@ export function Button({
   isWide,
   isDisabled,
   isLoading,
+  accessibilityLabel = label,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const color = CONTENT_COLORS[variant];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}

@@ -5,7 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 // Dates are YYYY-MM-DD and times are HH:mm, both in the device's time zone. They compare as strings.
 
-export const MINUTES_PER_DAY = 1440;
+export { formatMinuteOfDay, MINUTES_PER_DAY } from '../../server/src/domain/day-intervals';
 
 export function toDateString(instant: Date): string {
   return formatISO(instant, { representation: 'date' });
@@ -30,10 +30,4 @@ export function listDates(firstDate: string, dayCount: number): string[] {
 /** Minutes since midnight as the clock shows them, whatever the length of the day. */
 export function getMinuteOfDay(instant: Date): number {
   return instant.getHours() * 60 + instant.getMinutes();
-}
-
-export function formatMinuteOfDay(minute: number): string {
-  return [Math.floor(minute / 60), minute % 60]
-    .map(part => String(part).padStart(2, '0'))
-    .join(':');
 }

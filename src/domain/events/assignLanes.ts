@@ -1,8 +1,6 @@
-/** The end is exclusive. */
-export interface Interval {
-  start: number;
-  end: number;
-}
+import { hasOverlap, type Interval } from '../../../server/src/domain/day-intervals';
+
+export type { Interval };
 
 export interface LanePosition {
   laneIndex: number;
@@ -11,9 +9,6 @@ export interface LanePosition {
   /** The number of lanes in the item's group of transitively overlapping items. */
   laneCount: number;
 }
-
-const hasOverlap = (left: Interval, right: Interval): boolean =>
-  left.start < right.end && right.start < left.end;
 
 /** Puts overlapping items side by side, in as few lanes as possible. The result is ordered by start. */
 export function assignLanes<Item extends Interval>(items: Item[]): (Item & LanePosition)[] {

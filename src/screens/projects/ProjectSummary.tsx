@@ -8,12 +8,14 @@ import { AutosaveField } from '../../components/AutosaveField';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
+import { useOpenSheet } from '../../components/sheet/sheetContexts';
 import { Text } from '../../components/Text';
 import { WRAPPING_LINE_PROPS } from '../../components/TextField';
 import { ViewOnlyBadge } from '../../components/ViewOnlyBadge';
 import { useWorkspace } from '../../context/WorkspaceProvider';
 import { updateProject } from '../../store/projects/projectActions';
 import { GUTTERS } from '../../theme/tokens';
+import { NextStepsSheet } from '../next-steps/NextStepsSheet';
 import { useProjectPlanAction } from '../project-plan/useProjectPlanAction';
 import { useProjectProgress } from './useProjectProgress';
 
@@ -21,6 +23,7 @@ import { useProjectProgress } from './useProjectProgress';
 export function ProjectSummary({ project, role }: { project: Project; role: Role }): ReactNode {
   const { t } = useTranslation();
   const { store } = useWorkspace();
+  const openSheet = useOpenSheet();
   const { doneCount, totalCount } = useProjectProgress(project.id);
   const planAction = useProjectPlanAction(project.id);
   const canEdit = role !== 'viewer';
@@ -77,6 +80,16 @@ export function ProjectSummary({ project, role }: { project: Project; role: Role
       {project.status === 'active' && canEdit && (
         <View style={styles.row}>
           {planAction && <Button {...planAction} variant="surface" size="small" isWide />}
+          {doneCount < totalCount && (
+            <Button
+              icon="arrow-right-circle-outline"
+              label={t('nextSteps.projectTitle')}
+              variant="surface"
+              size="small"
+              isWide
+              onPress={() => openSheet(<NextStepsSheet projectId={project.id} />)}
+            />
+          )}
         </View>
       )}
     </View>

@@ -10,8 +10,10 @@ import { useSelector } from '../../context/WorkspaceProvider';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectRole } from '../../store/access';
+import { selectIsAiAvailable } from '../../store/account';
 import { selectTask } from '../../store/tasks/taskSelectors';
 import { TaskAgentSection } from '../agents/TaskAgentSection';
+import { HelpMeStartButton } from '../task-steps/HelpMeStartButton';
 import { SubtasksSection } from './SubtasksSection';
 import { TaskFieldsCard } from './TaskFieldsCard';
 import { TaskTitleCard } from './TaskTitleCard';
@@ -21,18 +23,24 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactNod
   const deleteRecord = useDeleteRecord();
   const task = useSelector(state => selectTask(state, route.params.taskId));
   const role = useSelector(state => task && selectRole(state, task));
+  const isAiAvailable = useSelector(selectIsAiAvailable);
   if (!task || !role) {
     return <MissingRecordScreen />;
   }
 
   const canEdit = role !== 'viewer';
+  const canSuggestSteps =
+    isAiAvailable && canEdit && task.parentTaskId === null && task.status !== 'done';
   const deleteTask = (): void => {
     navigation.goBack();
     deleteRecord('task', task.id);
   };
 
   return (
-    <Screen title={t(task.parentTaskId ? 'tasks.subtask' : 'tasks.task')}>
+    <Screen
+      title={t(task.parentTaskId ? 'tasks.subtask' : 'tasks.task')}
+      footer={canSuggestSteps && <HelpMeStartButton task={task} />}
+    >
       <ScreenScrollView>
         {!canEdit && <ViewOnlyBadge />}
         <TaskTitleCard task={task} canEdit={canEdit} />

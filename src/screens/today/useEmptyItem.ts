@@ -4,7 +4,10 @@ import { useOpenCapture } from '../capture/useOpenCapture';
 import { useProjectPlanAction } from '../project-plan/useProjectPlanAction';
 import { buildEmptyItem } from '../sync/SyncedList';
 
-export function useEmptyItem(today: string, hasDoneTasks: boolean): ListItem {
+export function useEmptyItem(
+  today: string,
+  { hasDoneTasks, isCompact }: { hasDoneTasks: boolean; isCompact: boolean },
+): ListItem {
   const { t } = useTranslation();
   const openCapture = useOpenCapture();
   const planAction = useProjectPlanAction();
@@ -25,6 +28,7 @@ export function useEmptyItem(today: string, hasDoneTasks: boolean): ListItem {
           icon: 'white-balance-sunny',
           title: t('today.emptyTitle'),
           message: t('today.emptyMessage'),
+          isCompact,
           actions: planAction ? [addAction, planAction] : [addAction],
         },
   );

@@ -4,6 +4,7 @@ import { buildSection, type ListItem } from '../../components/screen/ScreenList'
 import { useSelector } from '../../context/WorkspaceProvider';
 import { toDateString } from '../../domain/dates';
 import { getTodaySections } from '../../domain/tasks/todaySections';
+import { selectRole } from '../../store/access';
 import { selectCompletedTasks, selectOpenTasks } from '../../store/tasks/taskSelectors';
 import { useNow } from '../../utils/useNow';
 import { buildTaskItems } from '../tasks/TaskListRow';
@@ -19,6 +20,13 @@ export function useTaskSections(): Record<'overdueItems' | 'dueItems' | 'doneIte
     () => getTodaySections(openTasks, completedTasks, now),
     [openTasks, completedTasks, now],
   );
+  const editableOverdueTasks = useSelector(state =>
+    overdueTasks.filter(task => selectRole(state, task) !== 'viewer'),
+  );
+  const rescheduleAction = {
+    label: t('tasks.reschedule'),
+    onPress: () => rescheduleTasks(editableOverdueTasks),
+  };
 
   return {
     overdueItems: buildSection(
@@ -27,7 +35,7 @@ export function useTaskSections(): Record<'overdueItems' | 'dueItems' | 'doneIte
         title: t('today.overdue'),
         count: overdueTasks.length,
         isDanger: true,
-        action: { label: t('tasks.reschedule'), onPress: () => rescheduleTasks(overdueTasks) },
+        action: editableOverdueTasks.length > 0 ? rescheduleAction : undefined,
       },
       buildTaskItems(overdueTasks),
     ),

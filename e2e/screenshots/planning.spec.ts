@@ -1,0 +1,101 @@
+import { WEBSITE_PROJECT } from '../../server/dev/seed/demo-projects';
+import { createTodayEvent } from '../support/createTodayEvent';
+import { test } from '../support/fixtures';
+
+const DEMO_ACCOUNT = { hasDemoData: true, aiConsentCategories: ['tasks'] };
+
+const holdNextRequest = (device, path) =>
+  new Promise(resolve => device.page.route(`**${path}`, resolve, { times: 1 }));
+
+function scrollBelowHeader(locator) {
+  return locator.evaluate(element => {
+    element.style.scrollMarginTop = '116px';
+    element.scrollIntoView();
+  });
+}
+
+test('Next steps', async ({ device, createAccount, t, translateText, saveScreenshot }) => {
+  await device.openApp(await createAccount(DEMO_ACCOUNT));
+  await device.pressButton(new RegExp(`^${t('nextSteps.freeTime')}`));
+  await saveScreenshot('next-steps-free-time');
+  await device.getControl('radio', t('dates.minutes', { minutes: 5 })).click();
+  await saveScreenshot('next-steps-nothing-fits');
+
+  await device.pressButton(new RegExp(`^${t('nextSteps.freeTime')}`));
+  await device.getControl('radio', t('dates.hours', { hours: 1 })).click();
+  await saveScreenshot('next-steps-card');
+  await device.pressButton(t('nextSteps.title'));
+  await device.pressButton(t('nextSteps.askAi'));
+  await device.getButton(t('nextSteps.choosing')).waitFor({ state: 'hidden' });
+  await saveScreenshot('next-steps-ai-choice');
+  await device.dismissSheet();
+
+  await device.openTab(t('projects.title'));
+  await device.pressButton(translateText(WEBSITE_PROJECT.title));
+  await device.pressButton(t('nextSteps.projectTitle'));
+  await saveScreenshot('next-steps-project');
+});
+
+test('Help me start', async ({ device, createAccount, t, translateText, saveScreenshot }) => {
+  await device.openApp(await createAccount(DEMO_ACCOUNT));
+  await device.pressButton(translateText(WEBSITE_PROJECT.tasks[0].title));
+  const heldRoute = holdNextRequest(device, '/ai/task-steps');
+  await device.pressButton(t('taskSteps.title'));
+  await saveScreenshot('task-steps-loading');
+  await (await heldRoute).abort();
+  await saveScreenshot('task-steps-error');
+
+  await device.pressButton(t('common.retry'));
+  await device.page.getByRole('checkbox').nth(1).click();
+  await saveScreenshot('task-steps');
+});
+
+test('the daily plan', async ({ device, createAccount, t, translateText, saveScreenshot }) => {
+  const account = await createAccount(DEMO_ACCOUNT);
+  await device.openApp(account);
+  const heldRoute = holdNextRequest(device, '/ai/daily-plan');
+  await device.pressButton(t('dailyPlan.build'));
+  await saveScreenshot('daily-plan-loading');
+  await (await heldRoute).abort();
+  await saveScreenshot('daily-plan-error');
+
+  await device.pressButton(t('common.retry'));
+  await device.getButton(t('dailyPlan.accept')).waitFor();
+  await saveScreenshot('daily-plan-review');
+  await device.pressButton(t('dailyPlan.accept'));
+  await scrollBelowHeader(device.getButton(t('dailyPlan.rebuild')));
+  await saveScreenshot('daily-plan');
+
+  await createTodayEvent(account, translateText(['Call', 'Звонок', 'Llamada']), '12:00', '14:00');
+  await device.page.getByRole('alert').waitFor();
+  await scrollBelowHeader(device.getButton(t('dailyPlan.rebuild')));
+  await saveScreenshot('daily-plan-conflict');
+  await device.pressButton(new RegExp(`^${translateText(WEBSITE_PROJECT.tasks[0].title)}, `));
+  await saveScreenshot('daily-plan-block');
+  await device.dismissSheet();
+
+  await device.pressButton(t('dailyPlan.addBlock'));
+  await saveScreenshot('daily-plan-pick-task');
+});
+
+test('a day without room', async ({ device, createAccount, t, translateText, saveScreenshot }) => {
+  const account = await createAccount();
+  await account.createRecord('/tasks', {
+    title: translateText(WEBSITE_PROJECT.tasks[0].title),
+    estimateMin: 600,
+  });
+  await device.openApp(account);
+  await device.getButton(t('dailyPlan.build')).waitFor();
+  await saveScreenshot('today-nothing-due');
+  await device.pressButton(t('dailyPlan.build'));
+  await saveScreenshot('daily-plan-consent');
+  await device.pressButton(t('ai.allow', { categories: t('ai.categoryObjects.tasks') }));
+  await device.getText(t('dailyPlan.empty.nothing_fits.title')).waitFor();
+  await saveScreenshot('daily-plan-nothing-fits');
+  await device.pressButton(t('common.cancel'));
+
+  await account.sendRequest('PATCH', '/account', { workdayStart: '01:00', workdayEnd: '09:00' });
+  await device.pressButton(t('dailyPlan.build'));
+  await device.getText(t('dailyPlan.empty.day_over.title')).waitFor();
+  await saveScreenshot('daily-plan-day-over');
+});

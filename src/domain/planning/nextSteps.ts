@@ -1,0 +1,55 @@
+import { DEFAULT_ESTIMATE_MIN } from '../../../server/src/domain/planning';
+import type { Task } from '../../api/types';
+import { toDateString } from '../dates';
+import { compareByDueTime } from '../tasks/order';
+import { isOverdue } from '../tasks/schedule';
+
+export interface Suggestion {
+  task: Task;
+  estimateMin: number;
+  isOverdue: boolean;
+  /** Null unless the task's project has stalled. */
+  stalledDayCount: number | null;
+}
+
+/** Ranks by priority, then overdue, then stalled project. It leaves out agents' tasks and future occurrences of repeats. */
+export function rankTasks(
+  openTasks: Task[],
+  stalledDayCountsByProjectId: ReadonlyMap<string | null, number | null>,
+  now: Date,
+): Suggestion[] {
+  const today = toDateString(now);
+  return openTasks
+    .filter(task => task.assigneeAgentId === null)
+    .filter(
+      task =>
+        task.repeatRule === null ||
+        task.status === 'in_progress' ||
+        (task.dueDate ?? today) <= today,
+    )
+    .map(task => ({
+      task,
+      estimateMin: task.estimateMin ?? DEFAULT_ESTIMATE_MIN,
+      isOverdue: isOverdue(task, now),
+      stalledDayCount: stalledDayCountsByProjectId.get(task.projectId) ?? null,
+    }))
+    .sort(compareSuggestions);
+}
+
+function compareSuggestions(left: Suggestion, right: Suggestion): number {
+  const compareFlag = (getFlag: (suggestion: Suggestion) => boolean): number =>
+    Number(getFlag(right)) - Number(getFlag(left));
+  return (
+    right.task.priority - left.task.priority ||
+    compareFlag(suggestion => suggestion.isOverdue) ||
+    compareFlag(suggestion => suggestion.stalledDayCount !== null) ||
+    compareFlag(suggestion => suggestion.task.status === 'in_progress') ||
+    compareFlag(suggestion => suggestion.task.dueDate !== null) ||
+    compareByDueTime(left.task, right.task)
+  );
+}
+
+/** A null `freeMin` means no limit. */
+export function filterByFreeTime(suggestions: Suggestion[], freeMin: number | null): Suggestion[] {
+  return suggestions.filter(({ estimateMin }) => estimateMin <= (freeMin ?? Infinity));
+}

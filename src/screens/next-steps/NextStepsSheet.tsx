@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SheetHeader } from '../../components/sheet/SheetHeader';
+import { useCloseSheetOnNavigation } from '../../components/sheet/useCloseSheetOnNavigation';
+import { filterByFreeTime } from '../../domain/planning/nextSteps';
+import { FreeTimeChip } from './FreeTimeChip';
+import { NoSuggestionText } from './NoSuggestionText';
+import { SuggestionList } from './SuggestionList';
+import { type FreeTimeChoice, useFreeTime } from './useFreeTime';
+import { useRankedTasks } from './useRankedTasks';
+
+const MAX_SUGGESTION_COUNT = 5;
+
+interface NextStepsSheetProps {
+  /** Without it, the whole workspace is ranked. */
+  projectId?: string;
+  initialChoice?: FreeTimeChoice;
+}
+
+export function NextStepsSheet({ projectId, initialChoice }: NextStepsSheetProps): ReactNode {
+  const { t } = useTranslation();
+  useCloseSheetOnNavigation();
+  const freeTime = useFreeTime(initialChoice);
+  const rankedTasks = useRankedTasks().filter(
+    ({ task }) => !projectId || task.projectId === projectId,
+  );
+  const suggestions = filterByFreeTime(rankedTasks, freeTime.freeMin).slice(
+    0,
+    MAX_SUGGESTION_COUNT,
+  );
+
+  return (
+    <>
+      <View style={styles.header}>
+        <View style={styles.title}>
+          <SheetHeader title={t(projectId ? 'nextSteps.projectTitle' : 'nextSteps.title')} />
+        </View>
+        <FreeTimeChip {...freeTime} />
+      </View>
+      {suggestions.length > 0 ? (
+        <SuggestionList suggestions={suggestions} freeMin={freeTime.freeMin} />
+      ) : (
+        <NoSuggestionText rankedTasks={rankedTasks} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  title: { flex: 1 },
+});
