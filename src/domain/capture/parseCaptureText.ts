@@ -1,0 +1,105 @@
+import { MAX_TITLE_LENGTH } from '../../../server/src/domain/limits';
+import type { Locale } from '../../api/types';
+import { EMPTY_SCHEDULE } from '../tasks/schedule';
+import { createDateMatcher, type DateMatch } from './createDateMatcher';
+import { type CaptureProject, escapePattern, findPriorityMarker, findProjectMarker } from './findMarkers';
+import type { CaptureLanguage } from './language';
+import { dayFirstEnglish, english } from './languages/english';
+import { russian } from './languages/russian';
+import { spanish } from './languages/spanish';
+import { foldText, normalizeText } from './normalizeText';
+import { raw, WORD_END } from './patterns';
+import { joinPhrases, type Phrase, type PhraseKind, removePhrases } from './phrases';
+import { type CapturedSchedule, resolveSchedule } from './resolveSchedule';
+import { mergeDateFields, selectDateMatches } from './selectDateMatches';
+
+interface CaptureOptions {
+  locale: Locale;
+  now: Date;
+  projects?: CaptureProject[];
+  /** English reads 3/4 as March 4 in the US, which is the default, and as 3 April elsewhere. */
+  country?: string;
+  /** Phrases that the user returned to the title. */
+  ignoredPhrases?: string[];
+}
+
+/** A field that the text does not state is null. */
+export interface ParsedCapture extends CapturedSchedule {
+  title: string;
+  projectId: string | null;
+  priority: number | null;
+  phrases: Phrase[];
+}
+
+const LANGUAGES: Record<Locale, CaptureLanguage> = { en: english, ru: russian, es: spanish };
+const ADDRESS_PATTERN = raw`(?:https?://|www\.)\S+|(?<!\S)\S+@\S+\.[a-z]\S+`;
+const LAST_SUPPORTED_DATE = '2999-12-31';
+
+/** Filled on first use, so that only the user's language is compiled. */
+const dateMatchers = new Map<CaptureLanguage, ReturnType<typeof createDateMatcher>>();
+
+/** Reads dates, repeats, durations, `#project` and `!priority` from the part of `text` that fits a title. */
+export function parseCaptureText(
+  text: string,
+  { locale, now, projects = [], country = 'US', ignoredPhrases = [] }: CaptureOptions,
+): ParsedCapture {
+  const language = locale === 'en' && country !== 'US' ? dayFirstEnglish : LANGUAGES[locale];
+  const [firstLine = ''] = /^\s*.*/.exec(text.slice(0, MAX_TITLE_LENGTH)) ?? [];
+  const ignoredPatterns = ignoredPhrases.map(phrase => escapePattern(foldText(phrase)) + WORD_END);
+  const foldedText = foldText(firstLine).replace(
+    new RegExp([ADDRESS_PATTERN, ...ignoredPatterns].join('|'), 'g'),
+    match => buildMask(match.length),
+  );
+
+  const project = findProjectMarker(foldedText, projects);
+  const textWithoutProject = maskPhrase(foldedText, project?.phrase);
+  const priority = findPriorityMarker(textWithoutProject, Object.values(LANGUAGES));
+  const dates = findSchedule(maskPhrase(textWithoutProject, priority?.phrase), language, now);
+  const phrases = joinPhrases(text, [project?.phrase ?? [], priority?.phrase ?? [], dates.phrases].flat());
+  return {
+    title: removePhrases(text, phrases),
+    ...dates.schedule,
+    projectId: project?.value ?? null,
+    priority: priority?.value ?? null,
+    phrases,
+  };
+}
+
+/** Text that no rule matches and that keeps the indexes of what follows. */
+function buildMask(length: number): string {
+  return '|'.repeat(length);
+}
+
+function maskPhrase(text: string, phrase: Phrase | undefined): string {
+  return phrase
+    ? text.slice(0, phrase.start) + buildMask(phrase.end - phrase.start) + text.slice(phrase.end)
+    : text;
+}
+
+function findSchedule(
+  foldedText: string,
+  language: CaptureLanguage,
+  now: Date,
+): { schedule: CapturedSchedule; phrases: Phrase[] } {
+  const findMatches = dateMatchers.get(language) ?? createDateMatcher(language);
+  dateMatchers.set(language, findMatches);
+  const { text, sourceIndexes } = normalizeText(foldedText, language.numberWords);
+  const matches = selectDateMatches(text, findMatches(text, now), language.preposition);
+  const schedule = resolveSchedule(mergeDateFields(matches), now);
+  if (!schedule || (schedule.dueDate ?? '') > LAST_SUPPORTED_DATE) {
+    return { schedule: { ...EMPTY_SCHEDULE, estimateMin: null }, phrases: [] };
+  }
+  const phrases = matches.map(match => ({
+    kind: getPhraseKind(match),
+    start: sourceIndexes[match.start] ?? 0,
+    end: sourceIndexes[match.end] ?? 0,
+  }));
+  return { schedule, phrases };
+}
+
+function getPhraseKind({ fields }: DateMatch): PhraseKind {
+  if (fields.frequency) {
+    return 'repeat';
+  }
+  return fields.durationMin === undefined ? 'due' : 'estimate';
+}
