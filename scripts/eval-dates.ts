@@ -34,7 +34,11 @@ if (!directory) {
 for (const locale of ['en', 'es', 'ru'] as const) {
   const cases = readCases(join(directory, `${locale}.jsonl`));
   const failures = cases.flatMap(({ text, referenceTime, expectedDate, expectedTime }) => {
-    const { dueDate, dueTime } = parseCaptureText(text, { locale, now: new Date(referenceTime), projects: [] });
+    const { dueDate, dueTime } = parseCaptureText(text, {
+      locale,
+      now: new Date(referenceTime),
+      projects: [],
+    });
     return dueDate === expectedDate && dueTime === expectedTime
       ? []
       : `  "${text}": expected ${expectedDate} ${expectedTime}, received ${dueDate} ${dueTime}`;

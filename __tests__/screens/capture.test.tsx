@@ -48,3 +48,88 @@ it('keeps unsaved text across a restart', async () => {
 
   expect(screen.getByLabelText(INPUT_LABEL)).toHaveDisplayValue('Half a thought');
 });
+
+async function typeInCapture(text, options) {
+  const app = await renderApp(options);
+  await pressButton('Capture');
+  await enterText(INPUT_LABEL, text);
+  return app;
+}
+
+it('saves recognized phrases as fields', async () => {
+  const project = buildProject();
+  const { api } = await typeInCapture('Fix the footer tomorrow at 9 #Website !high', {
+    records: { project: [project] },
+  });
+
+  await pressButton('Save');
+
+  expect(api.listRecords('task')).toMatchObject([
+    {
+      title: 'Fix the footer',
+      dueDate: '2027-01-13',
+      dueTime: '09:00',
+      projectId: project.id,
+      priority: 3,
+    },
+  ]);
+});
+
+it('returns the words of a removed chip to the title', async () => {
+  const { api } = await typeInCapture('Watch Tomorrow Never Dies');
+
+  await pressButton('Remove Tomorrow');
+  await pressButton('Save');
+
+  expect(api.listRecords('task')).toMatchObject([
+    { title: 'Watch Tomorrow Never Dies', dueDate: '2027-01-12' },
+  ]);
+});
+
+it('lets a picker replace one recognized value and keeps the others', async () => {
+  const { api } = await typeInCapture('Pay rent tomorrow !high');
+
+  await pressButton('Priority: High');
+  await pressControl('radio', 'Low');
+  await pressButton('Save');
+
+  expect(api.listRecords('task')).toMatchObject([
+    { title: 'Pay rent', dueDate: '2027-01-13', priority: 1 },
+  ]);
+});
+
+it.each([
+  [
+    'Lunch on Friday 1-2:30pm',
+    { start: '2027-01-15T18:00:00.000Z', end: '2027-01-15T19:30:00.000Z' },
+  ],
+  ['Lunch on Friday', { start: '2027-01-15', end: '2027-01-16', isAllDay: true }],
+])('saves "%s" as an event', async (text, expectedTimes) => {
+  const { api } = await typeInCapture(text);
+
+  await pressControl('radio', 'Event');
+  await pressButton('Save');
+
+  expect(api.listRecords('event')).toMatchObject([{ title: 'Lunch', ...expectedTimes }]);
+});
+
+it('keeps date words in the title of a note', async () => {
+  const { api } = await typeInCapture('The lease ends on 5 May\nAsk about the deposit');
+
+  await pressControl('radio', 'Note');
+  await pressButton('Save');
+
+  expect(api.listRecords('note')).toMatchObject([
+    { title: 'The lease ends on 5 May', blocks: [{ text: 'Ask about the deposit' }] },
+  ]);
+});
+
+it('moves text that does not fit the title to the notes', async () => {
+  const { api } = await typeInCapture(`${'word '.repeat(100)}and the rest`);
+
+  await pressButton('Save');
+
+  expect(api.listRecords('task')).toMatchObject([
+    { title: 'word '.repeat(100).trim(), notes: 'and the rest' },
+  ]);
+});

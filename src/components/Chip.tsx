@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyles } from '../theme/createStyles';
 import { RADII, SIZES } from '../theme/tokens';
@@ -16,6 +17,8 @@ interface ChipProps {
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
   accessibilityLabel?: string;
+  /** Adds a cross with a touch target of its own. */
+  onRemove?: () => void;
 }
 
 export function Chip({
@@ -27,10 +30,12 @@ export function Chip({
   role = 'button',
   isSelected = false,
   accessibilityLabel = label,
+  onRemove,
 }: ChipProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'secondaryText';
-  return (
+  const chip = (
     <Touchable
       role={role}
       aria-label={accessibilityLabel}
@@ -38,7 +43,7 @@ export function Chip({
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.capsule, isSelected && styles.selected]}>
+      <View style={[styles.capsule, isSelected && styles.selected, onRemove && styles.removable]}>
         {icon && <Icon name={icon} size={16} color={color} tint={iconTint} />}
         <Text variant="chip" color={color} numberOfLines={1} style={styles.label}>
           {label}
@@ -46,6 +51,20 @@ export function Chip({
         {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
       </View>
     </Touchable>
+  );
+  return onRemove ? (
+    <View style={styles.target}>
+      {chip}
+      <Touchable
+        aria-label={t('common.removeItem', { title: label })}
+        onPress={onRemove}
+        style={styles.removeTarget}
+      >
+        <Icon name="close" size={16} color={color} />
+      </Touchable>
+    </View>
+  ) : (
+    chip
   );
 }
 
@@ -69,5 +88,16 @@ const useStyles = createStyles(palette => ({
     backgroundColor: palette.selectedFill,
   },
   selected: { backgroundColor: palette.primary },
+  removable: { paddingRight: 32 },
+  removeTarget: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: 0,
+    width: SIZES.touchTarget,
+    paddingRight: 10,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
   label: { flexShrink: 1 },
 }));

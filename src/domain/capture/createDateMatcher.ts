@@ -31,9 +31,14 @@ function matchesAt(stickyPattern: RegExp, text: string, index: number): boolean 
 }
 
 /** Returns a function that finds the date words of normalized text, in order and without overlaps. */
-export function createDateMatcher(language: CaptureLanguage): (text: string, now: Date) => DateMatch[] {
+export function createDateMatcher(
+  language: CaptureLanguage,
+): (text: string, now: Date) => DateMatch[] {
   const chrono = new Chrono({
-    parsers: [...language.rules.map(rule => createParser(rule, language)), ...language.builtInParsers],
+    parsers: [
+      ...language.rules.map(rule => createParser(rule, language)),
+      ...language.builtInParsers,
+    ],
     refiners: [createBuiltInResultRefiner(language), overlapRefiner],
   });
   return (text, now) =>
@@ -70,18 +75,23 @@ function createParser(rule: DateRule, { vocabulary }: CaptureLanguage): Parser {
 function createBuiltInResultRefiner({ phraseEnd }: CaptureLanguage): Refiner {
   const phraseEndPattern = new RegExp(phraseEnd, 'y');
   const convertResult = (result: ParsingResult, text: string): FieldsResult[] => {
-    const isFraction = /^\d\/\d$/.test(result.text) && !matchesAt(phraseEndPattern, text, getEnd(result));
+    const isFraction =
+      /^\d\/\d$/.test(result.text) && !matchesAt(phraseEndPattern, text, getEnd(result));
     const isNumericDate =
       /^\d{4}|^\d+[./-]\d+(?:$|[./-])/.test(result.text) &&
       result.start.isCertain('day') &&
       !result.tags().has('result/relativeDate') &&
       matchesAt(START_PATTERN, text, result.index) &&
       matchesAt(END_PATTERN, text, getEnd(result));
-    return isNumericDate && !isFraction ? [new FieldsResult(result, readComponents(result), false)] : [];
+    return isNumericDate && !isFraction
+      ? [new FieldsResult(result, readComponents(result), false)]
+      : [];
   };
   return {
     refine: ({ text }, results) =>
-      results.flatMap(result => (result instanceof FieldsResult ? result : convertResult(result, text))),
+      results.flatMap(result =>
+        result instanceof FieldsResult ? result : convertResult(result, text),
+      ),
   };
 }
 

@@ -18,7 +18,10 @@ export function escapePattern(text: string): string {
 }
 
 /** Finds the last `#name` that is a project's title, with or without spaces, or the first word of only one. */
-export function findProjectMarker(foldedText: string, projects: CaptureProject[]): Marker<string> | undefined {
+export function findProjectMarker(
+  foldedText: string,
+  projects: CaptureProject[],
+): Marker<string> | undefined {
   for (const { index: start } of [...foldedText.matchAll(/(?<!\S)#(?=\S)/g)].reverse()) {
     const name = foldedText.slice(start + 1);
     const [longestTitle] = matchProjects(name, projects, words => words.join('[ _-]?'));
@@ -49,7 +52,10 @@ function matchProjects(
 }
 
 /** Finds `!low`, `!medium` or `!high` in any of `languages`. */
-export function findPriorityMarker(foldedText: string, languages: CaptureLanguage[]): Marker<number> | undefined {
+export function findPriorityMarker(
+  foldedText: string,
+  languages: CaptureLanguage[],
+): Marker<number> | undefined {
   for (const priority of [3, 2, 1]) {
     const names = languages.map(language => language.priorities[priority - 1]).join('|');
     const match = new RegExp(raw`(?<!\S)!(?:${names})${WORD_END}`).exec(foldedText);

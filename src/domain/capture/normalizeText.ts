@@ -44,7 +44,7 @@ export function normalizeText(foldedText: string, numberWords: NumberWords): Nor
   );
   const sourceIndexes: number[] = [];
   let text = '';
-  for (let index = 0; index < foldedText.length; ) {
+  for (let index = 0; index < foldedText.length;) {
     const replacement = replacements.get(index);
     text += replacement?.text ?? foldedText.charAt(index);
     while (sourceIndexes.length < text.length) {
@@ -57,7 +57,10 @@ export function normalizeText(foldedText: string, numberWords: NumberWords): Nor
 
 function findReplacements(foldedText: string, numberWords: NumberWords): Replacement[] {
   const { ordinalSuffix, compoundSeparator } = numberWords;
-  const tokenPattern = new RegExp(raw`\d{1,2}(?:${ordinalSuffix})(?!${LETTER})|${LETTER}+|\s+`, 'g');
+  const tokenPattern = new RegExp(
+    raw`\d{1,2}(?:${ordinalSuffix})(?!${LETTER})|${LETTER}+|\s+`,
+    'g',
+  );
   const replacements: Replacement[] = [];
   let tens: Replacement | undefined;
   for (const { 0: token, index: start } of foldedText.matchAll(tokenPattern)) {

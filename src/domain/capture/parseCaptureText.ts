@@ -2,7 +2,12 @@ import { MAX_TITLE_LENGTH } from '../../../server/src/domain/limits';
 import type { Locale } from '../../api/types';
 import { EMPTY_SCHEDULE } from '../tasks/schedule';
 import { createDateMatcher, type DateMatch } from './createDateMatcher';
-import { type CaptureProject, escapePattern, findPriorityMarker, findProjectMarker } from './findMarkers';
+import {
+  type CaptureProject,
+  escapePattern,
+  findPriorityMarker,
+  findProjectMarker,
+} from './findMarkers';
 import type { CaptureLanguage } from './language';
 import { dayFirstEnglish, english } from './languages/english';
 import { russian } from './languages/russian';
@@ -19,6 +24,8 @@ interface CaptureOptions {
   projects?: CaptureProject[];
   /** English reads 3/4 as March 4 in the US, which is the default, and as 3 April elsewhere. */
   country?: string;
+  /** A future day that a time or a repeat without a date starts on, such as the day open in Calendar. */
+  defaultDate?: string | null;
   /** Phrases that the user returned to the title. */
   ignoredPhrases?: string[];
 }
@@ -41,7 +48,7 @@ const dateMatchers = new Map<CaptureLanguage, ReturnType<typeof createDateMatche
 /** Reads dates, repeats, durations, `#project` and `!priority` from the part of `text` that fits a title. */
 export function parseCaptureText(
   text: string,
-  { locale, now, projects = [], country = 'US', ignoredPhrases = [] }: CaptureOptions,
+  { locale, now, projects = [], country = 'US', defaultDate, ignoredPhrases = [] }: CaptureOptions,
 ): ParsedCapture {
   const language = locale === 'en' && country !== 'US' ? dayFirstEnglish : LANGUAGES[locale];
   const [firstLine = ''] = /^\s*.*/.exec(text.slice(0, MAX_TITLE_LENGTH)) ?? [];
@@ -54,8 +61,14 @@ export function parseCaptureText(
   const project = findProjectMarker(foldedText, projects);
   const textWithoutProject = maskPhrase(foldedText, project?.phrase);
   const priority = findPriorityMarker(textWithoutProject, Object.values(LANGUAGES));
-  const dates = findSchedule(maskPhrase(textWithoutProject, priority?.phrase), language, now);
-  const phrases = joinPhrases(text, [project?.phrase ?? [], priority?.phrase ?? [], dates.phrases].flat());
+  const dates = findSchedule(maskPhrase(textWithoutProject, priority?.phrase), language, {
+    now,
+    defaultDate,
+  });
+  const phrases = joinPhrases(
+    text,
+    [project?.phrase ?? [], priority?.phrase ?? [], dates.phrases].flat(),
+  );
   return {
     title: removePhrases(text, phrases),
     ...dates.schedule,
@@ -79,13 +92,13 @@ function maskPhrase(text: string, phrase: Phrase | undefined): string {
 function findSchedule(
   foldedText: string,
   language: CaptureLanguage,
-  now: Date,
+  { now, defaultDate }: Pick<CaptureOptions, 'now' | 'defaultDate'>,
 ): { schedule: CapturedSchedule; phrases: Phrase[] } {
   const findMatches = dateMatchers.get(language) ?? createDateMatcher(language);
   dateMatchers.set(language, findMatches);
   const { text, sourceIndexes } = normalizeText(foldedText, language.numberWords);
   const matches = selectDateMatches(text, findMatches(text, now), language.preposition);
-  const schedule = resolveSchedule(mergeDateFields(matches), now);
+  const schedule = resolveSchedule(mergeDateFields(matches), now, defaultDate);
   if (!schedule || (schedule.dueDate ?? '') > LAST_SUPPORTED_DATE) {
     return { schedule: { ...EMPTY_SCHEDULE, estimateMin: null }, phrases: [] };
   }

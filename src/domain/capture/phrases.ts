@@ -12,7 +12,10 @@ export function joinPhrases(text: string, phrases: Phrase[]): Phrase[] {
   const joinedPhrases: Phrase[] = [];
   for (const phrase of [...phrases].sort((left, right) => left.start - right.start)) {
     const previous = joinedPhrases.at(-1);
-    if (previous?.kind === phrase.kind && /^[\s,.]*$/.test(text.slice(previous.end, phrase.start))) {
+    if (
+      previous?.kind === phrase.kind &&
+      /^[\s,.]*$/.test(text.slice(previous.end, phrase.start))
+    ) {
       previous.end = phrase.end;
     } else {
       joinedPhrases.push({ ...phrase });
@@ -27,7 +30,9 @@ export function removePhrases(text: string, phrases: Phrase[]): string {
     .reduceRight((remainingText, { start, end }) => {
       const bracketLength = remainingText[start - 1] === '(' && remainingText[end] === ')' ? 1 : 0;
       const before = remainingText.slice(0, start - bracketLength).replace(/[ ,]+$/, '');
-      const after = remainingText.slice(end + bracketLength).replace(before ? /^[ ,]+/ : /^[ ,.:;]+/, '');
+      const after = remainingText
+        .slice(end + bracketLength)
+        .replace(before ? /^[ ,]+/ : /^[ ,.:;]+/, '');
       return /^(?:$|[\n.:;!?)])/.test(after) ? before + after : `${before} ${after}`;
     }, text)
     .trim();

@@ -1,4 +1,10 @@
-import { type DateFields, DAY_PARTS, type DayPart, type TimeSpan, type Vocabulary } from './language';
+import {
+  type DateFields,
+  DAY_PARTS,
+  type DayPart,
+  type TimeSpan,
+  type Vocabulary,
+} from './language';
 
 type Groups = Record<string, string | undefined>;
 

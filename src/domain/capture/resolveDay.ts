@@ -51,7 +51,10 @@ function resolveDayOfMonth(fields: DateFields, today: Date): Date | undefined {
   return undefined;
 }
 
-function findDayInMonth({ day, weekday, weekdayOrdinal }: DateFields, monthStart: Date): Date | undefined {
+function findDayInMonth(
+  { day, weekday, weekdayOrdinal }: DateFields,
+  monthStart: Date,
+): Date | undefined {
   const days = eachDayOfInterval({ start: monthStart, end: endOfMonth(monthStart) });
   const candidates = day || !weekday ? days : days.filter(date => getISODay(date) === weekday);
   const ordinal = day ?? weekdayOrdinal ?? 1;

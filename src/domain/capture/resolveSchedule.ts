@@ -1,6 +1,7 @@
 import { add } from 'date-fns/add';
 import { addDays } from 'date-fns/addDays';
 import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
 import { setISODay } from 'date-fns/setISODay';
 import { startOfDay } from 'date-fns/startOfDay';
 import { MAX_ESTIMATE_MIN } from '../../../server/src/domain/limits';
@@ -24,7 +25,11 @@ const DAYS_PER_MONTH = 30;
 const NIGHT_END_MINUTE = 5 * 60;
 
 /** Completes `fields` with the nearest future values. Returns null for a date that does not exist. */
-export function resolveSchedule(fields: DateFields, now: Date): CapturedSchedule | null {
+export function resolveSchedule(
+  fields: DateFields,
+  now: Date,
+  defaultDate?: string | null,
+): CapturedSchedule | null {
   const today = startOfDay(now);
   const { minuteOfDay, durationMin = fields.durationMin } = resolveTime(fields) ?? {};
   const isTimeAhead = minuteOfDay !== undefined && minuteOfDay >= getMinuteOfDay(now);
@@ -32,9 +37,14 @@ export function resolveSchedule(fields: DateFields, now: Date): CapturedSchedule
   if (day === null) {
     return null;
   }
+  const usesDefaultDate =
+    defaultDate &&
+    defaultDate > toDateString(now) &&
+    (minuteOfDay !== undefined || fields.frequency);
+  const defaultDay = usesDefaultDate ? parseISO(defaultDate) : undefined;
   const due = fields.offset
     ? applyOffset({ day, minuteOfDay }, fields.offset, fields, now)
-    : movePassedTime({ day, minuteOfDay }, fields, now);
+    : movePassedTime({ day: day ?? defaultDay, minuteOfDay }, fields, now);
   const firstDay = due.day ?? today;
   const repeatRule = buildRepeatRule(fields, firstDay);
   const dueDate = repeatRule
@@ -69,7 +79,11 @@ function applyOffset(
   return { day: add(day ?? now, duration), minuteOfDay };
 }
 
-function movePassedTime({ day, minuteOfDay }: DayAndTime, fields: DateFields, now: Date): DayAndTime {
+function movePassedTime(
+  { day, minuteOfDay }: DayAndTime,
+  fields: DateFields,
+  now: Date,
+): DayAndTime {
   if (minuteOfDay === undefined) {
     return { day };
   }
@@ -82,11 +96,15 @@ function movePassedTime({ day, minuteOfDay }: DayAndTime, fields: DateFields, no
     return { day: addDays(now, 1), minuteOfDay };
   }
   // "Today at 8", written at noon, is 20:00.
-  const isEvening = isToday && !fields.dayPart && !fields.is24Hour && minuteOfDay < MINUTES_PER_HALF_DAY;
+  const isEvening =
+    isToday && !fields.dayPart && !fields.is24Hour && minuteOfDay < MINUTES_PER_HALF_DAY;
   return { day, minuteOfDay: minuteOfDay + (isEvening ? MINUTES_PER_HALF_DAY : 0) };
 }
 
-function buildRepeatRule({ frequency, repeatWeekdays, day }: DateFields, firstDay: Date): string | null {
+function buildRepeatRule(
+  { frequency, repeatWeekdays, day }: DateFields,
+  firstDay: Date,
+): string | null {
   if (frequency === 'weekly') {
     const weekdays = repeatWeekdays ?? [getISODay(firstDay)];
     return buildWeeklyRule(WEEKDAYS.filter((_weekday, index) => weekdays.includes(index + 1)));

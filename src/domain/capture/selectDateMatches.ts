@@ -27,12 +27,20 @@ export function mergeDateFields(matches: DateMatch[]): DateFields {
 }
 
 /** Returns the matches that form one schedule, extended over their prepositions. Of two dates, the last wins. */
-export function selectDateMatches(text: string, matches: DateMatch[], preposition: string): DateMatch[] {
+export function selectDateMatches(
+  text: string,
+  matches: DateMatch[],
+  preposition: string,
+): DateMatch[] {
   return groupAdjacentMatches(text, includePrepositions(text, matches, preposition))
-    .filter(run => run.length > 1 || run.every(match => !match.isAmbiguous || isWholeText(text, match)))
+    .filter(
+      run => run.length > 1 || run.every(match => !match.isAmbiguous || isWholeText(text, match)),
+    )
     .reduceRight<DateMatch[]>(
       (selected, run) =>
-        hasConflict(run, selected, EXCLUSIVE_FIELDS_OF_SEPARATE_RUNS) ? selected : [...run, ...selected],
+        hasConflict(run, selected, EXCLUSIVE_FIELDS_OF_SEPARATE_RUNS)
+          ? selected
+          : [...run, ...selected],
       [],
     );
 }

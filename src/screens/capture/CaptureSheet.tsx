@@ -1,88 +1,107 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInputInstance, View } from 'react-native';
-import { MAX_TITLE_LENGTH } from '../../../server/src/domain/limits';
-import { ChipRow } from '../../components/Chip';
-import { IconButton } from '../../components/IconButton';
+import { type TextInputInstance, View } from 'react-native';
+import { Notice } from '../../components/Notice';
 import { useCloseSheet } from '../../components/sheet/sheetContexts';
-import { TextField, WRAPPING_LINE_PROPS } from '../../components/TextField';
-import { useShowToast } from '../../components/ToastProvider';
-import { useWorkspace } from '../../context/WorkspaceProvider';
-import { useLocalValue } from '../../hooks/useLocalValue';
 import { useWorkspaceNavigation } from '../../navigation/routes';
-import { createTask } from '../../store/tasks/taskActions';
-import { TaskFieldChips } from '../tasks/pickers/TaskFieldChips';
-import type { PickedFields } from '../tasks/pickers/useTaskPickers';
-
-/** Kept on the device, so that dismissing the sheet loses nothing. */
-const CAPTURE_TEXT = { key: 'captureText', defaultValue: '' };
-
-export type CaptureDefaults = Pick<PickedFields, 'dueDate' | 'projectId'>;
+import { CaptureInput } from './CaptureInput';
+import { CaptureToolbar, PendingBar } from './CaptureToolbar';
+import { DraftFieldChips, DraftTypeChips } from './DraftChips';
+import { type CaptureDefaults, useCaptureForm } from './useCaptureForm';
+import { useCloseOnNavigation } from './useCloseOnNavigation';
+import { useSaveDraft } from './useSaveDraft';
+import { useSmartCapture } from './useSmartCapture';
+import { ListeningBar } from './voice/ListeningBar';
+import { useVoiceInput } from './voice/useVoiceInput';
+import { VoiceNotice } from './voice/VoiceNotice';
 
 export function CaptureSheet({ defaults }: { defaults: CaptureDefaults }): ReactNode {
   const { t } = useTranslation();
-  const { store } = useWorkspace();
   const navigation = useWorkspaceNavigation();
   const closeSheet = useCloseSheet();
-  const showToast = useShowToast();
+  const saveDraft = useSaveDraft();
   const input = useRef<TextInputInstance>(null);
-  const [text, setText] = useLocalValue(CAPTURE_TEXT);
-  const [fields, setFields] = useState<PickedFields>(defaults);
-  const title = text.trim();
+  const { draft, phrases, ...form } = useCaptureForm(defaults);
+  const text = form.text.trim();
+  const voice = useVoiceInput(draft.projectId, form.appendText);
+  const smartCapture = useSmartCapture(draft.projectId, captureId => {
+    form.setText('');
+    navigation.navigate('CaptureReview', { captureId });
+  });
+  useCloseOnNavigation();
 
-  const saveTask = (): void => {
-    if (title === '') {
-      return;
+  const submitDraft = (): void => {
+    if (text !== '') {
+      saveDraft(draft);
+      form.setText('');
+      closeSheet();
     }
-    const taskId = createTask(store, { ...fields, title });
-    setText('');
-    closeSheet();
-    showToast({
-      message: t('capture.added'),
-      actions: [
-        { label: t('common.open'), onPress: () => navigation.navigate('Task', { taskId }) },
-      ],
-    });
+  };
+  const requestDrafts = (): Promise<void> => smartCapture.run(text);
+
+  const renderBar = (): ReactNode => {
+    if (voice.recorder.progress) {
+      return (
+        <ListeningBar
+          {...voice.recorder.progress}
+          onCancel={voice.recorder.cancel}
+          onDone={voice.recorder.stop}
+        />
+      );
+    }
+    if (voice.transcription.isRunning) {
+      return (
+        <PendingBar
+          message={t('capture.voice.transcribing')}
+          onCancel={voice.transcription.cancel}
+        />
+      );
+    }
+    if (smartCapture.isRunning) {
+      return <PendingBar message={t('capture.drafting')} onCancel={smartCapture.cancel} />;
+    }
+    return (
+      <CaptureToolbar
+        hasText={text !== ''}
+        canDictate={!voice.audio}
+        onDictate={voice.recorder.start}
+        onRecordMeeting={() =>
+          navigation.navigate('Recorder', { projectId: draft.projectId ?? undefined })
+        }
+        onSmartCapture={requestDrafts}
+        onSave={submitDraft}
+      />
+    );
   };
 
   return (
     <>
-      <TextField
-        {...WRAPPING_LINE_PROPS}
+      <CaptureInput
         ref={input}
-        autoFocus
-        label={t('capture.input')}
-        maxLength={MAX_TITLE_LENGTH}
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={saveTask}
-        style={styles.input}
+        value={form.text}
+        phrases={phrases}
+        readOnly={smartCapture.isRunning}
+        onChangeText={form.setText}
+        onSubmitEditing={submitDraft}
       />
-      <View style={styles.controls}>
-        <View style={styles.chips}>
-          <ChipRow>
-            <TaskFieldChips
-              names={['due', 'project', 'priority']}
-              fields={fields}
-              onChange={changes => setFields(current => ({ ...current, ...changes }))}
-              onPickerClosed={() => input.current?.focus()}
-            />
-          </ChipRow>
-        </View>
-        <IconButton
-          icon="arrow-up"
-          label={t('common.save')}
-          variant="primary"
-          isDisabled={title === ''}
-          onPress={saveTask}
+      <View>
+        <DraftTypeChips selectedType={draft.type} onSelect={form.setType} />
+        <DraftFieldChips
+          draft={draft}
+          onChange={form.changeFields}
+          removableNames={phrases.map(phrase => phrase.kind)}
+          onRemove={form.ignorePhrases}
+          onPickerClosed={() => input.current?.focus()}
         />
       </View>
+      <VoiceNotice voice={voice} />
+      {smartCapture.errorMessage && text !== '' && (
+        <Notice
+          message={smartCapture.errorMessage}
+          action={{ label: t('common.retry'), onPress: requestDrafts }}
+        />
+      )}
+      {renderBar()}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { minHeight: 56, fontSize: 18, lineHeight: 26 },
-  controls: { flexDirection: 'row', alignItems: 'flex-end', gap: 4 },
-  chips: { flex: 1 },
-});

@@ -1,5 +1,6 @@
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
-import { type CaptureDefaults, CaptureSheet } from './CaptureSheet';
+import { CaptureSheet } from './CaptureSheet';
+import type { CaptureDefaults } from './useCaptureForm';
 
 export function useOpenCapture(): (defaults: CaptureDefaults) => void {
   const openSheet = useOpenSheet();

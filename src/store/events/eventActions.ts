@@ -14,8 +14,8 @@ import type { WorkspaceStore } from '../workspaceStore';
 export function createEvent(
   store: WorkspaceStore,
   fields: EventTimes & Omit<Fields<'event'>, 'deletedAt'>,
+  eventId = createUuid(),
 ): string {
-  const eventId = createUuid();
   const { source, externalId, isReadOnly, ...defaults } = EVENT_DEFAULTS;
   enqueueChanges(store, [
     buildCreate('event', eventId, { ...defaults, ...fields }, { source, externalId, isReadOnly }),

@@ -28,8 +28,8 @@ export function createNote(
 export function createNoteFromText(
   store: WorkspaceStore,
   { title, text, projectId = null }: { title: string; text: string; projectId?: string | null },
+  noteId = createUuid(),
 ): string {
-  const noteId = createUuid();
   const lineBlocks = parseNoteText(text).map(buildBlock);
   const blocks =
     lineBlocks.length > MAX_NOTE_BLOCK_COUNT ? [buildTextBlock('paragraph', text)] : lineBlocks;

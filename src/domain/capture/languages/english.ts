@@ -1,11 +1,34 @@
 import { configuration, strict } from 'chrono-node/en';
 import type { CaptureLanguage, DateRule } from '../language';
 import {
-  AM, buildPhraseEnd, CLOCK_TIME, DAY, DAY_DIGITS, DECIMAL, END_TIME, HOUR, HOUR_DIGITS,
-  joinAlternatives, MINUTE, PM, raw, START_TIME, WORD_END, YEAR,
+  AM,
+  buildPhraseEnd,
+  CLOCK_TIME,
+  DAY,
+  DAY_DIGITS,
+  DECIMAL,
+  END_TIME,
+  HOUR,
+  HOUR_DIGITS,
+  joinAlternatives,
+  MINUTE,
+  PM,
+  raw,
+  START_TIME,
+  WORD_END,
+  YEAR,
 } from '../patterns';
 import {
-  CURRENT, FRACTION, HOUR_UNIT, MIDNIGHT, MINUTE_UNIT, NEXT, NOON, numberWords, TOMORROW, vocabulary,
+  CURRENT,
+  FRACTION,
+  HOUR_UNIT,
+  MIDNIGHT,
+  MINUTE_UNIT,
+  NEXT,
+  NOON,
+  numberWords,
+  TOMORROW,
+  vocabulary,
 } from './englishWords';
 
 const ANY_MONTH = joinAlternatives(vocabulary.months);
@@ -27,7 +50,8 @@ const AFTER_DAY = `(?<=(?:today|${TOMORROW}|${ANY_WEEKDAY}|${ANY_DAY_PART}) )`;
 const NOT_A_TIME = `(?! ?(?:${AM}|${PM})${WORD_END}|${O_CLOCK})`;
 const PHRASE_END = buildPhraseEnd(
   'at|on|in|with|to|for|and|or|by|about|from|this|next|every|sharp|please|today|tonight',
-  TOMORROW, ANY_WEEKDAY,
+  TOMORROW,
+  ANY_WEEKDAY,
 );
 
 function buildTimeSpan(unit: string): string {
@@ -43,7 +67,9 @@ const DURATION = `(?<duration>${buildTimeSpan(`${MINUTE_UNIT}|${HOUR_UNIT}`)})`;
 const EXCLUSION_RULES: DateRule[] = [
   { pattern: `(?:last|past|previous|black|cyber|good|every other) ${ANY_WEEKDAY}` },
   { pattern: `${ANY_WEEKDAY} (?:of )?last week|the sun|24/7|(?:i|we|you|he|she|they) may` },
-  { pattern: raw`(?:chapter|page|room|floor|part|step|lesson|episode|version|number|gate|level)s? \d[\d.-]*` },
+  {
+    pattern: raw`(?:chapter|page|room|floor|part|step|lesson|episode|version|number|gate|level)s? \d[\d.-]*`,
+  },
 ];
 
 const DAY_RULES: DateRule[] = [
@@ -74,7 +100,10 @@ const DAY_RULES: DateRule[] = [
   { pattern: '(?<weekOffset>next) weekend', fields: { weekday: 6 } },
   { pattern: `(?:in|within|after) (?:about |around )?${OFFSET}(?:'?s?'? time| from now)?` },
   { pattern: `${OFFSET} (?:from (?:right )?now|later|hence)` },
-  { pattern: `(?:in )?${OFFSET}(?<=days?|weeks?|nights?|months?|years?) (?:from|after)`, isAmbiguous: true },
+  {
+    pattern: `(?:in )?${OFFSET}(?<=days?|weeks?|nights?|months?|years?) (?:from|after)`,
+    isAmbiguous: true,
+  },
 ];
 
 const TIME_RULES: DateRule[] = [
@@ -91,30 +120,57 @@ const TIME_RULES: DateRule[] = [
   { pattern: `${AT}${SPOKEN_TIME}(?:${MERIDIEM}|${PHRASE_END})` },
   { pattern: `(?:^|${AFTER_DAY})${SPOKEN_TIME}${PHRASE_END}`, isAmbiguous: true },
   { pattern: `(?:by|before|until) ${HOUR}${PHRASE_END}`, isAmbiguous: true },
-  { pattern: `(?<=(?:${ANY_DAY_PART}|today|${TOMORROW}) )${HOUR}${MINUTE}?${PHRASE_END}`, isAmbiguous: true },
+  {
+    pattern: `(?<=(?:${ANY_DAY_PART}|today|${TOMORROW}) )${HOUR}${MINUTE}?${PHRASE_END}`,
+    isAmbiguous: true,
+  },
   { pattern: `${AT}?(?<hour>${NOON}|${MIDNIGHT})${PHRASE_END}` },
   { pattern: `${AT}(?<hour>${NOON}|${MIDNIGHT})` },
-  { pattern: raw`${AT}?(?<minute>${FRACTION}|[1-5]?\d)(?: minutes?| mins?)? (?:past|after) ${NAMED_HOUR}` },
+  {
+    pattern: raw`${AT}?(?<minute>${FRACTION}|[1-5]?\d)(?: minutes?| mins?)? (?:past|after) ${NAMED_HOUR}`,
+  },
   { pattern: `${AT}?(?<minute>half) ${NAMED_HOUR}${PHRASE_END}` },
-  { pattern: raw`${AT}?(?<minutesBefore>${FRACTION}|[1-5]?\d(?= min| to (?:noon|mid)))(?: minutes?| mins?)? (?:to|till|before) ${NAMED_HOUR}` },
+  {
+    pattern: raw`${AT}?(?<minutesBefore>${FRACTION}|[1-5]?\d(?= min| to (?:noon|mid)))(?: minutes?| mins?)? (?:to|till|before) ${NAMED_HOUR}`,
+  },
   { pattern: `${AT}(?<minutesBefore>5|10|20|25) to ${NAMED_HOUR}` },
-  { pattern: `${AT}?${START_TIME}(?:${MERIDIEM})?(?: ?- ?| to | till | until )(?!1[3-9]|2\\d)${END_TIME} ?(?<endDayPart>${AM}|${PM})` },
+  {
+    pattern: `${AT}?${START_TIME}(?:${MERIDIEM})?(?: ?- ?| to | till | until )(?!1[3-9]|2\\d)${END_TIME} ?(?<endDayPart>${AM}|${PM})`,
+  },
   { pattern: raw`${AT}?${CLOCK_TIME}(?: ?- ?| to | till | until )(?=\d+:)${END_TIME}` },
-  { pattern: `(?:from|between) ${HOUR}(?: ?- ?| to | till | until | and )${END_TIME}${PHRASE_END}`, isAmbiguous: true },
+  {
+    pattern: `(?:from|between) ${HOUR}(?: ?- ?| to | till | until | and )${END_TIME}${PHRASE_END}`,
+    isAmbiguous: true,
+  },
   { pattern: 'to(?<dayPart>night|nite)', fields: { dayOffset: 0 } },
   { pattern: `this ${DAY_PART}`, fields: { dayOffset: 0 } },
   { pattern: `(?:in the|in|at) ${DAY_PART}${PHRASE_END}` },
-  { pattern: raw`(?<=(?:today|${TOMORROW}|${ANY_WEEKDAY}|\d|clock) )${DAY_PART}`, isAmbiguous: true },
+  {
+    pattern: raw`(?<=(?:today|${TOMORROW}|${ANY_WEEKDAY}|\d|clock) )${DAY_PART}`,
+    isAmbiguous: true,
+  },
   { pattern: raw`(?!night)${DAY_PART}(?= (?:at )?\d)`, isAmbiguous: true },
 ];
 
 const REPEAT_RULES: DateRule[] = [
-  { pattern: `(?:every|each) (?:day|${DAY_PART})|(?:daily|everyday)${PHRASE_END}`, fields: { frequency: 'daily' } },
+  {
+    pattern: `(?:every|each) (?:day|${DAY_PART})|(?:daily|everyday)${PHRASE_END}`,
+    fields: { frequency: 'daily' },
+  },
   { pattern: `(?:every|each) week|weekly${PHRASE_END}`, fields: { frequency: 'weekly' } },
   { pattern: `(?:every |each |on (?=[a-z]+days))${WEEKDAY_LIST}`, fields: { frequency: 'weekly' } },
-  { pattern: '(?:every|each) (?:week|work|working )day|on weekdays', fields: { frequency: 'weekly', repeatWeekdays: [1, 2, 3, 4, 5] } },
-  { pattern: '(?:every|each) weekend|on weekends', fields: { frequency: 'weekly', repeatWeekdays: [6, 7] } },
-  { pattern: `(?:every|each) (?:month|${DAY}º${PHRASE_END})|monthly${PHRASE_END}`, fields: { frequency: 'monthly' } },
+  {
+    pattern: '(?:every|each) (?:week|work|working )day|on weekdays',
+    fields: { frequency: 'weekly', repeatWeekdays: [1, 2, 3, 4, 5] },
+  },
+  {
+    pattern: '(?:every|each) weekend|on weekends',
+    fields: { frequency: 'weekly', repeatWeekdays: [6, 7] },
+  },
+  {
+    pattern: `(?:every|each) (?:month|${DAY}º${PHRASE_END})|monthly${PHRASE_END}`,
+    fields: { frequency: 'monthly' },
+  },
 ];
 
 const DURATION_RULES: DateRule[] = [

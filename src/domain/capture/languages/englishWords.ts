@@ -29,12 +29,27 @@ export const HOUR_UNIT = 'hours?|hrs?|h';
 
 export const vocabulary: Vocabulary = {
   months: [
-    'jan(?:uary)?', 'feb(?:ruary)?', 'mar(?:ch)?', 'apr(?:il)?', 'may', 'june?', 'july?',
-    'aug(?:ust)?', 'sep(?:t|tember)?', 'oct(?:ober)?', 'nov(?:ember)?', 'dec(?:ember)?',
+    'jan(?:uary)?',
+    'feb(?:ruary)?',
+    'mar(?:ch)?',
+    'apr(?:il)?',
+    'may',
+    'june?',
+    'july?',
+    'aug(?:ust)?',
+    'sep(?:t|tember)?',
+    'oct(?:ober)?',
+    'nov(?:ember)?',
+    'dec(?:ember)?',
   ],
   weekdays: [
-    'mon(?:days?)?', 'tue(?:sdays?|s)?', 'wed(?:nesdays?|s)?', 'thu(?:rsdays?|rs?)?',
-    'fri(?:days?)?', 'sat(?:urdays?)?', 'sun(?:days?)?',
+    'mon(?:days?)?',
+    'tue(?:sdays?|s)?',
+    'wed(?:nesdays?|s)?',
+    'thu(?:rsdays?|rs?)?',
+    'fri(?:days?)?',
+    'sat(?:urdays?)?',
+    'sun(?:days?)?',
   ],
   dayParts: {
     morning: raw`morning|${AM}|a`,

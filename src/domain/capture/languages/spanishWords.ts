@@ -29,12 +29,27 @@ export const HOUR_UNIT = 'horas?|hrs?|hs?';
 
 export const vocabulary: Vocabulary = {
   months: [
-    'ene(?:ro)?', 'feb(?:rero)?', 'mar(?:zo)?', 'abr(?:il)?', 'mayo?', 'jun(?:io)?', 'jul(?:io)?',
-    'ago(?:sto)?', 'sep?tiembre|sept?', 'oct(?:ubre)?', 'nov(?:iembre)?', 'dic(?:iembre)?',
+    'ene(?:ro)?',
+    'feb(?:rero)?',
+    'mar(?:zo)?',
+    'abr(?:il)?',
+    'mayo?',
+    'jun(?:io)?',
+    'jul(?:io)?',
+    'ago(?:sto)?',
+    'sep?tiembre|sept?',
+    'oct(?:ubre)?',
+    'nov(?:iembre)?',
+    'dic(?:iembre)?',
   ],
   weekdays: [
-    'lu(?:nes|n)?', 'ma(?:rtes|r)?', 'mi(?:ercoles|er?)?', 'ju(?:eves|e)?', 'vi(?:ernes|e)?',
-    'sa(?:bados?|b)?', 'do(?:mingos?|m)?',
+    'lu(?:nes|n)?',
+    'ma(?:rtes|r)?',
+    'mi(?:ercoles|er?)?',
+    'ju(?:eves|e)?',
+    'vi(?:ernes|e)?',
+    'sa(?:bados?|b)?',
+    'do(?:mingos?|m)?',
   ],
   dayParts: {
     morning: `manana|madrugada|${AM}`,

@@ -10,9 +10,11 @@ import { useToday } from '../../../utils/useNow';
 
 /** Picks a due date and an optional time. */
 export function ScheduleSheet({
+  title,
   initialSchedule,
   onChange,
 }: {
+  title?: string;
   initialSchedule: Schedule;
   onChange: (schedule: Schedule) => void;
 }): ReactNode {
@@ -30,7 +32,7 @@ export function ScheduleSheet({
 
   return (
     <DateSheet
-      title={t('tasks.due')}
+      title={title ?? t('tasks.due')}
       date={schedule.dueDate}
       onSelect={dueDate => changeSchedule({ ...schedule, dueDate })}
       onClear={() => changeSchedule(EMPTY_SCHEDULE)}

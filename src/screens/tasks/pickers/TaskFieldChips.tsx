@@ -6,9 +6,12 @@ import { useSelector } from '../../../context/WorkspaceProvider';
 import { useFormatters } from '../../../i18n/LocaleProvider';
 import { selectProject } from '../../../store/projects/projectSelectors';
 import { useDescribePriority } from './useDescribePriority';
-import { type PickedFields, useTaskPickers } from './useTaskPickers';
-
-type ChipName = 'due' | 'project' | 'priority' | 'estimate';
+import {
+  type FieldLabels,
+  type FieldName,
+  type PickedFields,
+  useTaskPickers,
+} from './useTaskPickers';
 
 interface FieldChip {
   icon: IconName;
@@ -18,8 +21,12 @@ interface FieldChip {
   openPicker: () => Promise<void>;
 }
 
-interface TaskFieldChipsProps {
-  names: ChipName[];
+export interface TaskFieldChipsProps {
+  names: FieldName[];
+  labels?: FieldLabels;
+  /** These chips have a cross that calls `onRemove`. */
+  removableNames?: FieldName[];
+  onRemove?: (name: FieldName) => void;
   fields: PickedFields;
   onChange: (fields: PickedFields) => void;
   onPickerClosed?: () => void;
@@ -28,21 +35,29 @@ interface TaskFieldChipsProps {
 /** Chips that edit the fields of a task that is not saved yet. Place them in a ChipRow. */
 export function TaskFieldChips({
   names,
+  labels,
+  removableNames = [],
+  onRemove,
   fields,
   onChange,
   onPickerClosed,
 }: TaskFieldChipsProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDue, formatDuration } = useFormatters();
+  const { formatDue, formatDuration, formatRepeatRule } = useFormatters();
   const project = useSelector(state => selectProject(state, fields.projectId));
-  const pickers = useTaskPickers(fields, onChange);
+  const pickers = useTaskPickers(fields, onChange, labels);
   const priority = useDescribePriority()(fields.priority ?? 0);
 
-  const chips: Record<ChipName, FieldChip> = {
+  const chips: Record<FieldName, FieldChip> = {
     due: {
       icon: 'calendar-blank-outline',
       value: formatDue(fields),
       openPicker: pickers.pickSchedule,
+    },
+    repeat: {
+      icon: 'repeat',
+      value: fields.repeatRule ? formatRepeatRule(fields.repeatRule) : undefined,
+      openPicker: pickers.pickRepeat,
     },
     project: {
       icon: project ? 'folder-outline' : 'inbox-outline',
@@ -63,7 +78,7 @@ export function TaskFieldChips({
 
   return names.map(name => {
     const { icon, iconTint, value, openPicker } = chips[name];
-    const fieldLabel = t(`tasks.${name}`);
+    const fieldLabel = labels?.[name] ?? t(`tasks.${name}`);
     return (
       <Chip
         key={name}
@@ -72,6 +87,7 @@ export function TaskFieldChips({
         label={value || fieldLabel}
         accessibilityLabel={value ? `${fieldLabel}: ${value}` : fieldLabel}
         onPress={() => openPicker().then(onPickerClosed)}
+        onRemove={removableNames.includes(name) ? () => onRemove?.(name) : undefined}
       />
     );
   });

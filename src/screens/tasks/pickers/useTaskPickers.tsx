@@ -13,6 +13,11 @@ export type PickedFields = Partial<
   Pick<Task, 'dueDate' | 'dueTime' | 'repeatRule' | 'priority' | 'estimateMin' | 'projectId'>
 >;
 
+export type FieldName = 'due' | 'repeat' | 'project' | 'priority' | 'estimate';
+
+/** Replaces a field's name, for a draft that is not a task. */
+export type FieldLabels = Partial<Record<FieldName, string>>;
+
 type TaskPickers = Record<
   'pickSchedule' | 'pickRepeat' | 'pickPriority' | 'pickEstimate' | 'pickProject',
   () => Promise<void>
@@ -25,6 +30,7 @@ const ESTIMATES_MIN = [5, 15, 30, 45, 60, 90, 120, 180, 240, 480];
 export function useTaskPickers(
   fields: PickedFields,
   onChange: (fields: PickedFields) => void,
+  labels: FieldLabels = {},
 ): TaskPickers {
   const {
     dueDate = null,
@@ -42,7 +48,11 @@ export function useTaskPickers(
   return {
     pickSchedule: () =>
       openSheet(
-        <ScheduleSheet initialSchedule={{ dueDate, dueTime, repeatRule }} onChange={onChange} />,
+        <ScheduleSheet
+          title={labels.due}
+          initialSchedule={{ dueDate, dueTime, repeatRule }}
+          onChange={onChange}
+        />,
       ),
 
     pickRepeat: () => {
@@ -51,7 +61,9 @@ export function useTaskPickers(
         <RepeatSheet
           initialRule={repeatRule}
           dueDate={firstDate}
-          onChange={rule => onChange({ repeatRule: rule, dueDate: rule ? firstDate : dueDate })}
+          onChange={rule =>
+            onChange({ repeatRule: rule, dueDate: rule ? firstDate : dueDate, dueTime })
+          }
         />,
       );
     },
@@ -76,7 +88,7 @@ export function useTaskPickers(
       ];
       return openSheet(
         <OptionSheet
-          title={t('tasks.estimate')}
+          title={labels.estimate ?? t('tasks.estimate')}
           options={options}
           value={estimateMin}
           onSelect={value => onChange({ estimateMin: value })}

@@ -1,0 +1,89 @@
+import { useMemo, useState } from 'react';
+import { MAX_TEXT_LENGTH } from '../../../server/src/domain/limits';
+import { useSelector, useWorkspace } from '../../context/WorkspaceProvider';
+import {
+  type DraftFields,
+  type DraftType,
+  FIELD_NAMES_BY_TYPE,
+  splitTitle,
+} from '../../domain/capture/drafts';
+import { parseCaptureText } from '../../domain/capture/parseCaptureText';
+import { type Phrase, type PhraseKind, removePhrases } from '../../domain/capture/phrases';
+import { useLocalValue } from '../../hooks/useLocalValue';
+import { useFormatters } from '../../i18n/LocaleProvider';
+import { selectLocalValue } from '../../store/localValues';
+import { selectWritableProjects } from '../../store/projects/projectSelectors';
+import { useNow } from '../../utils/useNow';
+
+export type CaptureDefaults = Partial<Pick<DraftFields, 'dueDate' | 'projectId'>>;
+
+interface CaptureForm {
+  text: string;
+  /** The recognized phrases that apply to the draft's type. */
+  phrases: Phrase[];
+  draft: DraftFields;
+  setText: (text: string) => void;
+  appendText: (text: string) => void;
+  setType: (type: DraftType) => void;
+  changeFields: (changes: Partial<DraftFields>) => void;
+  /** Returns the words of a recognized field to the title. */
+  ignorePhrases: (kind: PhraseKind) => void;
+}
+
+/** Kept on the device, so that dismissing the sheet loses nothing. */
+const CAPTURE_TEXT = { key: 'captureText', defaultValue: '' };
+
+/** Combines typed phrases and picked values into a draft. For each field, the later of the two wins. */
+export function useCaptureForm(defaults: CaptureDefaults): CaptureForm {
+  const { store } = useWorkspace();
+  const { locale, country } = useFormatters();
+  const now = useNow();
+  const projects = useSelector(selectWritableProjects);
+  const [text, setText] = useLocalValue(CAPTURE_TEXT);
+  const [type, setType] = useState<DraftType>('task');
+  const [picked, setPicked] = useState<Partial<DraftFields>>(defaults);
+  const [ignoredPhrases, setIgnoredPhrases] = useState<string[]>([]);
+  const defaultDate = picked.dueDate;
+  const parsed = useMemo(
+    () => parseCaptureText(text, { locale, country, now, projects, defaultDate, ignoredPhrases }),
+    [text, locale, country, now, projects, defaultDate, ignoredPhrases],
+  );
+  const phrases = parsed.phrases.filter(({ kind }) => FIELD_NAMES_BY_TYPE[type].includes(kind));
+  const fields = {
+    dueDate: parsed.dueDate ?? picked.dueDate ?? null,
+    dueTime: parsed.dueTime ?? picked.dueTime ?? null,
+    repeatRule: parsed.repeatRule ?? picked.repeatRule ?? null,
+    estimateMin: parsed.estimateMin ?? picked.estimateMin ?? null,
+    projectId: parsed.projectId ?? picked.projectId ?? null,
+    priority: parsed.priority ?? picked.priority ?? 0,
+  };
+
+  return {
+    text,
+    phrases,
+    draft: {
+      type,
+      ...splitTitle(removePhrases(text, phrases) || text.trim()),
+      ...fields,
+    },
+    setText,
+    appendText: addition => {
+      const currentText = selectLocalValue(store.getState(), CAPTURE_TEXT);
+      setText(`${currentText.trimEnd()} ${addition}`.trim().slice(0, MAX_TEXT_LENGTH));
+    },
+    setType,
+    changeFields: changes => {
+      // The phrases become picked values, or they would override this change.
+      if (phrases.length > 0) {
+        setText(removePhrases(text, phrases));
+      }
+      setPicked({ ...fields, ...changes });
+    },
+    ignorePhrases: kind => {
+      const phraseTexts = phrases
+        .filter(phrase => phrase.kind === kind)
+        .map(({ start, end }) => text.slice(start, end));
+      setIgnoredPhrases([...ignoredPhrases, ...phraseTexts]);
+    },
+  };
+}

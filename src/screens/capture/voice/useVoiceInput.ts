@@ -1,0 +1,104 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../../api/types';
+import { useSelector, useWorkspace } from '../../../context/WorkspaceProvider';
+import { useAiConsent } from '../../../hooks/useAiAccess';
+import { type AsyncAction, useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useFormatters } from '../../../i18n/LocaleProvider';
+import type { RecordedAudio } from '../../../services/AudioRecorder';
+import { selectCanTranscribe } from '../../../store/recordings/recordingSelectors';
+import { useKeepAudio } from './useKeepAudio';
+import { useVoiceRecorder, type VoiceRecorder } from './useVoiceRecorder';
+
+export interface VoiceInput {
+  recorder: VoiceRecorder;
+  /** A clip that is not yet transcribed, kept or discarded. */
+  audio: RecordedAudio | null;
+  /** The model found no words in `audio`. */
+  isSilent: boolean;
+  canTranscribe: boolean;
+  transcription: AsyncAction<[audio: RecordedAudio]>;
+  keepAudio: () => Promise<void>;
+  discardAudio: () => void;
+}
+
+/** Turns speech into text. Audio that is left when the sheet closes is kept as a recording. */
+export function useVoiceInput(
+  projectId: string | null,
+  onTranscript: (text: string) => void,
+): VoiceInput {
+  const { t } = useTranslation();
+  const { locale } = useFormatters();
+  const { fileClient, syncEngine } = useWorkspace();
+  const canTranscribe = useSelector(selectCanTranscribe);
+  const requestConsent = useAiConsent();
+  const saveRecording = useKeepAudio(projectId);
+  const [audio, setAudio] = useState<RecordedAudio | null>(null);
+  const [isSilent, setIsSilent] = useState(false);
+  const isMounted = useRef(false);
+
+  const request = useAsyncAction(async (signal, clip: RecordedAudio) => {
+    // The server must have the consent that was just given.
+    await syncEngine.flushQueue(signal);
+    const { text } = await fileClient.uploadFile<Schemas['Dictation']>('/ai/transcription', clip, {
+      fields: { language: locale },
+      signal,
+    });
+    setIsSilent(text === '');
+    if (text !== '') {
+      onTranscript(text);
+      setAudio(null);
+    }
+  });
+
+  const transcribeWithConsent = async (clip: RecordedAudio): Promise<void> => {
+    const hasConsent = await requestConsent({
+      categories: ['audio'],
+      message: t('capture.voice.consentMessage'),
+      items: [{ icon: 'waveform', label: t('capture.voice.consentAudio') }],
+    });
+    if (hasConsent) {
+      await request.run(clip);
+    }
+  };
+
+  const recorder = useVoiceRecorder(clip => {
+    if (!isMounted.current) {
+      saveRecording(clip);
+      return;
+    }
+    request.cancel();
+    setAudio(clip);
+    setIsSilent(false);
+    if (canTranscribe) {
+      transcribeWithConsent(clip);
+    }
+  });
+
+  const keepAudio = async (): Promise<void> => {
+    // Cleared first, so that a second tap or closing the sheet cannot save it again.
+    setAudio(null);
+    if (audio && !(await saveRecording(audio))) {
+      setAudio(audio);
+    }
+  };
+
+  const keepRemainingAudio = useEffectEvent(() => !isSilent && keepAudio());
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+      keepRemainingAudio();
+    };
+  }, []);
+
+  return {
+    recorder,
+    audio,
+    isSilent,
+    canTranscribe,
+    transcription: { ...request, run: transcribeWithConsent },
+    keepAudio,
+    discardAudio: () => setAudio(null),
+  };
+}
