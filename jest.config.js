@@ -17,6 +17,10 @@ module.exports = {
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 60_000,
   resolver: '<rootDir>/test-support/resolver.js',
+  // Jest matches the wrong one of chrono-node's two subpath patterns.
+  moduleNameMapper: {
+    '^chrono-node/(en|es|ru)$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/$1/index.js',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test-support/setup.js'],
   transformIgnorePatterns: [`node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')})/)`],

@@ -47,6 +47,7 @@ const SPOKEN_TIME = raw`${HOUR}[ -](?:(?:oh?|0) (?=\d${WORD_END})|(?=\d\d))(?<mi
 const NAMED_HOUR = `(?<hour>${NOON}|${MIDNIGHT}|${HOUR_DIGITS})(?:h|${O_CLOCK})?(?:${MERIDIEM})?`;
 const BEFORE_DAY_PART = `(?=,? (?:tonight|(?:in the|in|at|this|${TOMORROW}) ${ANY_DAY_PART}))`;
 const AFTER_DAY = `(?<=(?:today|${TOMORROW}|${ANY_WEEKDAY}|${ANY_DAY_PART}) )`;
+const AT_MOST_12 = '(?!1[3-9]|2[0-9])';
 const NOT_A_TIME = `(?! ?(?:${AM}|${PM})${WORD_END}|${O_CLOCK})`;
 const PHRASE_END = buildPhraseEnd(
   'at|on|in|with|to|for|and|or|by|about|from|this|next|every|sharp|please|today|tonight',
@@ -82,9 +83,10 @@ const DAY_RULES: DateRule[] = [
   { pattern: `(?:the )?(?<day>${DAY_DIGITS}|last|end)º?(?: day)? ${NAMED_MONTH}` },
   { pattern: `(?:the )?(?<weekdayOrdinal>[1-5]º|last) ${WEEKDAY} ${NAMED_MONTH}` },
   { pattern: `(?:the )?(?<weekdayOrdinal>[1-5]º) ${WEEKDAY}${PHRASE_END}` },
-  { pattern: `(?:(?:on|by|due|until|before) the|on) ${DAY}º?${PHRASE_END}` },
+  { pattern: `(?:on|by|due|until|before) (?:the )?${DAY}º${PHRASE_END}(?! [1-9](?: (?![ap]m)|$))` },
+  { pattern: raw`on (?:the )?${DAY}(?= ?(?:$|[,.?|])| at \d| \d+(?::| ?[ap]m))` },
   { pattern: `on (?<month>1[0-2]|0?[1-9])[.-]${DAY}${PHRASE_END}` },
-  { pattern: raw`the ${DAY}º(?= ?(?:$|[,.?|])| (?:at )?\d| (?:of )?every month)` },
+  { pattern: raw`the ${DAY}º(?= ?(?:$|[,.?|])| at \d| \d+(?::| ?[ap]m)| (?:of )?every month)` },
   { pattern: raw`${WEEKDAY},? (?:the |(?=\d+º|2[5-9]|3[01]))${DAY}º?${PHRASE_END}` },
   { pattern: `(?!(?:sat|sun)${WORD_END})${WEEKDAY}(?<!days)` },
   { pattern: WEEKDAY, isAmbiguous: true },
@@ -115,6 +117,7 @@ const TIME_RULES: DateRule[] = [
   { pattern: raw`(?:${AT}|(?=\d\dh\d))${HOUR}h${MINUTE}?` },
   { pattern: `${AT}${START_TIME}(?:${MERIDIEM}|${PHRASE_END})` },
   { pattern: `(?:^|${AFTER_DAY})at ${HOUR}${NOT_A_TIME}` },
+  { pattern: raw`${AT}(?=\d{4})${HOUR}${MINUTE}${PHRASE_END}` },
   { pattern: `${START_TIME}${BEFORE_DAY_PART}` },
   { pattern: `${SPOKEN_TIME}(?:${MERIDIEM}|${BEFORE_DAY_PART})` },
   { pattern: `${AT}${SPOKEN_TIME}(?:${MERIDIEM}|${PHRASE_END})` },
@@ -131,11 +134,11 @@ const TIME_RULES: DateRule[] = [
   },
   { pattern: `${AT}?(?<minute>half) ${NAMED_HOUR}${PHRASE_END}` },
   {
-    pattern: raw`${AT}?(?<minutesBefore>${FRACTION}|[1-5]?\d(?= min| to (?:noon|mid)))(?: minutes?| mins?)? (?:to|till|before) ${NAMED_HOUR}`,
+    pattern: raw`${AT}?(?<minutesBefore>${FRACTION}|[1-5]?\d(?= min| to (?:noon|mid))|(?:15|20|25)(?= to \d+ ?[ap]m))(?: minutes?| mins?)? (?:to|till|before) ${NAMED_HOUR}`,
   },
   { pattern: `${AT}(?<minutesBefore>5|10|20|25) to ${NAMED_HOUR}` },
   {
-    pattern: `${AT}?${START_TIME}(?:${MERIDIEM})?(?: ?- ?| to | till | until )(?!1[3-9]|2\\d)${END_TIME} ?(?<endDayPart>${AM}|${PM})`,
+    pattern: `${AT}?${AT_MOST_12}${START_TIME}(?:${MERIDIEM})?(?: ?- ?| to | till | until )${AT_MOST_12}${END_TIME} ?(?<endDayPart>${AM}|${PM})`,
   },
   { pattern: raw`${AT}?${CLOCK_TIME}(?: ?- ?| to | till | until )(?=\d+:)${END_TIME}` },
   {

@@ -73,6 +73,7 @@ const EXCLUSION_RULES: DateRule[] = [
 ];
 
 const DAY_RULES: DateRule[] = [
+  { pattern: 'dia despues de manana', fields: { dayOffset: 2 } },
   { pattern: '(?:dia de )?(?<dayOffset>hoy|(?:pasado ?)?manana)' },
   { pattern: '(?:dia siguiente|(?:siguiente|proximo) dia(?! \\d))', fields: { dayOffset: 1 } },
   {
@@ -108,6 +109,11 @@ const DAY_RULES: DateRule[] = [
 ];
 
 const TIME_RULES: DateRule[] = [
+  // Unlike "12 am", this is noon.
+  {
+    pattern: `(?:(?:a )?las )?(?<hour>12)(?:${SPOKEN_MINUTES})? de la manana`,
+    fields: { dayPart: 'midday' },
+  },
   { pattern: `${CLOCK_TIME}(?: ?(?:${HOUR_UNIT}))?` },
   { pattern: `(?:(?:a|sobre|hacia) las?|a eso de las?) ${TIME}(?:${MERIDIEM})?` },
   { pattern: raw`(?:las? |(?!\d+ horas? (?:por|en)))${TIME}${MERIDIEM}` },
