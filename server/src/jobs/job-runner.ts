@@ -33,6 +33,8 @@ export class JobRunner implements OnModuleDestroy {
       ...this.buildOptions(),
       concurrency: JOB_CONCURRENCY,
       parsedCronItems: parseCronItems(cronItems),
+      // stop() awaits only batched releases. Otherwise the pool closes first, and the job stays locked.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
   }
 

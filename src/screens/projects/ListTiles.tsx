@@ -8,11 +8,14 @@ import { Touchable } from '../../components/Touchable';
 import { useSelector } from '../../context/WorkspaceProvider';
 import { getUpcomingTasks } from '../../domain/tasks/todaySections';
 import { useWorkspaceNavigation } from '../../navigation/routes';
+import { selectIsAiAvailable } from '../../store/account';
+import { selectAgents } from '../../store/agents/agentSelectors';
 import { selectOpenTasks, selectOrderedOpenTasks } from '../../store/tasks/taskSelectors';
 import { createStyles } from '../../theme/createStyles';
 import type { Hue } from '../../theme/palette';
 import { RADII, SHADOWS } from '../../theme/tokens';
 import { useToday } from '../../utils/useNow';
+import { AGENT_ICON } from '../agents/agentIcon';
 
 /** The shortcuts to the lists that span projects. */
 export function ListTiles(): ReactNode {
@@ -21,6 +24,8 @@ export function ListTiles(): ReactNode {
   const today = useToday();
   const inboxCount = useSelector(state => selectOrderedOpenTasks(state, null).length);
   const upcomingCount = getUpcomingTasks(useSelector(selectOpenTasks), today).length;
+  const agentCount = useSelector(state => selectAgents(state).length);
+  const isAiAvailable = useSelector(selectIsAiAvailable);
   return (
     <View style={useStyles().grid}>
       <ListTile
@@ -37,6 +42,15 @@ export function ListTiles(): ReactNode {
         count={upcomingCount}
         onPress={() => navigation.navigate('Upcoming')}
       />
+      {(isAiAvailable || agentCount > 0) && (
+        <ListTile
+          icon={AGENT_ICON}
+          hue="violet"
+          label={t('agents.title')}
+          count={agentCount}
+          onPress={() => navigation.navigate('Agents')}
+        />
+      )}
       <ListTile
         icon="check"
         hue="green"

@@ -5,7 +5,7 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { HighlightedText } from '../../components/HighlightedText';
 import { IconTile } from '../../components/IconTile';
-import { MetaLine } from '../../components/MetaLine';
+import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatElapsedTime } from '../../domain/elapsedTime';
 import type { SearchResult } from '../../store/search/searchSelectors';
@@ -16,8 +16,11 @@ import { useResultDescription } from './useResultDescription';
 /** A search result or a citation. A tap opens its source. */
 export const SearchResultCard = memo(function SearchResultCardContent({
   result,
+  isMuted,
 }: {
   result: SearchResult;
+  /** For a citation inside another card. */
+  isMuted?: boolean;
 }): ReactNode {
   const { t } = useTranslation();
   const openResult = useOpenSearchResult();
@@ -32,17 +35,23 @@ export const SearchResultCard = memo(function SearchResultCardContent({
       accessibilityHint={`${subtitle}. ${result.excerpt}`}
       onPress={() => openResult(result)}
     >
-      <Card>
+      <Card isMuted={isMuted} style={isMuted && styles.mutedCard}>
         <View style={styles.heading}>
           <IconTile icon={icon} hue={hue} />
           <View style={styles.labels}>
             <HighlightedText
               text={title}
               highlights={result.titleHighlights}
-              variant="button"
+              variant={isMuted ? 'section' : 'button'}
               numberOfLines={2}
             />
-            <MetaLine parts={[{ text: subtitle }]} />
+            <Text
+              variant="subtitle"
+              color={isMuted ? 'secondaryText' : 'mutedText'}
+              numberOfLines={2}
+            >
+              {subtitle}
+            </Text>
           </View>
           {pageLabel ? <Badge label={pageLabel} /> : null}
           {timeLabel ? <Badge icon="play" label={timeLabel} /> : null}
@@ -54,6 +63,7 @@ export const SearchResultCard = memo(function SearchResultCardContent({
 });
 
 const styles = StyleSheet.create({
+  mutedCard: { paddingHorizontal: 12, paddingVertical: 12 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   labels: { flex: 1 },
 });

@@ -11,10 +11,13 @@ import { getTaskStart } from '../../domain/reminders';
 import { isOverdue } from '../../domain/tasks/schedule';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { useWorkspaceNavigation } from '../../navigation/routes';
+import { selectIsAiAvailable } from '../../store/account';
+import { selectHasAgent } from '../../store/agents/assignmentSelectors';
 import { selectProject } from '../../store/projects/projectSelectors';
 import { skipMissedOccurrences, updateTask } from '../../store/tasks/taskActions';
 import { selectTask } from '../../store/tasks/taskSelectors';
 import { useClockValue } from '../../utils/useNow';
+import { AssigneeRow } from '../agents/AssigneeRow';
 import { PermissionNotice } from '../reminders/PermissionNotice';
 import { ReminderRow } from '../reminders/ReminderRow';
 import { useDescribePriority } from './pickers/useDescribePriority';
@@ -32,6 +35,9 @@ export function TaskFieldsCard({ task, role }: { task: Task; role: Role }): Reac
   const priority = useDescribePriority()(task.priority);
   const allPickers = useTaskPickers(task, fields => updateTask(store, task.id, fields));
   const canEdit = role !== 'viewer';
+  const hasAssigneeRow = useSelector(
+    state => selectHasAgent(state, task) || (canEdit && selectIsAiAvailable(state)),
+  );
   const pickers = canEdit ? allPickers : undefined;
   const start = getTaskStart(task);
   const changeReminder = (reminderMin: number | null): void =>
@@ -105,6 +111,7 @@ export function TaskFieldsCard({ task, role }: { task: Task; role: Role }): Reac
             onPress={role === 'owner' ? allPickers.pickProject : undefined}
           />
         )}
+        {hasAssigneeRow && <AssigneeRow task={task} canEdit={canEdit} />}
       </RowCard>
       {start !== null && task.reminderMin !== null && <PermissionNotice />}
     </>

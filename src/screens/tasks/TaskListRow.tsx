@@ -9,7 +9,10 @@ import { TaskRow } from '../../components/TaskRow';
 import { useSelector } from '../../context/WorkspaceProvider';
 import { useWorkspaceNavigation } from '../../navigation/routes';
 import { selectRole } from '../../store/access';
+import { selectRunState } from '../../store/agents/assignmentSelectors';
+import { RunStateBadge } from '../agents/RunStateBadge';
 import { useDescribePriority } from './pickers/useDescribePriority';
+import { useRingTint } from './useRingTint';
 import { useTaskCompletion } from './useTaskCompletion';
 import { type TaskListContext, useTaskMeta } from './useTaskMeta';
 import { useTaskRowActions } from './useTaskRowActions';
@@ -33,6 +36,10 @@ export const TaskListRow = memo(function TaskListRowContent({
   const { t } = useTranslation();
   const navigation = useWorkspaceNavigation();
   const role = useSelector(state => selectRole(state, task));
+  const runState = useSelector(state =>
+    task.status === 'done' ? undefined : selectRunState(state, task),
+  );
+  const ringTint = useRingTint(task);
   const meta = useTaskMeta(task, listContext);
   const priority = useDescribePriority()(task.priority);
   const { status, toggleTask } = useTaskCompletion(task, ROW_EXIT_DELAY_MS);
@@ -44,14 +51,21 @@ export const TaskListRow = memo(function TaskListRowContent({
       titleHighlights={titleHighlights}
       excerpt={excerpt}
       status={status}
-      ringTint={priority.iconTint}
+      ringTint={ringTint}
       meta={meta}
       accessibilityHint={getMetaLabel([
         task.status === 'in_progress' && { text: t('tasks.statuses.in_progress') },
         task.priority > 0 && { text: `${t('tasks.priority')}: ${priority.label}` },
         ...meta,
+        runState && { text: t(`agents.states.${runState}`) },
       ])}
-      badge={isHighlighted && <Badge label={t('projects.startHere')} hue="amber" />}
+      badge={
+        runState ? (
+          <RunStateBadge state={runState} />
+        ) : (
+          isHighlighted && <Badge label={t('projects.startHere')} hue="amber" />
+        )
+      }
       swipeActions={swipeActions}
       onPress={() => navigation.navigate('Task', { taskId: task.id })}
       onToggle={role === 'viewer' ? undefined : toggleTask}

@@ -7,6 +7,7 @@ import { useFormatters } from '../../i18n/LocaleProvider';
 import { selectProject } from '../../store/projects/projectSelectors';
 import { selectSubtasks, selectTask } from '../../store/tasks/taskSelectors';
 import { useClockValue } from '../../utils/useNow';
+import { useAgentLabel } from '../agents/useAgentLabel';
 
 /** What the surrounding list already says, so that a row does not repeat it. */
 export interface TaskListContext {
@@ -19,6 +20,7 @@ export function useTaskMeta(task: Task, { listDate, isProjectList }: TaskListCon
   const { t } = useTranslation();
   const { formatDay, formatTime, formatDuration, formatRepeatRule } = useFormatters();
   const isTaskOverdue = useClockValue(now => isOverdue(task, now));
+  const agentLabel = useAgentLabel(task);
   const { containerTitle, subtaskCount, doneSubtaskCount } = useSelector(state => {
     const subtasks = selectSubtasks(state, task.id);
     return {
@@ -44,6 +46,7 @@ export function useTaskMeta(task: Task, { listDate, isProjectList }: TaskListCon
   return [
     dueText !== '' && { text: dueText, isDanger: isTaskOverdue },
     containerPart,
+    agentLabel !== null && { text: agentLabel },
     task.repeatRule !== null && { icon: 'repeat', text: formatRepeatRule(task.repeatRule) },
     subtaskCount > 0 && { icon: 'format-list-checks', text: `${doneSubtaskCount}/${subtaskCount}` },
     subtaskCount === 0 && task.estimateMin !== null && { text: formatDuration(task.estimateMin) },

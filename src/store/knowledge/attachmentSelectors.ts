@@ -1,6 +1,7 @@
 import type { AttachmentTargetType } from '../../../server/src/domain/knowledge';
 import type { KnowledgeBase, Project } from '../../api/types';
 import { groupByKey } from '../../domain/collections';
+import { type Agent, selectAgents } from '../agents/agentSelectors';
 import { memoizeLatest } from '../memoizeLatest';
 import { selectProjects } from '../projects/projectSelectors';
 import type { Tables } from '../records';
@@ -16,11 +17,12 @@ export interface NamedTarget extends AttachmentTarget {
   name: string;
 }
 
-const listProjectTargets = memoizeLatest((projects: Project[], userId: string) =>
-  projects
+const listTargets = memoizeLatest((projects: Project[], agents: Agent[], userId: string) => [
+  ...projects
     .filter(project => project.ownerId === userId)
     .map(({ id, title }): NamedTarget => ({ targetType: 'project', targetId: id, name: title })),
-);
+  ...agents.map(({ id, name }): NamedTarget => ({ targetType: 'agent', targetId: id, name })),
+]);
 
 const groupAttachmentsByBaseId = memoizeLatest((attachments: Tables['knowledgeAttachment']) =>
   groupByKey(attachments.values(), attachment => attachment.baseId),
@@ -28,7 +30,7 @@ const groupAttachmentsByBaseId = memoizeLatest((attachments: Tables['knowledgeAt
 
 /** Everything that the user can attach a base to. A target keeps its identity while it is unchanged. */
 export function selectAttachmentTargets(state: WorkspaceState): NamedTarget[] {
-  return listProjectTargets(selectProjects(state), state.userId);
+  return listTargets(selectProjects(state), selectAgents(state), state.userId);
 }
 
 export function selectBaseTargets(state: WorkspaceState, baseId: string): NamedTarget[] {

@@ -1,0 +1,97 @@
+import { Injectable } from '@nestjs/common';
+import { ApiError } from '../common/api-error.js';
+import { Database } from '../database/database.js';
+import type { Transaction } from '../database/transaction.js';
+import { AI_REQUEST_TIMEOUT_MS } from '../domain/limits.js';
+import { type JobContext, OnJob, OnSchedule } from '../jobs/job.js';
+import type { FailureReason } from './agent-runs.dto.js';
+import { AgentRunsRepository } from './agent-runs.repository.js';
+import { getFailureReason, type RunContext, RunGuard } from './run-guard.js';
+import { AGENT_STEP_JOB, RunWriter, type StepPayload } from './run-writer.js';
+import { StepExecutor } from './step-executor.js';
+import { getRemainingStepCount, type StoredRun } from './stored-run.js';
+
+const STALL_TIMEOUT_MS = AI_REQUEST_TIMEOUT_MS + 30_000;
+
+/** The loop of a run. Each step is one job, and the transaction that saves it enqueues the next. */
+@Injectable()
+export class AgentRunJobs {
+  constructor(
+    private readonly database: Database,
+    private readonly repository: AgentRunsRepository,
+    private readonly guard: RunGuard,
+    private readonly writer: RunWriter,
+    private readonly executor: StepExecutor,
+  ) {}
+
+  @OnJob(AGENT_STEP_JOB)
+  async runStep(payload: StepPayload, { signal, isLastAttempt }: JobContext): Promise<void> {
+    try {
+      const context = await this.beginStep(payload);
+      if (context) {
+        await this.commitStep(payload, await this.executor.executeStep(context, signal));
+      }
+    } catch (error) {
+      // After a shutdown the job runs again, so the step stays pending.
+      if (signal.aborted) {
+        throw error;
+      }
+      if (error instanceof ApiError) {
+        return this.failStep(payload, getFailureReason(error));
+      }
+      if (isLastAttempt) {
+        await this.failStep(payload, 'internal_error');
+      }
+      throw error;
+    }
+  }
+
+  /** graphile-worker keeps the job of a killed worker locked for four hours, so the step gets a new job. */
+  @OnSchedule('resume_stalled_agent_runs', '* * * * *')
+  resumeStalledRuns(): Promise<void> {
+    const cutoff = new Date(Date.now() - STALL_TIMEOUT_MS);
+    return this.database.runTransaction(async transaction => {
+      for (const run of await this.repository.lockPendingSince(transaction, cutoff)) {
+        await this.writer.enqueuePendingStep(transaction, run);
+      }
+    });
+  }
+
+  private beginStep(payload: StepPayload): Promise<RunContext | undefined> {
+    return this.runIfPending(payload, async (transaction, run) =>
+      this.guard.requireRunnable(
+        transaction,
+        await this.writer.saveRun(transaction, { ...run, state: 'running' }),
+      ),
+    );
+  }
+
+  private async commitStep(payload: StepPayload, nextRun: StoredRun): Promise<void> {
+    await this.runIfPending(payload, async transaction => {
+      await this.guard.requireRunnable(transaction, nextRun);
+      if (nextRun.state !== 'running') {
+        return this.writer.saveIdleRun(transaction, nextRun);
+      }
+      return getRemainingStepCount(nextRun.steps) > 0
+        ? this.writer.scheduleNextStep(transaction, nextRun)
+        : this.writer.failRun(transaction, nextRun, 'step_limit');
+    });
+  }
+
+  private async failStep(payload: StepPayload, reason: FailureReason): Promise<void> {
+    await this.runIfPending(payload, (transaction, run) =>
+      this.writer.failRun(transaction, run, reason),
+    );
+  }
+
+  /** Runs `work` on the locked run, unless the run was stopped or another job has written the step. */
+  private runIfPending<Result>(
+    { id, pendingStepId }: StepPayload,
+    work: (transaction: Transaction, run: StoredRun) => Promise<Result>,
+  ): Promise<Result | undefined> {
+    return this.database.runTransaction(async transaction => {
+      const run = await this.repository.lockById(transaction, id);
+      return run?.pendingStepId === pendingStepId ? work(transaction, run) : undefined;
+    });
+  }
+}

@@ -1,0 +1,3 @@
+export class AgentDeletedEvent {
+  constructor(readonly agentId: string) {}
+}
