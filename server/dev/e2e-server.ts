@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import express from 'express';
 import { startWorker } from '../src/bootstrap.js';
 import { Database } from '../src/database/database.js';
+import { SubscriptionsService } from '../src/subscriptions/subscriptions.service.js';
 import { UsageService } from '../src/usage/usage.service.js';
 import { createGoogleControlRouter } from './fake-google/control-routes.js';
 import { listenOnLoopback } from './loopback.js';
@@ -48,6 +49,10 @@ control.post('/usage', async (request, response) => {
         usageService.reserveQuota(transaction, userId, metric, amount),
       ),
   );
+});
+
+control.post('/subscription-codes', async (request, response) => {
+  response.json(await server.app.get(SubscriptionsService).createCode(request.body));
 });
 
 control.use('/google', createGoogleControlRouter(server.fakes.google));

@@ -20,6 +20,7 @@ import { MediaModule } from './media/media.module.js';
 import { NotesModule } from './notes/notes.module.js';
 import { ProjectPlansModule } from './project-plans/project-plans.module.js';
 import { ProjectsModule } from './projects/projects.module.js';
+import { PurgeModule } from './purge/purge.module.js';
 import { RecordingsModule } from './recordings/recordings.module.js';
 import { SearchModule } from './search/search.module.js';
 import { SharesModule } from './shares/shares.module.js';
@@ -60,6 +61,7 @@ import { UsageModule } from './usage/usage.module.js';
     SubscriptionsModule,
     DataExportModule,
     AccountDeletionModule,
+    PurgeModule,
   ],
 })
 export class AppModule {

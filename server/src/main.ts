@@ -3,5 +3,5 @@ import { runEntryPoint } from './common/run-entry-point.js';
 
 await runEntryPoint(async config => {
   const app = await startApi(config);
-  app.enableShutdownHooks();
+  app.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
 });

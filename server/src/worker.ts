@@ -3,5 +3,5 @@ import { runEntryPoint } from './common/run-entry-point.js';
 
 await runEntryPoint(async config => {
   const worker = await startWorker(config);
-  worker.enableShutdownHooks();
+  worker.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
 });

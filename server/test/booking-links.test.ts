@@ -140,13 +140,13 @@ describe('purging a link', () => {
   });
 
   it('removes it from devices', async () => {
-    await server.runScheduledJob('purge_booking_links');
+    await server.runScheduledJob('purge_deleted_records');
 
     expect(await owner.pullRecord('bookingLink', link.id)).toBeNull();
   });
 
   it('keeps the page of an upcoming booking', async () => {
-    await server.runScheduledJob('purge_booking_links');
+    await server.runScheduledJob('purge_deleted_records');
 
     expect((await server.http.get(booking.pagePath)).text).toContain('Cancel booking');
   });
@@ -158,7 +158,7 @@ describe('purging a link', () => {
       end: '2026-01-01T11:00:00Z',
     });
 
-    await server.runScheduledJob('purge_booking_links');
+    await server.runScheduledJob('purge_deleted_records');
 
     expect(await owner.pullRecord('booking', booking.id)).toBeNull();
   });

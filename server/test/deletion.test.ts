@@ -45,7 +45,7 @@ it('returns 404 for a create under a deleted task', async () => {
 it('keeps a task that was deleted less than 30 days ago', async () => {
   await user.deleteRecord('/tasks', task.id);
 
-  await server.runScheduledJob('purge_tasks');
+  await server.runScheduledJob('purge_deleted_records');
 
   expect(await user.pullRecord('task', task.id)).toMatchObject({ id: task.id });
 });
@@ -53,7 +53,7 @@ it('keeps a task that was deleted less than 30 days ago', async () => {
 it('purges the tasks of an expired project from devices', async () => {
   await user.updateRecord('/projects', project.id, EXPIRED_DELETION);
 
-  await server.runScheduledJob('purge_projects');
+  await server.runScheduledJob('purge_deleted_records');
 
   expect(await user.pullRecord('task', task.id)).toBeNull();
 });
@@ -62,14 +62,14 @@ it('purges the subtasks of an expired task from devices', async () => {
   const subtask = await user.createRecord('/tasks', { parentTaskId: task.id });
   await user.updateRecord('/tasks', task.id, EXPIRED_DELETION);
 
-  await server.runScheduledJob('purge_tasks');
+  await server.runScheduledJob('purge_deleted_records');
 
   expect(await user.pullRecord('task', subtask.id)).toBeNull();
 });
 
 it('does not recreate a purged task', async () => {
   await user.updateRecord('/tasks', task.id, EXPIRED_DELETION);
-  await server.runScheduledJob('purge_tasks');
+  await server.runScheduledJob('purge_deleted_records');
 
   const response = await user.http.patch(`/tasks/${task.id}`).send({ title: 'Stale edit' });
 

@@ -170,7 +170,7 @@ describe('an event in a project', () => {
     await user.updateRecord('/projects', project.id, EXPIRED_DELETION);
     const { cursor } = await user.pullChanges();
 
-    await server.runScheduledJob('purge_projects');
+    await server.runScheduledJob('purge_deleted_records');
 
     const { changes } = await user.pullChanges({ since: cursor });
     expect(changes.find(change => change.entityId === event.id).record.projectId).toBeNull();
@@ -197,7 +197,7 @@ describe("another user's event", () => {
 it('purges an expired event from devices', async () => {
   const event = await user.createRecord('/events', EXPIRED_DELETION);
 
-  await server.runScheduledJob('purge_events');
+  await server.runScheduledJob('purge_deleted_records');
 
   expect(await user.pullRecord('event', event.id)).toBeNull();
 });

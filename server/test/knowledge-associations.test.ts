@@ -37,18 +37,16 @@ describe.each([
   {
     entityType: 'itemLink',
     path: '/item-links',
-    purgeJobName: 'purge_item_links',
     createRecord: createLink,
     addAgain: link => sendLink(link.fromItemId, link.toItemId),
   },
   {
     entityType: 'knowledgeAttachment',
     path: '/knowledge-attachments',
-    purgeJobName: 'purge_knowledge_attachments',
     createRecord: createAttachment,
     addAgain: attachment => sendAttachment(attachment.baseId, attachment.targetId),
   },
-])('$entityType', ({ entityType, path, purgeJobName, createRecord, addAgain }) => {
+])('$entityType', ({ entityType, path, createRecord, addAgain }) => {
   let record;
   beforeEach(async () => {
     record = await createRecord();
@@ -70,7 +68,7 @@ describe.each([
 
   it('can be added again after it is purged', async () => {
     await user.updateRecord(path, record.id, EXPIRED);
-    await server.runScheduledJob(purgeJobName);
+    await server.runScheduledJob('purge_deleted_records');
     expect(await user.pullRecord(entityType, record.id)).toBeNull();
 
     await addAgain(record);
@@ -81,7 +79,7 @@ describe.each([
   it('is removed from devices when the base is purged', async () => {
     await user.updateRecord('/knowledge-bases', base.id, EXPIRED);
 
-    await server.runScheduledJob('purge_knowledge_bases');
+    await server.runScheduledJob('purge_deleted_records');
 
     expect(await user.pullRecord(entityType, record.id)).toBeNull();
   });
@@ -169,7 +167,7 @@ describe('attachments', () => {
     const attachment = await createAttachment();
     await user.updateRecord('/projects', attachment.targetId, EXPIRED);
 
-    await server.runScheduledJob('purge_projects');
+    await server.runScheduledJob('purge_deleted_records');
 
     expect(await user.pullRecord('knowledgeAttachment', attachment.id)).toBeNull();
   });

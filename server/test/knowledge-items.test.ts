@@ -129,13 +129,13 @@ describe('another user', () => {
 
 describe('purging', () => {
   it.each([
-    ['/knowledge-items', 'purge_knowledge_items', 'id'],
-    ['/knowledge-bases', 'purge_knowledge_bases', 'baseId'],
-    ['/notes', 'purge_notes', 'noteId'],
-  ])('removes the item with its expired record in %s', async (collectionPath, jobName, idField) => {
+    ['/knowledge-items', 'id'],
+    ['/knowledge-bases', 'baseId'],
+    ['/notes', 'noteId'],
+  ])('removes the item with its expired record in %s', async (collectionPath, idField) => {
     await user.updateRecord(collectionPath, item[idField], EXPIRED);
 
-    await server.runScheduledJob(jobName);
+    await server.runScheduledJob('purge_deleted_records');
 
     expect(await user.pullRecord('knowledgeItem', item.id)).toBeNull();
   });
@@ -143,7 +143,7 @@ describe('purging', () => {
   it('keeps a recently deleted item', async () => {
     await user.deleteRecord('/knowledge-items', item.id);
 
-    await server.runScheduledJob('purge_knowledge_items');
+    await server.runScheduledJob('purge_deleted_records');
 
     expect(await user.pullRecord('knowledgeItem', item.id)).toMatchObject({ id: item.id });
   });
@@ -154,7 +154,7 @@ describe('purging', () => {
       const { id } = await base.indexFile('menu.txt', 'Soup');
       await user.updateRecord('/knowledge-items', id, EXPIRED);
 
-      await server.runScheduledJob('purge_knowledge_items');
+      await server.runScheduledJob('purge_deleted_records');
 
       expect(
         await server.database.query(`SELECT 1 FROM ${tableName} WHERE entity_id = $1`, [id]),

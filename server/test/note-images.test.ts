@@ -58,7 +58,7 @@ it('keeps an image that only an overridden version contains', async () => {
 it('releases the images of a purged note', async () => {
   await owner.updateRecord('/notes', note.id, { deletedAt: '2026-01-01T00:00:00Z' });
 
-  await server.runScheduledJob('purge_notes');
+  await server.runScheduledJob('purge_deleted_records');
 
   expect(await listMediaAfterPurge()).toEqual([]);
 });

@@ -101,7 +101,7 @@ describe('deletion', () => {
   it('purges an expired note from devices', async () => {
     await user.updateRecord('/notes', note.id, EXPIRED_DELETION);
 
-    await server.runScheduledJob('purge_notes');
+    await server.runScheduledJob('purge_deleted_records');
 
     expect(await user.pullRecord('note', note.id)).toBeNull();
   });
@@ -109,7 +109,7 @@ describe('deletion', () => {
   it('purges the notes of an expired project from devices', async () => {
     await user.updateRecord('/projects', project.id, EXPIRED_DELETION);
 
-    await server.runScheduledJob('purge_projects');
+    await server.runScheduledJob('purge_deleted_records');
 
     expect(await user.pullRecord('note', note.id)).toBeNull();
   });

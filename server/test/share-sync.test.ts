@@ -183,7 +183,7 @@ describe('a directly shared note in a deleted project', () => {
   });
 
   it('has its share purged with the project', async () => {
-    await server.runScheduledJob('purge_projects');
+    await server.runScheduledJob('purge_deleted_records');
 
     expect(await pullEntityTypes(member)).toEqual([]);
   });

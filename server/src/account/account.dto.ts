@@ -44,6 +44,9 @@ export const userSchema = userFieldsSchema
     aiConsentAt: instantSchema.nullable(),
     tier: z.enum(TIERS),
     tierExpiresAt: instantSchema.nullable(),
+    pausedTiers: z
+      .array(z.enum(TIERS))
+      .describe('Lower tiers with paid time that runs after `tierExpiresAt`'),
     createdAt: instantSchema,
     updatedAt: instantSchema,
   })

@@ -12,13 +12,18 @@ const USER_COLUMNS = `
   ai_consent_categories AS "aiConsentCategories", ai_consent_at AS "aiConsentAt",
   CASE WHEN tier_expires_at <= now() THEN 'free' ELSE tier END AS tier,
   CASE WHEN tier_expires_at > now() THEN tier_expires_at END AS "tierExpiresAt",
+  ARRAY(SELECT tier FROM paused_subscriptions WHERE user_id = users.id) AS "pausedTiers",
   holiday_country AS "holidayCountry", workday_start AS "workdayStart", workday_end AS "workdayEnd",
   created_at AS "createdAt", updated_at AS "updatedAt"`;
 
 @Injectable()
 export class AccountRepository {
+  /** Omits an account that is deleted but not purged yet. */
   findByIds(database: Queryable, ids: string[]): Promise<User[]> {
-    return database.query(`SELECT ${USER_COLUMNS} FROM users WHERE id = ANY($1)`, [ids]);
+    return database.query(
+      `SELECT ${USER_COLUMNS} FROM users WHERE id = ANY($1) AND deleted_at IS NULL`,
+      [ids],
+    );
   }
 
   async getById(database: Queryable, id: string): Promise<User> {
@@ -35,7 +40,8 @@ export class AccountRepository {
 
   lockById(transaction: Transaction, id: string): Promise<Stored<User> | undefined> {
     return transaction.queryOptional(
-      `SELECT ${USER_COLUMNS}, field_updated_at AS "fieldUpdatedAt" FROM users WHERE id = $1 FOR NO KEY UPDATE`,
+      `SELECT ${USER_COLUMNS}, field_updated_at AS "fieldUpdatedAt" FROM users
+       WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE`,
       [id],
     );
   }

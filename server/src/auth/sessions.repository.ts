@@ -29,6 +29,10 @@ export class SessionsRepository {
     await database.query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
   }
 
+  async deleteUserSessions(database: Queryable, userId: string): Promise<void> {
+    await database.query('DELETE FROM sessions WHERE user_id = $1', [userId]);
+  }
+
   async deleteExpiredSessions(database: Queryable): Promise<void> {
     await database.query(`DELETE FROM sessions WHERE NOT ${IS_SESSION_ACTIVE}`);
   }

@@ -1,9 +1,12 @@
 import { Injectable } from '@nestjs/common';
+import { AccountDeletingEvent } from '../account/account.events.js';
 import type { NewUser } from '../account/account.repository.js';
 import { AccountService } from '../account/account.service.js';
 import { ApiError } from '../common/api-error.js';
+import { OnDomainEvent } from '../common/domain-events.js';
 import { createToken, hashToken } from '../common/secrets.js';
 import { Database } from '../database/database.js';
+import type { Transaction } from '../database/transaction.js';
 import { OnSchedule } from '../jobs/job.js';
 import type { Session } from './auth.dto.js';
 import { SessionsRepository } from './sessions.repository.js';
@@ -37,6 +40,11 @@ export class SessionsService {
 
   revokeSession(token: string): Promise<void> {
     return this.repository.deleteSession(this.database, hashToken(token));
+  }
+
+  @OnDomainEvent(AccountDeletingEvent)
+  revokeUserSessions(transaction: Transaction, { user }: AccountDeletingEvent): Promise<void> {
+    return this.repository.deleteUserSessions(transaction, user.id);
   }
 
   @OnSchedule('delete_expired_sessions', '13 3 * * *')

@@ -39,6 +39,10 @@ export class SignInCodesRepository {
     return rows.length > 0;
   }
 
+  async deleteByEmail(database: Queryable, email: string): Promise<void> {
+    await database.query('DELETE FROM sign_in_codes WHERE email = $1', [email]);
+  }
+
   async deleteExpiredCodes(database: Queryable): Promise<void> {
     await database.query('DELETE FROM sign_in_codes WHERE expires_at < now()');
   }

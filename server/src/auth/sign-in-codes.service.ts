@@ -1,11 +1,14 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { Inject, Injectable } from '@nestjs/common';
+import { AccountDeletingEvent } from '../account/account.events.js';
 import { AccountRepository } from '../account/account.repository.js';
 import { ApiError } from '../common/api-error.js';
+import { OnDomainEvent } from '../common/domain-events.js';
 import { type RateLimit, RateLimiter } from '../common/rate-limiter.js';
 import { deriveKey } from '../common/secrets.js';
 import { CONFIG, type Config } from '../config/config.js';
 import { Database } from '../database/database.js';
+import type { Transaction } from '../database/transaction.js';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_RESEND_INTERVAL_SEC } from '../domain/limits.js';
 import { OnSchedule } from '../jobs/job.js';
 import { MailService } from '../mail/mail.service.js';
@@ -68,6 +71,11 @@ export class SignInCodesService {
       throw new ApiError('invalid_code', 'code is wrong, expired or already used');
     }
     await this.rateLimiter.refundHit(FAILURES_PER_ADDRESS, email);
+  }
+
+  @OnDomainEvent(AccountDeletingEvent)
+  deletePendingCode(transaction: Transaction, { user }: AccountDeletingEvent): Promise<void> {
+    return this.repository.deleteByEmail(transaction, user.email);
   }
 
   @OnSchedule('delete_expired_sign_in_codes', '11 * * * *')

@@ -4,6 +4,7 @@ import { CONFIG, type Config } from '../config/config.js';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
 import type { Stored } from '../records/merge-fields.js';
+import { IS_IN_PURGE_SCOPE, type PurgeScope } from '../records/purge-scope.js';
 import type { PurgedRecord } from '../records/tombstones.js';
 import type { BookingLink } from './booking-links.dto.js';
 import { getBookingLinkUrl } from './booking-urls.js';
@@ -54,10 +55,10 @@ export class BookingLinksRepository {
     );
   }
 
-  lockDeletedBefore(transaction: Transaction, cutoff: Date): Promise<PurgedRecord[]> {
+  lockDeleted(transaction: Transaction, scope: PurgeScope): Promise<PurgedRecord[]> {
     return transaction.query(
-      'SELECT id, owner_id AS "ownerId" FROM booking_links WHERE deleted_at < $1 FOR UPDATE',
-      [cutoff],
+      `SELECT id, owner_id AS "ownerId" FROM booking_links WHERE ${IS_IN_PURGE_SCOPE} FOR UPDATE`,
+      [scope.deletedBefore, scope.ownerId],
     );
   }
 
@@ -98,6 +99,11 @@ export class BookingLinksRepository {
 
   async deleteByIds(transaction: Transaction, ids: string[]): Promise<void> {
     await transaction.query('DELETE FROM booking_links WHERE id = ANY($1)', [ids]);
+  }
+
+  async deleteLinksAndBookings(transaction: Transaction, ownerId: string): Promise<void> {
+    await transaction.query('DELETE FROM booking_links WHERE owner_id = $1', [ownerId]);
+    await transaction.query('DELETE FROM bookings WHERE owner_id = $1', [ownerId]);
   }
 
   private addUrl(row: BookingLinkRow): BookingLink {

@@ -2,8 +2,10 @@ import { randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { AccessService } from '../access/access.service.js';
 import type { User } from '../account/account.dto.js';
+import { AccountDeletingEvent } from '../account/account.events.js';
 import { AccountRepository } from '../account/account.repository.js';
 import { ApiError, createNotFoundError } from '../common/api-error.js';
+import { OnDomainEvent } from '../common/domain-events.js';
 import { buildPage, type Page, type PageQuery } from '../common/pagination.js';
 import { addDaysToDate, getZonedDate } from '../common/zoned-time.js';
 import { Database } from '../database/database.js';
@@ -17,14 +19,14 @@ import {
 } from '../domain/booking-rules.js';
 import { BOOKING_LINK_FIELD_GROUPS } from '../domain/field-groups.js';
 import { WEEKDAYS } from '../domain/repeats.js';
-import { OnSchedule } from '../jobs/job.js';
 import { mergeFields, type Stored } from '../records/merge-fields.js';
+import { PurgeRequestedEvent } from '../records/purge-scope.js';
 import {
   buildNewRecordMetadata,
   lockWriteTarget,
   type RecordWrite,
 } from '../records/record-write.js';
-import { getPurgeCutoff, recordPurge } from '../records/tombstones.js';
+import { recordPurge } from '../records/tombstones.js';
 import type { BookingLink, BookingLinkFields } from './booking-links.dto.js';
 import { type BookingLinkRow, BookingLinksRepository } from './booking-links.repository.js';
 import { BookingsRepository } from './bookings.repository.js';
@@ -69,22 +71,22 @@ export class BookingLinksService {
     return this.repository.saveLink(transaction, link);
   }
 
-  @OnSchedule('purge_booking_links', '45 3 * * *')
-  purgeBookingLinks(): Promise<void> {
-    return this.database.runTransaction(async transaction => {
-      const links = await this.repository.lockDeletedBefore(transaction, getPurgeCutoff());
-      const linkIds = links.map(link => link.id);
-      for (const { id, ownerId } of await this.bookingsRepository.clearLinks(
-        transaction,
-        linkIds,
-      )) {
-        transaction.recordChange('booking', id, [ownerId]);
-      }
-      await this.repository.deleteByIds(transaction, linkIds);
-      await recordPurge(transaction, 'bookingLink', links);
-      const bookings = await this.bookingsRepository.purgeEndedWithoutLink(transaction);
-      await recordPurge(transaction, 'booking', bookings);
-    });
+  @OnDomainEvent(AccountDeletingEvent)
+  deleteGuestPages(transaction: Transaction, { user }: AccountDeletingEvent): Promise<void> {
+    return this.repository.deleteLinksAndBookings(transaction, user.id);
+  }
+
+  @OnDomainEvent(PurgeRequestedEvent)
+  async purgeBookingLinks(transaction: Transaction, { scope }: PurgeRequestedEvent): Promise<void> {
+    const links = await this.repository.lockDeleted(transaction, scope);
+    const linkIds = links.map(link => link.id);
+    for (const { id, ownerId } of await this.bookingsRepository.clearLinks(transaction, linkIds)) {
+      transaction.recordChange('booking', id, [ownerId]);
+    }
+    await this.repository.deleteByIds(transaction, linkIds);
+    await recordPurge(transaction, 'bookingLink', links);
+    const bookings = await this.bookingsRepository.purgeEndedWithoutLink(transaction);
+    await recordPurge(transaction, 'booking', bookings);
   }
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Request, RequestHandler } from 'express';
 import type { Logger } from 'pino';
+import { logContext } from './logger.js';
 
 /** Logs the route pattern instead of the URL, which can hold a signature, a slug or a token. */
 export function createRequestLogger(logger: Logger): RequestHandler {
@@ -21,6 +22,6 @@ export function createRequestLogger(logger: Logger): RequestHandler {
         'Request ended',
       );
     });
-    next();
+    logContext.run({ requestId }, next);
   };
 }

@@ -4,6 +4,7 @@ import { getZonedDate } from '../common/zoned-time.js';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
 import type { Stored } from '../records/merge-fields.js';
+import { IS_IN_PURGE_SCOPE, type PurgeScope } from '../records/purge-scope.js';
 import type { PurgedRecord } from '../records/tombstones.js';
 import type { ZonedRange } from './event-times.js';
 import type { Event, EventQuery } from './events.dto.js';
@@ -127,10 +128,14 @@ export class EventsRepository {
     );
   }
 
-  purgeDeletedBefore(transaction: Transaction, cutoff: Date): Promise<PurgedRecord[]> {
+  /** An owner's purge skips a deletion that Google has not received, or the next pull would undo it. */
+  purgeDeleted(transaction: Transaction, scope: PurgeScope): Promise<PurgedRecord[]> {
     return transaction.query(
-      'DELETE FROM events WHERE deleted_at < $1 RETURNING id, owner_id AS "ownerId"',
-      [cutoff],
+      `DELETE FROM events WHERE ${IS_IN_PURGE_SCOPE} AND id NOT IN (
+         SELECT event_id FROM google_event_links JOIN google_connections USING (user_id, subject)
+         WHERE user_id = $2 AND jsonb_typeof(remote_fields) = 'object')
+       RETURNING id, owner_id AS "ownerId"`,
+      [scope.deletedBefore, scope.ownerId],
     );
   }
 }

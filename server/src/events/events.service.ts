@@ -8,16 +8,16 @@ import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
 import { EVENT_DEFAULTS } from '../domain/event-defaults.js';
 import { EVENT_FIELD_GROUPS } from '../domain/field-groups.js';
-import { OnSchedule } from '../jobs/job.js';
 import { ProjectsPurgingEvent } from '../projects/projects.events.js';
 import { mergeFields, omitFieldStamps, type Stored } from '../records/merge-fields.js';
+import { PurgeRequestedEvent } from '../records/purge-scope.js';
 import {
   buildNewRecordMetadata,
   changesField,
   lockWriteTarget,
   type RecordWrite,
 } from '../records/record-write.js';
-import { getPurgeCutoff, recordPurge } from '../records/tombstones.js';
+import { recordPurge } from '../records/tombstones.js';
 import {
   buildDefaultTimes,
   inferIsAllDay,
@@ -97,12 +97,10 @@ export class EventsService {
     }
   }
 
-  @OnSchedule('purge_events', '35 3 * * *')
-  purgeEvents(): Promise<void> {
-    return this.database.runTransaction(async transaction => {
-      const events = await this.repository.purgeDeletedBefore(transaction, getPurgeCutoff());
-      await recordPurge(transaction, 'event', events);
-    });
+  @OnDomainEvent(PurgeRequestedEvent)
+  async purgeEvents(transaction: Transaction, { scope }: PurgeRequestedEvent): Promise<void> {
+    const events = await this.repository.purgeDeleted(transaction, scope);
+    await recordPurge(transaction, 'event', events);
   }
 
   @OnDomainEvent(ProjectsPurgingEvent)

@@ -1,5 +1,7 @@
 import { Injectable } from '@nestjs/common';
+import { AccountDeletingEvent } from '../account/account.events.js';
 import { ApiError } from '../common/api-error.js';
+import { OnDomainEvent } from '../common/domain-events.js';
 import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
 import { EventsRepository } from '../events/events.repository.js';
@@ -69,6 +71,11 @@ export class GoogleConnectionsService {
     transaction.recordRemoval('googleConnection', userId, [userId]);
     const { subject, encryptedTokens } = grant;
     await revokeGrantJob.enqueue(transaction, { subject, encryptedTokens });
+  }
+
+  @OnDomainEvent(AccountDeletingEvent)
+  endUserGrant(transaction: Transaction, { user }: AccountDeletingEvent): Promise<void> {
+    return this.disconnectCalendar(transaction, user.id);
   }
 
   @OnJob(revokeGrantJob)

@@ -12,6 +12,10 @@ export class GoogleIdentitiesRepository {
     return user?.email;
   }
 
+  async deleteByUserId(database: Queryable, userId: string): Promise<void> {
+    await database.query('DELETE FROM google_identities WHERE user_id = $1', [userId]);
+  }
+
   async insertIdentity(database: Queryable, subject: string, userId: string): Promise<void> {
     await database.query(
       'INSERT INTO google_identities (subject, user_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',

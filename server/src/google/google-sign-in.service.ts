@@ -1,9 +1,12 @@
 import { Injectable } from '@nestjs/common';
+import { AccountDeletingEvent } from '../account/account.events.js';
 import type { Session } from '../auth/auth.dto.js';
 import { SessionsService } from '../auth/sessions.service.js';
 import { SignInCodesService } from '../auth/sign-in-codes.service.js';
 import { ApiError } from '../common/api-error.js';
+import { OnDomainEvent } from '../common/domain-events.js';
 import { Database } from '../database/database.js';
+import type { Transaction } from '../database/transaction.js';
 import { GoogleIdTokenVerifier } from './google-id-token.verifier.js';
 import { GoogleIdentitiesRepository } from './google-identities.repository.js';
 import type { GoogleSignInRequest } from './google-sign-in.dto.js';
@@ -35,6 +38,11 @@ export class GoogleSignInService {
     const session = await this.sessionsService.createSession({ email, locale, tz });
     await this.repository.insertIdentity(this.database, subject, session.user.id);
     return session;
+  }
+
+  @OnDomainEvent(AccountDeletingEvent)
+  unlinkIdentities(transaction: Transaction, { user }: AccountDeletingEvent): Promise<void> {
+    return this.repository.deleteByUserId(transaction, user.id);
   }
 
   /** Redeems `code`. Without one, sends a code and throws `email_confirmation_required`. */

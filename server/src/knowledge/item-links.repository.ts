@@ -3,6 +3,7 @@ import type { PageQuery } from '../common/pagination.js';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
 import type { Stored } from '../records/merge-fields.js';
+import { IS_IN_PURGE_SCOPE, type PurgeScope } from '../records/purge-scope.js';
 import type { ItemLink } from './item-links.dto.js';
 
 const LINK_COLUMNS = `
@@ -58,10 +59,10 @@ export class ItemLinksRepository {
     );
   }
 
-  purgeDeletedBefore(transaction: Transaction, cutoff: Date): Promise<ItemLink[]> {
+  purgeDeleted(transaction: Transaction, scope: PurgeScope): Promise<ItemLink[]> {
     return transaction.query(
-      `DELETE FROM item_links WHERE deleted_at < $1 RETURNING ${LINK_COLUMNS}`,
-      [cutoff],
+      `DELETE FROM item_links WHERE ${IS_IN_PURGE_SCOPE} RETURNING ${LINK_COLUMNS}`,
+      [scope.deletedBefore, scope.ownerId],
     );
   }
 }

@@ -6,14 +6,13 @@ import { buildPage, type Page, type PageQuery } from '../common/pagination.js';
 import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
 import { getItemLinkId } from '../domain/knowledge.js';
-import { OnSchedule } from '../jobs/job.js';
 import { mergeFields, omitFieldStamps, type Stored } from '../records/merge-fields.js';
+import { PurgeRequestedEvent } from '../records/purge-scope.js';
 import {
   buildNewRecordMetadata,
   lockWriteTarget,
   type RecordWrite,
 } from '../records/record-write.js';
-import { getPurgeCutoff } from '../records/tombstones.js';
 import {
   getAssociationChanges,
   recordAssociationPurge,
@@ -55,12 +54,10 @@ export class ItemLinksService {
     return omitFieldStamps(link);
   }
 
-  @OnSchedule('purge_item_links', '44 3 * * *')
-  purgeDeletedLinks(): Promise<void> {
-    return this.database.runTransaction(async transaction => {
-      const links = await this.repository.purgeDeletedBefore(transaction, getPurgeCutoff());
-      recordAssociationPurge(transaction, 'itemLink', links);
-    });
+  @OnDomainEvent(PurgeRequestedEvent)
+  async purgeDeletedLinks(transaction: Transaction, { scope }: PurgeRequestedEvent): Promise<void> {
+    const links = await this.repository.purgeDeleted(transaction, scope);
+    recordAssociationPurge(transaction, 'itemLink', links);
   }
 
   @OnDomainEvent(KnowledgeItemsPurgingEvent)

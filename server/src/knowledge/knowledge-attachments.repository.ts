@@ -4,6 +4,7 @@ import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
 import type { AttachmentTargetType } from '../domain/knowledge.js';
 import type { Stored } from '../records/merge-fields.js';
+import { IS_IN_PURGE_SCOPE, type PurgeScope } from '../records/purge-scope.js';
 import type { KnowledgeAttachment } from './knowledge-attachments.dto.js';
 
 const ATTACHMENT_COLUMNS = `
@@ -92,10 +93,10 @@ export class KnowledgeAttachmentsRepository {
     );
   }
 
-  purgeDeletedBefore(transaction: Transaction, cutoff: Date): Promise<KnowledgeAttachment[]> {
+  purgeDeleted(transaction: Transaction, scope: PurgeScope): Promise<KnowledgeAttachment[]> {
     return transaction.query(
-      `DELETE FROM knowledge_attachments WHERE deleted_at < $1 RETURNING ${ATTACHMENT_COLUMNS}`,
-      [cutoff],
+      `DELETE FROM knowledge_attachments WHERE ${IS_IN_PURGE_SCOPE} RETURNING ${ATTACHMENT_COLUMNS}`,
+      [scope.deletedBefore, scope.ownerId],
     );
   }
 }

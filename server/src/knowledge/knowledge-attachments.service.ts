@@ -6,15 +6,14 @@ import { buildPage, type Page, type PageQuery } from '../common/pagination.js';
 import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
 import { type AttachmentTargetType, getKnowledgeAttachmentId } from '../domain/knowledge.js';
-import { OnSchedule } from '../jobs/job.js';
 import { ProjectsPurgingEvent } from '../projects/projects.events.js';
 import { mergeFields, omitFieldStamps, type Stored } from '../records/merge-fields.js';
+import { PurgeRequestedEvent } from '../records/purge-scope.js';
 import {
   buildNewRecordMetadata,
   lockWriteTarget,
   type RecordWrite,
 } from '../records/record-write.js';
-import { getPurgeCutoff } from '../records/tombstones.js';
 import {
   getAssociationChanges,
   recordAssociationPurge,
@@ -101,12 +100,13 @@ export class KnowledgeAttachmentsService {
     recordAssociationPurge(transaction, 'knowledgeAttachment', attachments);
   }
 
-  @OnSchedule('purge_knowledge_attachments', '46 3 * * *')
-  purgeDeletedAttachments(): Promise<void> {
-    return this.database.runTransaction(async transaction => {
-      const attachments = await this.repository.purgeDeletedBefore(transaction, getPurgeCutoff());
-      recordAssociationPurge(transaction, 'knowledgeAttachment', attachments);
-    });
+  @OnDomainEvent(PurgeRequestedEvent)
+  async purgeDeletedAttachments(
+    transaction: Transaction,
+    { scope }: PurgeRequestedEvent,
+  ): Promise<void> {
+    const attachments = await this.repository.purgeDeleted(transaction, scope);
+    recordAssociationPurge(transaction, 'knowledgeAttachment', attachments);
   }
 }
 

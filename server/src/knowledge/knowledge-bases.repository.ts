@@ -3,6 +3,7 @@ import type { PageQuery } from '../common/pagination.js';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
 import type { Stored } from '../records/merge-fields.js';
+import { IS_IN_PURGE_SCOPE, type PurgeScope } from '../records/purge-scope.js';
 import type { KnowledgeBase } from './knowledge-bases.dto.js';
 
 const BASE_COLUMNS = `
@@ -38,10 +39,10 @@ export class KnowledgeBasesRepository {
     );
   }
 
-  lockDeletedBefore(transaction: Transaction, cutoff: Date): Promise<KnowledgeBase[]> {
+  lockDeleted(transaction: Transaction, scope: PurgeScope): Promise<KnowledgeBase[]> {
     return transaction.query(
-      `SELECT ${BASE_COLUMNS} FROM knowledge_bases WHERE deleted_at < $1 FOR UPDATE`,
-      [cutoff],
+      `SELECT ${BASE_COLUMNS} FROM knowledge_bases WHERE ${IS_IN_PURGE_SCOPE} FOR UPDATE`,
+      [scope.deletedBefore, scope.ownerId],
     );
   }
 

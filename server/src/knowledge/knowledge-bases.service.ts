@@ -1,19 +1,19 @@
 import { Injectable } from '@nestjs/common';
 import { AccessService } from '../access/access.service.js';
-import { DomainEvents } from '../common/domain-events.js';
+import { DomainEvents, OnDomainEvent } from '../common/domain-events.js';
 import { buildPage, type Page, type PageQuery } from '../common/pagination.js';
 import { Database } from '../database/database.js';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
 import { KNOWLEDGE_BASE_DEFAULTS } from '../domain/knowledge.js';
-import { OnSchedule } from '../jobs/job.js';
 import { mergeFields, omitFieldStamps, type Stored } from '../records/merge-fields.js';
+import { PurgeRequestedEvent } from '../records/purge-scope.js';
 import {
   buildNewRecordMetadata,
   lockWriteTarget,
   type RecordWrite,
 } from '../records/record-write.js';
-import { getPurgeCutoff, recordPurge } from '../records/tombstones.js';
+import { recordPurge } from '../records/tombstones.js';
 import type { KnowledgeBase, KnowledgeBaseFields } from './knowledge-bases.dto.js';
 import { KnowledgeBasesRepository } from './knowledge-bases.repository.js';
 import { KnowledgeBaseRestoredEvent, KnowledgeBasesPurgingEvent } from './knowledge.events.js';
@@ -58,14 +58,12 @@ export class KnowledgeBasesService {
     return omitFieldStamps(base);
   }
 
-  @OnSchedule('purge_knowledge_bases', '40 3 * * *')
-  purgeBases(): Promise<void> {
-    return this.database.runTransaction(async transaction => {
-      const bases = await this.repository.lockDeletedBefore(transaction, getPurgeCutoff());
-      const baseIds = bases.map(base => base.id);
-      await this.domainEvents.publishEvent(transaction, new KnowledgeBasesPurgingEvent(baseIds));
-      await this.repository.deleteByIds(transaction, baseIds);
-      await recordPurge(transaction, 'knowledgeBase', bases);
-    });
+  @OnDomainEvent(PurgeRequestedEvent)
+  async purgeBases(transaction: Transaction, { scope }: PurgeRequestedEvent): Promise<void> {
+    const bases = await this.repository.lockDeleted(transaction, scope);
+    const baseIds = bases.map(base => base.id);
+    await this.domainEvents.publishEvent(transaction, new KnowledgeBasesPurgingEvent(baseIds));
+    await this.repository.deleteByIds(transaction, baseIds);
+    await recordPurge(transaction, 'knowledgeBase', bases);
   }
 }

@@ -1,11 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { DomainEvents, OnDomainEvent } from '../common/domain-events.js';
-import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
-import { OnSchedule } from '../jobs/job.js';
 import { MediaService } from '../media/media.service.js';
 import { NotesPurgingEvent } from '../notes/notes.events.js';
-import { getPurgeCutoff, recordPurge } from '../records/tombstones.js';
+import { PurgeRequestedEvent } from '../records/purge-scope.js';
+import { recordPurge } from '../records/tombstones.js';
 import type { KnowledgeItem } from './knowledge-items.dto.js';
 import { KnowledgeItemsRepository } from './knowledge-items.repository.js';
 import { KnowledgeBasesPurgingEvent, KnowledgeItemsPurgingEvent } from './knowledge.events.js';
@@ -14,20 +13,14 @@ import { KnowledgeBasesPurgingEvent, KnowledgeItemsPurgingEvent } from './knowle
 @Injectable()
 export class KnowledgeItemPurger {
   constructor(
-    private readonly database: Database,
     private readonly repository: KnowledgeItemsRepository,
     private readonly mediaService: MediaService,
     private readonly domainEvents: DomainEvents,
   ) {}
 
-  @OnSchedule('purge_knowledge_items', '42 3 * * *')
-  purgeDeletedItems(): Promise<void> {
-    return this.database.runTransaction(async transaction =>
-      this.purgeItems(
-        transaction,
-        await this.repository.lockDeletedBefore(transaction, getPurgeCutoff()),
-      ),
-    );
+  @OnDomainEvent(PurgeRequestedEvent)
+  async purgeDeletedItems(transaction: Transaction, { scope }: PurgeRequestedEvent): Promise<void> {
+    await this.purgeItems(transaction, await this.repository.lockDeleted(transaction, scope));
   }
 
   @OnDomainEvent(KnowledgeBasesPurgingEvent)

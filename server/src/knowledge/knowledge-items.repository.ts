@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
 import type { Stored } from '../records/merge-fields.js';
+import { IS_IN_PURGE_SCOPE, type PurgeScope } from '../records/purge-scope.js';
 import type { KnowledgeItem, KnowledgeItemQuery } from './knowledge-items.dto.js';
 
 export type StoredItem = Stored<KnowledgeItem>;
@@ -72,8 +73,11 @@ export class KnowledgeItemsRepository {
     );
   }
 
-  lockDeletedBefore(transaction: Transaction, cutoff: Date): Promise<StoredItem[]> {
-    return transaction.query(`${SELECT_STORED_ITEMS} WHERE deleted_at < $1 FOR UPDATE`, [cutoff]);
+  lockDeleted(transaction: Transaction, scope: PurgeScope): Promise<StoredItem[]> {
+    return transaction.query(`${SELECT_STORED_ITEMS} WHERE ${IS_IN_PURGE_SCOPE} FOR UPDATE`, [
+      scope.deletedBefore,
+      scope.ownerId,
+    ]);
   }
 
   async saveItem(transaction: Transaction, item: StoredItem): Promise<void> {

@@ -50,11 +50,28 @@ export class MediaCleanupService {
   purgeMedia(): Promise<void> {
     return this.database.runTransaction(async transaction => {
       const cutoff = subDays(new Date(), UNREFERENCED_MEDIA_RETENTION_DAYS);
-      const purgedMedia = await this.repository.deleteUnreferenced(transaction, cutoff);
-      for (const media of purgedMedia) {
-        await this.releaseContent(transaction, media);
-      }
-      await recordPurge(transaction, 'media', purgedMedia);
+      await this.recordMediaPurge(
+        transaction,
+        await this.repository.deleteUnreferenced(transaction, { usedBefore: cutoff }),
+      );
     });
+  }
+
+  /** Skips the retention period, so that `ownerId` gets the quota back at once. */
+  async purgeOwnerMedia(transaction: Transaction, ownerId: string): Promise<void> {
+    await this.recordMediaPurge(
+      transaction,
+      await this.repository.deleteUnreferenced(transaction, { ownerId }),
+    );
+  }
+
+  private async recordMediaPurge(
+    transaction: Transaction,
+    purgedMedia: StoredMedia[],
+  ): Promise<void> {
+    for (const media of purgedMedia) {
+      await this.releaseContent(transaction, media);
+    }
+    await recordPurge(transaction, 'media', purgedMedia);
   }
 }

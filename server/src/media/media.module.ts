@@ -6,6 +6,7 @@ import { MediaCleanupService } from './media-cleanup.service.js';
 import { MediaDownloadService } from './media-download.service.js';
 import { MediaReferencesRepository } from './media-references.repository.js';
 import { MEDIA_STORAGE } from './media-storage.js';
+import { MediaTransferService } from './media-transfer.service.js';
 import { MediaUploadService } from './media-upload.service.js';
 import { MediaUrlSigner } from './media-url-signer.js';
 import { MediaController } from './media.controller.js';
@@ -20,11 +21,18 @@ import { MediaService } from './media.service.js';
     MediaUploadService,
     MediaDownloadService,
     MediaCleanupService,
+    MediaTransferService,
     MediaUrlSigner,
     MediaRepository,
     MediaReferencesRepository,
     { provide: MEDIA_STORAGE, useClass: FileSystemMediaStorage },
   ],
-  exports: [MediaService, MediaRepository, MEDIA_STORAGE],
+  exports: [
+    MediaService,
+    MediaCleanupService,
+    MediaTransferService,
+    MediaRepository,
+    MEDIA_STORAGE,
+  ],
 })
 export class MediaModule {}

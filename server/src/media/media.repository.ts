@@ -8,6 +8,12 @@ import type { Media } from './media.dto.js';
 
 export type StoredMedia = Stored<Media> & { storageKey: string | null };
 
+export interface ContributedFile extends FileLocation {
+  id: string;
+  bytes: number;
+  referrerOwnerId: string;
+}
+
 const MEDIA_COLUMNS = `
   id, owner_id AS "ownerId", file_name AS "fileName", kind, bytes, mime, uploaded_at AS "uploadedAt",
   created_at AS "createdAt", updated_at AS "updatedAt", deleted_at AS "deletedAt"`;
@@ -41,7 +47,7 @@ export class MediaRepository {
          WHERE reference.media_id = media.id AND ($3::uuid IS NULL OR reference.owner_id = $3)
            AND change_log.user_id = $1 AND NOT change_log.is_removed
            AND (reference.owner_id = $1 OR (notes.deleted_at IS NULL AND projects.deleted_at IS NULL))
-       ))`,
+       )) AND EXISTS (SELECT 1 FROM users WHERE id = $1 AND deleted_at IS NULL)`,
       [userId, ids, referrerOwnerId],
     );
   }
@@ -109,11 +115,42 @@ export class MediaRepository {
     await transaction.query('UPDATE media SET last_used_at = now() WHERE id = ANY($1)', [ids]);
   }
 
-  async deleteUnreferenced(transaction: Transaction, usedBefore: Date): Promise<StoredMedia[]> {
+  /** The uploaded media of `ownerId` that other users' records reference, each with one of those users. */
+  findContributedFiles(database: Queryable, ownerId: string): Promise<ContributedFile[]> {
+    return database.query(
+      `SELECT DISTINCT ON (media.id) media.id, media.owner_id AS "ownerId", storage_key AS "storageKey",
+              bytes, reference.owner_id AS "referrerOwnerId"
+       FROM media
+       JOIN media_references AS reference ON reference.media_id = media.id AND reference.owner_id <> $1
+       JOIN users ON users.id = reference.owner_id AND users.deleted_at IS NULL
+       WHERE media.owner_id = $1 AND storage_key IS NOT NULL`,
+      [ownerId],
+    );
+  }
+
+  /** Returns false if no media is stored at `source` any more. */
+  async updateLocation(
+    transaction: Transaction,
+    source: FileLocation,
+    target: FileLocation,
+  ): Promise<boolean> {
+    const rows = await transaction.query(
+      'UPDATE media SET owner_id = $2, storage_key = $3 WHERE storage_key = $1 RETURNING id',
+      [source.storageKey, target.ownerId, target.storageKey],
+    );
+    return rows.length > 0;
+  }
+
+  /** With `ownerId`, a reserved id stays: it takes no quota, and its upload may be in progress. */
+  async deleteUnreferenced(
+    transaction: Transaction,
+    { usedBefore, ownerId }: { usedBefore?: Date; ownerId?: string },
+  ): Promise<StoredMedia[]> {
     const isUnreferenced = 'NOT EXISTS (SELECT 1 FROM media_references WHERE media_id = media.id)';
     const candidates = await transaction.query<{ id: string }>(
-      `SELECT id FROM media WHERE last_used_at < $1 AND ${isUnreferenced} FOR UPDATE SKIP LOCKED`,
-      [usedBefore],
+      `SELECT id FROM media WHERE (last_used_at < $1 OR (owner_id = $2 AND uploaded_at IS NOT NULL))
+       AND ${isUnreferenced} FOR UPDATE SKIP LOCKED`,
+      [usedBefore, ownerId],
     );
     // A second statement sees the references that were committed before the locks were granted.
     return transaction.query(

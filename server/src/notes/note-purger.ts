@@ -7,7 +7,8 @@ import { NOTE_VERSION_RETENTION_DAYS } from '../domain/note-content.js';
 import { OnSchedule } from '../jobs/job.js';
 import { MediaService } from '../media/media.service.js';
 import { ProjectsPurgingEvent } from '../projects/projects.events.js';
-import { getPurgeCutoff, type PurgedRecord, recordPurge } from '../records/tombstones.js';
+import { PurgeRequestedEvent } from '../records/purge-scope.js';
+import { type PurgedRecord, recordPurge } from '../records/tombstones.js';
 import { NoteVersionsRepository } from './note-versions.repository.js';
 import { NotesPurgingEvent } from './notes.events.js';
 import { NotesRepository } from './notes.repository.js';
@@ -23,14 +24,9 @@ export class NotePurger {
     private readonly domainEvents: DomainEvents,
   ) {}
 
-  @OnSchedule('purge_notes', '26 3 * * *')
-  purgeDeletedNotes(): Promise<void> {
-    return this.database.runTransaction(async transaction =>
-      this.purgeNotes(
-        transaction,
-        await this.repository.lockDeletedBefore(transaction, getPurgeCutoff()),
-      ),
-    );
+  @OnDomainEvent(PurgeRequestedEvent)
+  async purgeDeletedNotes(transaction: Transaction, { scope }: PurgeRequestedEvent): Promise<void> {
+    await this.purgeNotes(transaction, await this.repository.lockDeleted(transaction, scope));
   }
 
   @OnSchedule('purge_note_versions', '27 3 * * *')

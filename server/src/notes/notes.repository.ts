@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
 import type { Stored } from '../records/merge-fields.js';
+import { IS_IN_PURGE_SCOPE, type PurgeScope } from '../records/purge-scope.js';
 import type { PurgedRecord } from '../records/tombstones.js';
 import type { Note, NoteQuery } from './notes.dto.js';
 
@@ -56,10 +57,10 @@ export class NotesRepository {
     );
   }
 
-  lockDeletedBefore(transaction: Transaction, cutoff: Date): Promise<PurgedRecord[]> {
+  lockDeleted(transaction: Transaction, scope: PurgeScope): Promise<PurgedRecord[]> {
     return transaction.query(
-      'SELECT id, owner_id AS "ownerId" FROM notes WHERE deleted_at < $1 FOR UPDATE',
-      [cutoff],
+      `SELECT id, owner_id AS "ownerId" FROM notes WHERE ${IS_IN_PURGE_SCOPE} FOR UPDATE`,
+      [scope.deletedBefore, scope.ownerId],
     );
   }
 

@@ -3,6 +3,7 @@ import type { PageQuery } from '../common/pagination.js';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
 import type { Stored } from '../records/merge-fields.js';
+import { IS_IN_PURGE_SCOPE, type PurgeScope } from '../records/purge-scope.js';
 import type { Project } from './projects.dto.js';
 
 const PROJECT_COLUMNS = `
@@ -36,10 +37,10 @@ export class ProjectsRepository {
     );
   }
 
-  lockDeletedBefore(transaction: Transaction, cutoff: Date): Promise<Project[]> {
+  lockDeleted(transaction: Transaction, scope: PurgeScope): Promise<Project[]> {
     return transaction.query(
-      `SELECT ${PROJECT_COLUMNS} FROM projects WHERE deleted_at < $1 FOR UPDATE`,
-      [cutoff],
+      `SELECT ${PROJECT_COLUMNS} FROM projects WHERE ${IS_IN_PURGE_SCOPE} FOR UPDATE`,
+      [scope.deletedBefore, scope.ownerId],
     );
   }
 

@@ -1,19 +1,19 @@
 import { Injectable } from '@nestjs/common';
 import { AccessService } from '../access/access.service.js';
-import { DomainEvents } from '../common/domain-events.js';
+import { DomainEvents, OnDomainEvent } from '../common/domain-events.js';
 import { buildPage, type Page, type PageQuery } from '../common/pagination.js';
 import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
 import { PROJECT_DEFAULTS } from '../domain/project-defaults.js';
-import { OnSchedule } from '../jobs/job.js';
 import { mergeFields, omitFieldStamps, type Stored } from '../records/merge-fields.js';
+import { PurgeRequestedEvent } from '../records/purge-scope.js';
 import {
   buildNewRecordMetadata,
   changesField,
   lockWriteTarget,
   type RecordWrite,
 } from '../records/record-write.js';
-import { getPurgeCutoff, recordPurge } from '../records/tombstones.js';
+import { recordPurge } from '../records/tombstones.js';
 import type { Project, ProjectFields } from './projects.dto.js';
 import { ProjectSavedEvent, ProjectsPurgingEvent } from './projects.events.js';
 import { ProjectsRepository } from './projects.repository.js';
@@ -61,15 +61,13 @@ export class ProjectsService {
     return omitFieldStamps(project);
   }
 
-  @OnSchedule('purge_projects', '20 3 * * *')
-  purgeProjects(): Promise<void> {
-    return this.database.runTransaction(async transaction => {
-      const projects = await this.repository.lockDeletedBefore(transaction, getPurgeCutoff());
-      const projectIds = projects.map(project => project.id);
-      await this.domainEvents.publishEvent(transaction, new ProjectsPurgingEvent(projectIds));
-      await this.repository.deleteByIds(transaction, projectIds);
-      await recordPurge(transaction, 'project', projects);
-    });
+  @OnDomainEvent(PurgeRequestedEvent)
+  async purgeProjects(transaction: Transaction, { scope }: PurgeRequestedEvent): Promise<void> {
+    const projects = await this.repository.lockDeleted(transaction, scope);
+    const projectIds = projects.map(project => project.id);
+    await this.domainEvents.publishEvent(transaction, new ProjectsPurgingEvent(projectIds));
+    await this.repository.deleteByIds(transaction, projectIds);
+    await recordPurge(transaction, 'project', projects);
   }
 
   /** Returns the ids of the project's members. */

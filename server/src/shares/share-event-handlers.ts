@@ -1,5 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { UserSignedInEvent, UserUpdatedEvent } from '../account/account.events.js';
+import {
+  AccountDeletingEvent,
+  UserSignedInEvent,
+  UserUpdatedEvent,
+} from '../account/account.events.js';
 import { OnDomainEvent } from '../common/domain-events.js';
 import type { Transaction } from '../database/transaction.js';
 import { NoteSavedEvent, NotesPurgingEvent } from '../notes/notes.events.js';
@@ -36,6 +40,14 @@ export class ShareEventHandlers {
       for (const share of await this.writer.lockShares(transaction, shares)) {
         await this.writer.deliverShare(transaction, share);
       }
+    }
+  }
+
+  @OnDomainEvent(AccountDeletingEvent)
+  async revokeUserShares(transaction: Transaction, { user }: AccountDeletingEvent): Promise<void> {
+    const shares = await this.repository.findRowsByMember(transaction, user.id);
+    for (const share of await this.writer.lockShares(transaction, shares)) {
+      await this.writer.revokeShare(transaction, share);
     }
   }
 

@@ -80,6 +80,14 @@ export class SharesRepository {
     );
   }
 
+  /** The shares that `userId` has granted or received. */
+  findRowsByMember(database: Queryable, userId: string): Promise<ShareRow[]> {
+    return database.query(
+      `SELECT ${ROW_COLUMNS} FROM shares WHERE owner_id = $1 OR user_id = $1 ORDER BY item_type, item_id`,
+      [userId],
+    );
+  }
+
   insertShare(
     transaction: Transaction,
     { itemType, itemId, email, role }: Invitation,

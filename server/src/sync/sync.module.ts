@@ -51,5 +51,6 @@ import { SyncRepository } from './sync.repository.js';
     ChangeListener,
     SyncRepository,
   ],
+  exports: [RecordLoader, SyncRepository],
 })
 export class SyncModule {}

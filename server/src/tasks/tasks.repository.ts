@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
 import type { Stored } from '../records/merge-fields.js';
+import { IS_IN_PURGE_SCOPE, type PurgeScope } from '../records/purge-scope.js';
 import type { PurgedRecord } from '../records/tombstones.js';
 import type { Task, TaskQuery } from './tasks.dto.js';
 
@@ -126,12 +127,12 @@ export class TasksRepository {
     await transaction.query('DELETE FROM tasks WHERE id = $1', [id]);
   }
 
-  purgeDeletedBefore(transaction: Transaction, cutoff: Date): Promise<PurgedRecord[]> {
+  purgeDeleted(transaction: Transaction, scope: PurgeScope): Promise<PurgedRecord[]> {
     return transaction.query(
       `DELETE FROM tasks
-       WHERE deleted_at < $1 OR parent_task_id = ANY(ARRAY(SELECT id FROM tasks WHERE deleted_at < $1))
+       WHERE ${IS_IN_PURGE_SCOPE} OR parent_task_id = ANY(ARRAY(SELECT id FROM tasks WHERE ${IS_IN_PURGE_SCOPE}))
        RETURNING id, owner_id AS "ownerId"`,
-      [cutoff],
+      [scope.deletedBefore, scope.ownerId],
     );
   }
 

@@ -9,16 +9,16 @@ import type { Transaction } from '../database/transaction.js';
 import { TASK_FIELD_GROUPS } from '../domain/field-groups.js';
 import type { Role } from '../domain/roles.js';
 import { TASK_DEFAULTS } from '../domain/task-defaults.js';
-import { OnSchedule } from '../jobs/job.js';
 import { ProjectsPurgingEvent } from '../projects/projects.events.js';
 import { mergeFields, omitFieldStamps, type Stored } from '../records/merge-fields.js';
+import { PurgeRequestedEvent } from '../records/purge-scope.js';
 import {
   buildNewRecordMetadata,
   changesField,
   lockWriteTarget,
   type RecordWrite,
 } from '../records/record-write.js';
-import { getPurgeCutoff, recordPurge } from '../records/tombstones.js';
+import { recordPurge } from '../records/tombstones.js';
 import { TaskWriter } from './task-writer.js';
 import type { Task, TaskFields, TaskQuery } from './tasks.dto.js';
 import { TasksRepository } from './tasks.repository.js';
@@ -97,15 +97,9 @@ export class TasksService {
     return omitFieldStamps(task);
   }
 
-  @OnSchedule('purge_tasks', '25 3 * * *')
-  purgeTasks(): Promise<void> {
-    return this.database.runTransaction(async transaction =>
-      recordPurge(
-        transaction,
-        'task',
-        await this.repository.purgeDeletedBefore(transaction, getPurgeCutoff()),
-      ),
-    );
+  @OnDomainEvent(PurgeRequestedEvent)
+  async purgeTasks(transaction: Transaction, { scope }: PurgeRequestedEvent): Promise<void> {
+    await recordPurge(transaction, 'task', await this.repository.purgeDeleted(transaction, scope));
   }
 
   @OnDomainEvent(ProjectsPurgingEvent)

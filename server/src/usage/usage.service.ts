@@ -3,11 +3,11 @@ import { AccountRepository } from '../account/account.repository.js';
 import { ApiError } from '../common/api-error.js';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
+import { BYTES_PER_MB } from '../domain/limits.js';
 import { TIER_LIMITS } from '../domain/tiers.js';
 import type { Usage } from './usage.dto.js';
 import { type UsageAmount, type UsageMetric, UsageRepository } from './usage.repository.js';
 
-const BYTES_PER_MB = 1024 * 1024;
 const STORAGE_PERIOD = 'total';
 
 @Injectable()
@@ -84,6 +84,16 @@ export class UsageService {
   async refundQuota(transaction: Transaction, reservation: UsageAmount): Promise<void> {
     await this.repository.subtractAmount(transaction, reservation);
     transaction.recordChange('usage', reservation.userId, [reservation.userId]);
+  }
+
+  /** Counts files that the user did not upload, so it may exceed the tier's limit. */
+  async addStorage(transaction: Transaction, userId: string, byteCount: number): Promise<void> {
+    await this.repository.addWithinLimit(
+      transaction,
+      { userId, metric: 'storageBytes', period: STORAGE_PERIOD, amount: byteCount },
+      Number.MAX_SAFE_INTEGER,
+    );
+    transaction.recordChange('usage', userId, [userId]);
   }
 
   releaseStorage(transaction: Transaction, userId: string, byteCount: number): Promise<void> {
