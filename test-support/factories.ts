@@ -31,6 +31,7 @@ export function buildUser(overrides = {}) {
     aiConsentAt: null,
     tier: 'free',
     tierExpiresAt: null,
+    pausedTiers: [],
     holidayCountry: null,
     workdayStart: '09:00',
     workdayEnd: '18:00',

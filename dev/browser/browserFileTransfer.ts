@@ -7,7 +7,7 @@ export function createBrowserFileTransfer(): FileTransfer {
   return {
     uploadFile: async (url, { uri, name, mime }, options) =>
       postMultipart(url, new File([await readBlob(uri)], name, { type: mime }), options),
-    async downloadFile(url, { headers, signal }) {
+    async downloadFile(url, { headers, signal, onBytesReceived }) {
       const throwTransferError = (): never => {
         throw new ApiError(signal?.aborted ? 'cancelled' : 'network_error');
       };
@@ -15,7 +15,9 @@ export function createBrowserFileTransfer(): FileTransfer {
       if (!response.ok) {
         throw createResponseError(await response.json().catch(() => null));
       }
-      return URL.createObjectURL(await response.blob().catch(throwTransferError));
+      const blob = await response.blob().catch(throwTransferError);
+      onBytesReceived?.(blob.size);
+      return URL.createObjectURL(blob);
     },
   };
 }

@@ -16,6 +16,8 @@ export class FakeFileTransfer implements FileTransfer {
   errorCode?: ErrorCode;
   /** While true, a new upload waits for its `sendResponse`. */
   isPaused = false;
+  /** While true, a new download ends only when it is cancelled. */
+  isDownloadStalled = false;
   uploadResponseBody: unknown = {};
 
   uploadFile(url: string, file: LocalFile, options: UploadOptions): Promise<unknown> {
@@ -32,6 +34,10 @@ export class FakeFileTransfer implements FileTransfer {
 
   async downloadFile(url: string, options: TransferOptions): Promise<string> {
     this.downloads.push({ ...options, url });
+    if (this.isDownloadStalled) {
+      await new Promise(resolve => options.signal?.addEventListener('abort', resolve));
+      throw new ApiError('cancelled');
+    }
     if (this.errorCode) {
       throw new ApiError(this.errorCode);
     }

@@ -5,6 +5,8 @@ export interface TransferOptions {
   signal?: AbortSignal;
   /** `fraction` runs from 0 to 1. */
   onProgress?: (fraction: number) => void;
+  /** The size of a download so far. Unlike `onProgress`, it also works for a response without a length. */
+  onBytesReceived?: (byteCount: number) => void;
 }
 
 export interface UploadOptions extends TransferOptions {

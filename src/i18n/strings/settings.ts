@@ -17,6 +17,36 @@ export const settings = {
       '{{count}} change hasn’t reached the server. Signing out removes it from this phone.',
     signOutMessage_other:
       '{{count}} changes haven’t reached the server. Signing out removes them from this phone.',
+    export: {
+      title: 'Export my data',
+      message:
+        'You get one ZIP file with everything in your workspace, to save or send wherever you like.',
+      records: 'All records',
+      notes: 'Notes',
+      events: 'Events',
+      files: 'Files and audio',
+      start: 'Export',
+      preparing: 'Preparing your archive…',
+      received: '{{size}} downloaded',
+    },
+    deletion: {
+      action: 'Delete account',
+      title: 'Delete your account?',
+      message: 'This closes {{email}} at once. To keep a copy, export your data first.',
+      data: 'Your projects, tasks, notes, events and files are erased.',
+      sharing: 'What you shared, your booking links and your MCP tokens stop working.',
+      google: 'Events in Google Calendar stay there.',
+      plan: 'Any time left on your plan is lost.',
+      acknowledge: 'I understand this can’t be undone',
+      confirm: 'Delete my account',
+    },
+    purge: {
+      action: 'Delete permanently',
+      title: 'Empty Recently deleted?',
+      message:
+        'Everything in Recently deleted is erased, along with files you no longer use. Their storage is freed right away. This can’t be undone.',
+      done: 'Deleted permanently',
+    },
   },
   ru: {
     title: 'Настройки',
@@ -40,6 +70,37 @@ export const settings = {
       'На сервер не попало {{count}} изменений. После выхода эти данные пропадут.',
     signOutMessage_other:
       'На сервер не попало {{count}} изменения. После выхода эти данные пропадут.',
+    export: {
+      title: 'Экспорт данных',
+      message:
+        'Все ваши данные — в одном ZIP-архиве. Его можно сохранить или отправить куда угодно.',
+      records: 'Все данные',
+      notes: 'Заметки',
+      events: 'События',
+      files: 'Файлы и аудио',
+      start: 'Скачать архив',
+      preparing: 'Готовим архив…',
+      received: 'Скачано {{size}}',
+    },
+    deletion: {
+      action: 'Удалить аккаунт',
+      title: 'Удалить аккаунт?',
+      message:
+        'Аккаунт {{email}} закроется сразу. Если нужна копия данных, сначала сделайте экспорт.',
+      data: 'Проекты, задачи, заметки, события и файлы будут стёрты.',
+      sharing: 'Общий доступ, ссылки для записи и токены MCP отключатся.',
+      google: 'События в Google Календаре останутся.',
+      plan: 'Остаток подписки пропадёт.',
+      acknowledge: 'Я понимаю, что это необратимо',
+      confirm: 'Удалить мой аккаунт',
+    },
+    purge: {
+      action: 'Удалить навсегда',
+      title: 'Очистить «Недавно удалённые»?',
+      message:
+        'Всё из этого раздела и файлы, которые больше не используются, будут стёрты. Место освободится сразу. Отменить это нельзя.',
+      done: 'Удалено навсегда',
+    },
   },
   es: {
     title: 'Ajustes',
@@ -61,5 +122,36 @@ export const settings = {
       '{{count}} cambios no han llegado al servidor. Al cerrar sesión se borrarán del teléfono.',
     signOutMessage_other:
       '{{count}} cambios no han llegado al servidor. Al cerrar sesión se borrarán del teléfono.',
+    export: {
+      title: 'Exportar mis datos',
+      message:
+        'Recibirás un archivo ZIP con todos tus datos para guardarlo o enviarlo donde quieras.',
+      records: 'Todos los datos',
+      notes: 'Notas',
+      events: 'Eventos',
+      files: 'Archivos y audio',
+      start: 'Exportar',
+      preparing: 'Preparando el archivo…',
+      received: 'Descargado: {{size}}',
+    },
+    deletion: {
+      action: 'Eliminar cuenta',
+      title: '¿Eliminar tu cuenta?',
+      message:
+        'La cuenta {{email}} se cerrará al momento. Si quieres una copia, exporta antes tus datos.',
+      data: 'Se borrarán tus proyectos, tareas, notas, eventos y archivos.',
+      sharing: 'Lo que compartes, tus enlaces de reserva y tus tokens MCP dejarán de funcionar.',
+      google: 'Los eventos de Google Calendar seguirán allí.',
+      plan: 'Perderás el tiempo que le quede a tu plan.',
+      acknowledge: 'Entiendo que no se puede deshacer',
+      confirm: 'Eliminar mi cuenta',
+    },
+    purge: {
+      action: 'Eliminar para siempre',
+      title: '¿Vaciar «Eliminados»?',
+      message:
+        'Se borrará todo lo que hay en «Eliminados», junto con los archivos que ya no usas. El espacio se libera al momento. No se puede deshacer.',
+      done: 'Eliminado para siempre',
+    },
   },
 };

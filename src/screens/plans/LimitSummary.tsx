@@ -6,6 +6,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useUsage } from '../../hooks/useUsage';
 import { useFormatters } from '../../i18n/LocaleProvider';
+import { getResetDate } from './getResetDate';
 
 export function LimitSummary({ limitName }: { limitName: LimitName }): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +20,6 @@ export function LimitSummary({ limitName }: { limitName: LimitName }): ReactNode
   const title = t(`plans.limitTitles.${limitName}`, {
     limit: isStorage ? formatStorage(limit) : limit.toLocaleString(locale),
   });
-  const resetDate = usage.resetsAt.slice(0, 'YYYY-MM-DD'.length);
 
   return (
     <View style={styles.summary}>
@@ -29,7 +29,7 @@ export function LimitSummary({ limitName }: { limitName: LimitName }): ReactNode
       <Text variant="control" color="secondaryText">
         {isStorage
           ? t('plans.storageMessage')
-          : t('plans.resetMessage', { date: formatDayOfMonth(resetDate) })}
+          : t('plans.resetMessage', { date: formatDayOfMonth(getResetDate(usage)) })}
       </Text>
       <ProgressBar label={title} fraction={usage[limitName] / limit} isDanger />
     </View>

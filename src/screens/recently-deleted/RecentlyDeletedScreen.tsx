@@ -17,6 +17,7 @@ import {
 } from '../../store/deletion';
 import { useClockValue } from '../../utils/useNow';
 import { buildEmptyItem, SyncedList } from '../sync/SyncedList';
+import { PurgeButton } from './PurgeButton';
 
 const TYPE_ICONS: Record<RestorableType, IconName> = {
   project: 'folder-outline',
@@ -42,7 +43,10 @@ export function RecentlyDeletedScreen(): ReactNode {
     message: t('projects.deletedHint'),
   });
   return (
-    <Screen title={t('projects.deleted')}>
+    <Screen
+      title={t('projects.deleted')}
+      footer={items.length > 0 && <PurgeButton label={t('settings.purge.action')} />}
+    >
       <SyncedList items={items.length > 0 ? items : [emptyItem]} />
     </Screen>
   );

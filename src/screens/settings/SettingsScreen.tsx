@@ -1,19 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RowCard } from '../../components/Card';
-import { FormRow } from '../../components/FormRow';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { GoogleCalendarCard } from '../google/GoogleCalendarCard';
+import { AccountCard } from './AccountCard';
 import { AiSettingsCard } from './AiSettingsCard';
 import { CalendarSettingsCard } from './CalendarSettingsCard';
 import { GeneralSettingsCard } from './GeneralSettingsCard';
 import { ProfileCard } from './ProfileCard';
-import { useSignOut } from './useSignOut';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const signOut = useSignOut();
   return (
     <Screen title={t('settings.title')}>
       <ScreenScrollView>
@@ -22,9 +19,7 @@ export function SettingsScreen(): ReactNode {
         <GoogleCalendarCard />
         <CalendarSettingsCard />
         <GeneralSettingsCard />
-        <RowCard>
-          <FormRow icon="logout" label={t('settings.signOut')} onPress={signOut} />
-        </RowCard>
+        <AccountCard />
       </ScreenScrollView>
     </Screen>
   );

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowCard } from '../../components/Card';
+import { FormRow } from '../../components/FormRow';
+import { useOpenSheet } from '../../components/sheet/sheetContexts';
+import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { ExportSheet } from './ExportSheet';
+import { useSignOut } from './useSignOut';
+
+export function AccountCard(): ReactNode {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const signOut = useSignOut();
+  return (
+    <RowCard>
+      <FormRow
+        icon="tray-arrow-down"
+        label={t('settings.export.title')}
+        onPress={() => openSheet(<ExportSheet />)}
+      />
+      <FormRow icon="logout" label={t('settings.signOut')} onPress={signOut} />
+      <FormRow
+        icon="trash-can-outline"
+        label={t('settings.deletion.action')}
+        isDestructive
+        onPress={() => openSheet(<DeleteAccountSheet />)}
+      />
+    </RowCard>
+  );
+}

@@ -1,0 +1,85 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BYTES_PER_MB } from '../../../server/src/domain/limits';
+import { Button } from '../../components/Button';
+import { ErrorText } from '../../components/ErrorText';
+import { FormRow } from '../../components/FormRow';
+import { ProgressBar } from '../../components/ProgressBar';
+import { useCloseSheet } from '../../components/sheet/sheetContexts';
+import { SheetHeader } from '../../components/sheet/SheetHeader';
+import { Text } from '../../components/Text';
+import { useServices } from '../../context/ServicesContext';
+import { useWorkspace } from '../../context/WorkspaceProvider';
+import { toDateString } from '../../domain/dates';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useUsage } from '../../hooks/useUsage';
+import { useFormatters } from '../../i18n/LocaleProvider';
+
+/** The archive is streamed, so its size is estimated as the media plus this allowance for records. */
+const ESTIMATED_RECORDS_MB = 1;
+
+export function ExportSheet(): ReactNode {
+  const { t } = useTranslation();
+  const { formatStorage } = useFormatters();
+  const { shareSheet } = useServices();
+  const { fileClient, syncEngine } = useWorkspace();
+  const closeSheet = useCloseSheet();
+  const storageMb = useUsage()?.storageMb ?? 0;
+  const [receivedMb, setReceivedMb] = useState(0);
+
+  const exportData = useAsyncAction(async signal => {
+    setReceivedMb(0);
+    await syncEngine.flushQueue(signal);
+    const uri = await fileClient.downloadFile('/account/export', {
+      signal,
+      onBytesReceived: byteCount => setReceivedMb(Math.floor(byteCount / BYTES_PER_MB)),
+    });
+    const name = `daykeel-${toDateString(new Date())}.zip`;
+    await shareSheet.shareFile({ uri, name, mime: 'application/zip' });
+    closeSheet();
+  });
+
+  return (
+    <>
+      <SheetHeader title={t('settings.export.title')} />
+      <Text variant="control" color="secondaryText">
+        {t('settings.export.message')}
+      </Text>
+      <View>
+        <FormRow icon="database-outline" label={t('settings.export.records')} value="JSON" />
+        <FormRow icon="note-text-outline" label={t('settings.export.notes')} value="Markdown" />
+        <FormRow icon="calendar-blank-outline" label={t('settings.export.events')} value="ICS" />
+        <FormRow
+          icon="paperclip"
+          label={t('settings.export.files')}
+          value={formatStorage(storageMb)}
+        />
+      </View>
+      <ErrorText message={exportData.errorMessage} />
+      {exportData.isRunning ? (
+        <>
+          <View style={styles.progress}>
+            <Text variant="subtitle" color="secondaryText">
+              {receivedMb > 0
+                ? t('settings.export.received', { size: formatStorage(receivedMb) })
+                : t('settings.export.preparing')}
+            </Text>
+            <ProgressBar
+              label={t('settings.export.title')}
+              fraction={receivedMb / (storageMb + ESTIMATED_RECORDS_MB)}
+            />
+          </View>
+          <Button label={t('common.cancel')} variant="secondary" onPress={exportData.cancel} />
+        </>
+      ) : (
+        <Button
+          label={t(exportData.errorCode ? 'common.retry' : 'settings.export.start')}
+          onPress={() => exportData.run()}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { gap: 8, padding: 4 } });
