@@ -166,7 +166,7 @@ it('purges a recording 30 days after its deletion', async () => {
     [recording.id],
   );
 
-  await server.runScheduledJob('purge_recordings');
+  await server.runScheduledJob('purge_deleted_records');
 
   expect(await recording.user.pullRecord('recording', recording.id)).toBeFalsy();
 });

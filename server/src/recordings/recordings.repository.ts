@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
 import type { Stored } from '../records/merge-fields.js';
+import { IS_IN_PURGE_SCOPE, type PurgeScope } from '../records/purge-scope.js';
 import type { PurgedRecord } from '../records/tombstones.js';
 import type { UsageAmount } from '../usage/usage.repository.js';
 import type { Recording, RecordingQuery } from './recordings.dto.js';
@@ -97,10 +98,10 @@ export class RecordingsRepository {
     );
   }
 
-  purgeDeletedBefore(transaction: Transaction, cutoff: Date): Promise<PurgedRecord[]> {
+  purgeDeleted(transaction: Transaction, scope: PurgeScope): Promise<PurgedRecord[]> {
     return transaction.query(
-      'DELETE FROM recordings WHERE deleted_at < $1 RETURNING id, owner_id AS "ownerId"',
-      [cutoff],
+      `DELETE FROM recordings WHERE ${IS_IN_PURGE_SCOPE} RETURNING id, owner_id AS "ownerId"`,
+      [scope.deletedBefore, scope.ownerId],
     );
   }
 }

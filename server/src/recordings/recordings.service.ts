@@ -7,17 +7,17 @@ import { buildPage, type Page } from '../common/pagination.js';
 import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
 import { RECORDING_DEFAULTS, RECORDING_RESULT_DEFAULTS } from '../domain/recordings.js';
-import { OnSchedule } from '../jobs/job.js';
 import { MediaRepository } from '../media/media.repository.js';
 import { MediaService } from '../media/media.service.js';
 import { ProjectsPurgingEvent } from '../projects/projects.events.js';
 import { mergeFields } from '../records/merge-fields.js';
+import { PurgeRequestedEvent } from '../records/purge-scope.js';
 import {
   buildNewRecordMetadata,
   lockWriteTarget,
   type RecordWrite,
 } from '../records/record-write.js';
-import { getPurgeCutoff, recordPurge } from '../records/tombstones.js';
+import { recordPurge } from '../records/tombstones.js';
 import { ProcessingScheduler } from './processing-scheduler.js';
 import { listMediaIds, RecordingWriter } from './recording-writer.js';
 import type { Recording, RecordingFields, RecordingQuery } from './recordings.dto.js';
@@ -70,14 +70,12 @@ export class RecordingsService {
     return this.writer.saveRecording(transaction, { ...recording, state }, storedRecording);
   }
 
-  @OnSchedule('purge_recordings', '40 3 * * *')
-  purgeRecordings(): Promise<void> {
-    return this.database.runTransaction(async transaction => {
-      const recordings = await this.repository.purgeDeletedBefore(transaction, getPurgeCutoff());
-      const recordingIds = recordings.map(recording => recording.id);
-      await this.mediaService.releaseReferences(transaction, 'recording', recordingIds);
-      await recordPurge(transaction, 'recording', recordings);
-    });
+  @OnDomainEvent(PurgeRequestedEvent)
+  async purgeRecordings(transaction: Transaction, { scope }: PurgeRequestedEvent): Promise<void> {
+    const recordings = await this.repository.purgeDeleted(transaction, scope);
+    const recordingIds = recordings.map(recording => recording.id);
+    await this.mediaService.releaseReferences(transaction, 'recording', recordingIds);
+    await recordPurge(transaction, 'recording', recordings);
   }
 
   @OnDomainEvent(ProjectsPurgingEvent)

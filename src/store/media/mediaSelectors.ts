@@ -1,10 +1,9 @@
+import { BYTES_PER_MB } from '../../../server/src/domain/limits';
 import type { ErrorCode } from '../../api/ApiError';
 import { hasAudio } from '../../domain/recordings';
 import { selectUsage } from '../account';
 import { type LocalValue, selectLocalValue } from '../localValues';
 import type { WorkspaceState } from '../workspaceStore';
-
-const BYTES_PER_MB = 1024 * 1024;
 
 /** A file in the app's storage whose content the server does not have yet. */
 export interface PendingUpload {
