@@ -49,12 +49,13 @@ test('MCP tokens', async ({ device, createAccount, t, translateText, saveScreens
 });
 
 test('MCP tokens that do not load', async ({ page, device, createAccount, t, saveScreenshot }) => {
-  const failure = Promise.withResolvers();
-  await page.route('**/mcp/tokens', route => failure.promise.then(() => route.abort()));
+  let failRequests;
+  const failure = new Promise(resolve => (failRequests = resolve));
+  await page.route('**/mcp/tokens', route => failure.then(() => route.abort()));
   await openTokens(device, await createAccount(), t);
   await saveScreenshot('mcp-loading');
 
-  failure.resolve();
+  failRequests();
   await device.getButton(t('common.retry')).waitFor();
   await saveScreenshot('mcp-error');
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ErrorText } from '../../components/ErrorText';
 import { FormRowLayout } from '../../components/FormRow';
 import { IconButton } from '../../components/IconButton';
@@ -76,13 +76,16 @@ export function TokenRow({ token, isDisabled, onRevoked }: TokenRowProps): React
           />
         )}
       </FormRowLayout>
-      <ErrorText
-        message={
-          revocation.errorMessage && t('mcp.revokeFailed', { reason: revocation.errorMessage })
-        }
-      />
+      {revocation.errorMessage !== null && (
+        <View style={styles.error}>
+          <ErrorText message={t('mcp.revokeFailed', { reason: revocation.errorMessage })} />
+        </View>
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ spinner: { width: SIZES.touchTarget } });
+const styles = StyleSheet.create({
+  spinner: { width: SIZES.touchTarget },
+  error: { paddingBottom: 14 },
+});
