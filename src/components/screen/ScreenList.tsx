@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { FlatList, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { FlatList, RefreshControl, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { GUTTERS } from '../../theme/tokens';
 import { SectionHeader, type SectionHeaderProps } from '../SectionHeader';
 import { useContentInsets } from './screenInsets';
@@ -61,9 +61,16 @@ export function ScreenList({
       windowSize={MOUNTED_WINDOW_SIZE}
       removeClippedSubviews={false}
       contentContainerStyle={{ paddingTop: top, paddingBottom: bottom }}
-      onRefresh={onRefresh && refreshList}
-      refreshing={isRefreshing}
-      progressViewOffset={top}
+      // FlatList ignores its own onRefresh prop when renderScrollComponent is set.
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refreshList}
+            progressViewOffset={top}
+          />
+        )
+      }
     />
   );
 }
