@@ -18,6 +18,7 @@ import { BrowserVideoView } from './BrowserVideoView';
 export function createBrowserServices(apiUrl: string): Services {
   return {
     defaultServerUrl: apiUrl,
+    linkPrefixes: [],
     storage: browserStorage,
     secureStorage: browserSecureStorage,
     connectivity: browserConnectivity,

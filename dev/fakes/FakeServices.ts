@@ -21,6 +21,7 @@ import { FakeVideoView } from './FakeVideoView';
 /** One simulated device. Reusing an instance simulates a restart of the app. */
 export class FakeServices implements Services {
   readonly defaultServerUrl = FAKE_SERVER_URL;
+  readonly linkPrefixes: string[] = [];
   readonly storage = new FakeStorage();
   readonly secureStorage = new FakeSecureStorage();
   readonly connectivity = new FakeConnectivity();

@@ -21,6 +21,8 @@ import type { VideoViewProps } from './VideoView';
 export interface Services {
   /** Empty if the user must enter one. */
   defaultServerUrl: string;
+  /** The URL prefixes that the system opens with this app. Empty disables deep links. */
+  linkPrefixes: string[];
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
   connectivity: Connectivity;

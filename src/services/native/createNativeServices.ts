@@ -27,6 +27,7 @@ export function createNativeServices(): Services {
   const storage = createAsyncStorage('daykeel');
   return {
     defaultServerUrl: __DEV__ ? DEVELOPMENT_SERVER_URL : releaseServerUrl,
+    linkPrefixes: ['daykeel://'],
     storage,
     secureStorage: createNativeSecureStorage(storage),
     connectivity: createNativeConnectivity(),
