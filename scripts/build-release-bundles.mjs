@@ -1,7 +1,8 @@
-// Builds the iOS and Android release bundles and compiles them to Hermes bytecode. Needs no SDK.
+// Builds both release bundles, checks their sources and compiles them to Hermes bytecode. Needs no SDK.
 import { execFileSync } from 'node:child_process';
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { assertReleaseSources } from './assert-release-sources.cjs';
 
 const HERMESC_PATHS = {
   darwin: 'osx-bin/hermesc',
@@ -28,6 +29,10 @@ for (const platform of ['ios', 'android']) {
     ],
     { stdio: ['ignore', 'ignore', 'inherit'] },
   );
+  // Metro writes an index map, with one section per module.
+  const { sections } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const sources = sections.flatMap(section => section.map.sources);
+  assertReleaseSources(sources, process.cwd());
   execFileSync(hermescPath, ['-emit-binary', '-O', '-w', `-out=${bundlePath}.hbc`, bundlePath], {
     stdio: 'inherit',
   });
