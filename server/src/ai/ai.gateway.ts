@@ -3,9 +3,9 @@ import { ApiError } from '../common/api-error.js';
 import { CONFIG, type Config } from '../config/config.js';
 import { Database } from '../database/database.js';
 import { AI_REQUEST_TIMEOUT_MS } from '../domain/limits.js';
+import { PendingAiRequestsService } from '../usage/pending-ai-requests.service.js';
 import type { ChargeKey } from '../usage/transcription-charges.repository.js';
 import { TranscriptionChargesService } from '../usage/transcription-charges.service.js';
-import { UsageService } from '../usage/usage.service.js';
 import { AiConsentService, type ConsentScope, hasConsent } from './ai-consent.service.js';
 import type { AiUseCase, OptionalContext } from './ai-use-case.js';
 import { buildPrompt, type Prompt } from './build-prompt.js';
@@ -47,7 +47,7 @@ export class AiGateway {
     @Inject(CONFIG) private readonly config: Config,
     private readonly database: Database,
     private readonly consentService: AiConsentService,
-    private readonly usageService: UsageService,
+    private readonly pendingRequestsService: PendingAiRequestsService,
     private readonly chargesService: TranscriptionChargesService,
     private readonly chatAdapter: ChatAdapter,
     private readonly embeddingAdapter: EmbeddingAdapter,
@@ -59,17 +59,9 @@ export class AiGateway {
     request: AiRequest<Input, Result>,
   ): Promise<Result> {
     await this.consentService.requireConsent(this.database, request);
-    const reservation = await this.database.runTransaction(transaction =>
-      this.usageService.reserveQuota(transaction, request.userId, 'aiRequests', 1),
+    return this.pendingRequestsService.runCharged(request.userId, () =>
+      this.generatePrepaidResult(request),
     );
-    try {
-      return await this.generatePrepaidResult(request);
-    } catch (error) {
-      await this.database.runTransaction(transaction =>
-        this.usageService.refundQuota(transaction, reservation),
-      );
-      throw error;
-    }
   }
 
   /** Runs one step of a job that reserved its quota when it started. Invalid output is retried once. */

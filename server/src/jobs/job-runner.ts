@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
 import { DiscoveryService } from '@nestjs/core';
 import {
@@ -8,29 +9,40 @@ import {
   type RunnerOptions,
   runOnce,
   type TaskList,
+  type WorkerEvents,
 } from 'graphile-worker';
 import { type DecoratedMethod, findDecoratedMethods } from '../common/find-decorated-methods.js';
 import { Database } from '../database/database.js';
 import { JOB_HANDLER, type JobContext, type JobHandlerMetadata } from './job.js';
+import { WorkerHeartbeatsService } from './worker-heartbeats.service.js';
 
 const JOB_CONCURRENCY = 6;
+const RESTART_DELAY_MS = 2000;
 
 @Injectable()
 export class JobRunner implements OnModuleDestroy {
   private readonly logger = new Logger(JobRunner.name);
   private runner?: Runner;
+  private restartTimer?: NodeJS.Timeout;
 
   constructor(
     private readonly database: Database,
     private readonly discovery: DiscoveryService,
+    private readonly heartbeatsService: WorkerHeartbeatsService,
   ) {}
 
   async startProcessing(): Promise<void> {
     const cronItems = this.findHandlers().flatMap(({ metadata }) =>
       metadata.cronExpression ? [{ task: metadata.name, match: metadata.cronExpression }] : [],
     );
+    const events: WorkerEvents = new EventEmitter();
+    events.once('pool:create', ({ workerPool }) =>
+      this.heartbeatsService.startHeartbeats(workerPool.id),
+    );
+    events.once('pool:fatalError', ({ error }) => this.restartProcessing(error));
     this.runner = await run({
       ...this.buildOptions(),
+      events,
       concurrency: JOB_CONCURRENCY,
       parsedCronItems: parseCronItems(cronItems),
       // stop() awaits only batched releases. Otherwise the pool closes first, and the job stays locked.
@@ -48,7 +60,22 @@ export class JobRunner implements OnModuleDestroy {
   }
 
   async onModuleDestroy(): Promise<void> {
+    clearTimeout(this.restartTimer);
     await this.runner?.stop();
+    this.heartbeatsService.stopHeartbeats();
+  }
+
+  /** A runner that fails to save a job's outcome takes no more jobs. Without heartbeats, its locks are released. */
+  private restartProcessing(cause: unknown): void {
+    this.logger.error(`Job processing restarts in ${RESTART_DELAY_MS} ms: ${String(cause)}`);
+    this.heartbeatsService.stopHeartbeats();
+    // This ends the runner's cron schedule, but never settles after a fatal error.
+    void this.runner?.stop();
+    this.runner = undefined;
+    this.restartTimer = setTimeout(
+      () => this.startProcessing().catch(error => this.restartProcessing(error)),
+      RESTART_DELAY_MS,
+    );
   }
 
   /** Ignores jobs that another worker locked before `startedAt`, and the jobs queued behind them. */
@@ -72,9 +99,12 @@ export class JobRunner implements OnModuleDestroy {
     const taskList: TaskList = {};
     for (const handler of this.findHandlers()) {
       taskList[handler.metadata.name] = (payload, { job, abortSignal }) => {
+        // An interrupted last attempt is repeated. If that is interrupted too, the job may be what
+        // kills its workers, so the handler only gets to record the failure.
+        const isCrashLoop = job.attempts > handler.metadata.maxAttempts + 1;
         const context: JobContext = {
           isLastAttempt: job.attempts >= job.max_attempts,
-          signal: abortSignal,
+          signal: isCrashLoop ? AbortSignal.abort() : abortSignal,
         };
         return handler.invoke(payload, context);
       };

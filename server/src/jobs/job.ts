@@ -3,15 +3,19 @@ import type { Queryable } from '../database/queryable.js';
 
 export const JOB_HANDLER = Symbol('JOB_HANDLER');
 
+/** The default of graphile-worker. */
+const DEFAULT_MAX_ATTEMPTS = 25;
+
 export interface JobHandlerMetadata {
   name: string;
+  maxAttempts: number;
   cronExpression?: string;
 }
 
 /** The second parameter of a job handler. */
 export interface JobContext {
   isLastAttempt: boolean;
-  /** Fires when the worker shuts down. */
+  /** Fires when the worker shuts down. It starts aborted for a job whose workers keep dying. */
   signal: AbortSignal;
 }
 
@@ -27,7 +31,7 @@ export interface EnqueueOptions {
 export class Job<Payload extends object> {
   constructor(
     readonly name: string,
-    private readonly maxAttempts = 25,
+    readonly maxAttempts = DEFAULT_MAX_ATTEMPTS,
   ) {}
 
   /** Pass the transaction whose writes the job depends on, so that both commit or neither does. */
@@ -51,9 +55,9 @@ export class Job<Payload extends object> {
 }
 
 /** Marks a provider method `(payload, context) => Promise<void>` as the handler of `job`. */
-export const OnJob = (job: { name: string }): MethodDecorator =>
-  SetMetadata(JOB_HANDLER, { name: job.name });
+export const OnJob = ({ name, maxAttempts }: JobHandlerMetadata): MethodDecorator =>
+  SetMetadata(JOB_HANDLER, { name, maxAttempts });
 
 /** Runs a provider method on one worker at the UTC times of `cronExpression`. */
 export const OnSchedule = (name: string, cronExpression: string): MethodDecorator =>
-  SetMetadata(JOB_HANDLER, { name, cronExpression });
+  SetMetadata(JOB_HANDLER, { name, maxAttempts: DEFAULT_MAX_ATTEMPTS, cronExpression });

@@ -1,6 +1,11 @@
 import { Module } from '@nestjs/common';
 import { DiscoveryModule } from '@nestjs/core';
 import { JobRunner } from './job-runner.js';
+import { WorkerHeartbeatsRepository } from './worker-heartbeats.repository.js';
+import { WorkerHeartbeatsService } from './worker-heartbeats.service.js';
 
-@Module({ imports: [DiscoveryModule], providers: [JobRunner] })
+@Module({
+  imports: [DiscoveryModule],
+  providers: [JobRunner, WorkerHeartbeatsService, WorkerHeartbeatsRepository],
+})
 export class JobsModule {}

@@ -1,5 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AccountModule } from '../account/account.module.js';
+import { PendingAiRequestsRepository } from './pending-ai-requests.repository.js';
+import { PendingAiRequestsService } from './pending-ai-requests.service.js';
 import { TranscriptionChargesRepository } from './transcription-charges.repository.js';
 import { TranscriptionChargesService } from './transcription-charges.service.js';
 import { UsageController } from './usage.controller.js';
@@ -12,9 +14,11 @@ import { UsageService } from './usage.service.js';
   providers: [
     UsageService,
     UsageRepository,
+    PendingAiRequestsService,
+    PendingAiRequestsRepository,
     TranscriptionChargesService,
     TranscriptionChargesRepository,
   ],
-  exports: [UsageService, TranscriptionChargesService],
+  exports: [UsageService, PendingAiRequestsService, TranscriptionChargesService],
 })
 export class UsageModule {}
