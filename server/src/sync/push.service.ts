@@ -1,4 +1,5 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, Logger } from '@nestjs/common';
+import pg from 'pg';
 import { ApiError, createValidationError } from '../common/api-error.js';
 import { idSchema } from '../common/schemas.js';
 import { Database } from '../database/database.js';
@@ -16,8 +17,13 @@ import { SyncRepository } from './sync.repository.js';
 
 type ReceivedMutation = PushRequest['mutations'][number];
 
+/** SQLSTATEs that every retry would repeat: a data exception, NOT NULL, CHECK and a size limit. */
+const REFUSED_VALUE_CODE_PATTERN = /^(22...|23502|23514|54000)$/;
+
 @Injectable()
 export class PushService {
+  private readonly logger = new Logger(PushService.name);
+
   constructor(
     private readonly database: Database,
     private readonly repository: SyncRepository,
@@ -78,6 +84,11 @@ export class PushService {
     } catch (error) {
       if (error instanceof ApiError && error.status < 500) {
         return error;
+      }
+      if (error instanceof pg.DatabaseError && REFUSED_VALUE_CODE_PATTERN.test(error.code ?? '')) {
+        const detail = `The database refused a value of ${mutation.entityType} with code ${error.code}`;
+        this.logger.warn(detail);
+        return new ApiError('internal_error', detail);
       }
       throw error;
     }
