@@ -83,6 +83,18 @@ describe('push', () => {
 
     expect(listPushedBatches()[0][0].updatedAt).toBe('2027-01-10T12:00:00.001Z');
   });
+
+  it('stamps an edit later than a change that was pulled while an older edit was queued', async () => {
+    api.scriptReply('POST /sync', () => buildProblemResponse(500, 'internal_error'));
+    updateTask(device.store, task.id, { priority: 3 });
+    api.setRecord('task', { ...task, title: 'Pulled', updatedAt: '2027-01-20T12:00:00.000Z' });
+    await runSync();
+
+    updateTask(device.store, task.id, { title: 'Renamed' });
+    await runSync(30_000);
+
+    expect(listPushedBatches().at(-1)[1].updatedAt).toBe('2027-01-20T12:00:00.001Z');
+  });
 });
 
 describe('failure', () => {

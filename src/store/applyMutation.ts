@@ -22,13 +22,15 @@ export function applyMutation(
     id: entityId,
     ownerId: userId,
     createdAt: updatedAt,
+    updatedAt,
     deletedAt: null,
   };
   draft.setRecord(entityType, entityId, {
     ...baseRecord,
     ...localFields,
     ...fields,
-    updatedAt,
+    // The next edit is stamped after this, so an older queued mutation must not lower it.
+    updatedAt: updatedAt > baseRecord.updatedAt ? updatedAt : baseRecord.updatedAt,
   } as EntityRecord);
   if (entityType === 'task') {
     applyTaskEffects(draft, entityId, previousTask);
