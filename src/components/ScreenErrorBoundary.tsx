@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type PropsWithChildren, type ReactNode, use } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +12,11 @@ export function ScreenErrorBoundary({ children }: PropsWithChildren): ReactNode 
 
 function ErrorFallback({ resetErrorBoundary }: FallbackProps): ReactNode {
   const { t } = useTranslation();
+  // The outermost boundary has no navigator around it.
+  const navigation = use(NavigationContext);
+  const backActions = navigation?.canGoBack()
+    ? [{ label: t('common.back'), onPress: navigation.goBack }]
+    : [];
   return (
     <View style={useStyles().screen}>
       <EmptyState
@@ -18,7 +24,7 @@ function ErrorFallback({ resetErrorBoundary }: FallbackProps): ReactNode {
         icon="alert-circle-outline"
         title={t('common.crashTitle')}
         message={t('common.crashMessage')}
-        actions={[{ label: t('common.retry'), onPress: resetErrorBoundary }]}
+        actions={[{ label: t('common.retry'), onPress: resetErrorBoundary }, ...backActions]}
       />
     </View>
   );
