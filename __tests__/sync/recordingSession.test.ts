@@ -1,4 +1,3 @@
-import { AppState } from 'react-native';
 import { selectRecordings } from '../../src/store/recordings/recordingSelectors';
 import { openTestWorkspace, runSync } from '../../test-support/openTestWorkspace';
 import { createRecordingsApi } from '../../test-support/recordingFactories';
@@ -9,7 +8,6 @@ const SPEECH_LEVEL = 0.8;
 
 let api, device, session, audioRecorder;
 beforeEach(async () => {
-  AppState.currentState = 'active';
   api = createRecordingsApi();
   device = await openTestWorkspace(api);
   session = device.recordingSession;
@@ -97,13 +95,13 @@ it.each([
 describe('in the background', () => {
   beforeEach(async () => {
     await startRecording();
-    AppState.currentState = 'background';
+    audioRecorder.isAppInBackground = true;
   });
 
   it('keeps the segment open until the app returns', async () => {
     await recordMinutes(11);
 
-    AppState.currentState = 'active';
+    audioRecorder.isAppInBackground = false;
     await recordMinutes(1);
 
     expect(listDurationsSec()).toEqual([720]);

@@ -61,7 +61,7 @@ async function startSegment({ onProgress, onInterrupt }: SegmentListener): Promi
 
 export function createBrowserAudioRecorder(): AudioRecorder {
   return {
-    canStartInBackground: true,
+    canStartSegment: () => true,
     requestPermission: () =>
       openMicrophone()
         .then(closeMicrophone)

@@ -7,12 +7,17 @@ import {
 
 export class FakeAudioRecorder implements AudioRecorder {
   canStartInBackground = false;
+  isAppInBackground = false;
   isPermissionGranted = true;
   /** While true, `startSegment` rejects, as it does during a phone call. */
   isMicrophoneBusy = false;
   isBackgroundRecordingEnabled = false;
   openSettingsCount = 0;
   activeSegment: { listener: SegmentListener; durationSec: number } | null = null;
+
+  canStartSegment(): boolean {
+    return this.canStartInBackground || !this.isAppInBackground;
+  }
 
   async requestPermission(): Promise<boolean> {
     return this.isPermissionGranted;

@@ -29,8 +29,8 @@ export interface RecordingNotification {
 }
 
 export interface AudioRecorder {
-  /** Whether `startSegment` works while the app is in the background. */
-  readonly canStartInBackground: boolean;
+  /** False while the app is in the background on a system that refuses `startSegment` there. */
+  canStartSegment: () => boolean;
   /** Asks for the microphone unless the user has already decided, and returns whether it is granted. */
   requestPermission: () => Promise<boolean>;
   openSettings: () => Promise<void>;

@@ -1,4 +1,3 @@
-import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { MAX_AUDIO_SEGMENT_COUNT } from '../../server/src/domain/recordings';
 import type { RecordingOptions } from '../domain/recordings';
@@ -166,10 +165,9 @@ export class RecordingSession {
   private handleProgress(segmentDurationSec: number, inputLevel: number): void {
     const elapsedSec = this.closedDurationSec + segmentDurationSec;
     this.stateStore.setState({ elapsedSec: Math.floor(elapsedSec), inputLevel });
-    const canRestart = this.recorder.canStartInBackground || AppState.currentState === 'active';
     const extensionSec = inputLevel < MIN_SPEECH_LEVEL ? 0 : MAX_SEGMENT_EXTENSION_SEC;
     const isSegmentFull = segmentDurationSec >= SEGMENT_DURATION_SEC + extensionSec;
-    if ((isSegmentFull && canRestart) || elapsedSec >= MAX_DURATION_SEC) {
+    if ((isSegmentFull && this.recorder.canStartSegment()) || elapsedSec >= MAX_DURATION_SEC) {
       this.rotateSegment(this.segment);
     }
   }

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import notifee, { AndroidForegroundServiceType, AndroidImportance } from 'react-native-notify-kit';
 import { openSettings, PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import type { AudioRecorder, RecordingNotification } from '../AudioRecorder';
@@ -46,7 +46,7 @@ export function createNativeAudioRecorder(): AudioRecorder {
   };
 
   return {
-    canStartInBackground: IS_ANDROID,
+    canStartSegment: () => IS_ANDROID || AppState.currentState === 'active',
     requestPermission: async () => (await request(MICROPHONE_PERMISSION)) === RESULTS.GRANTED,
     openSettings: () => openSettings('application'),
     enableBackgroundRecording: startForegroundService,
