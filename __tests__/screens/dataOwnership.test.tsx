@@ -96,6 +96,18 @@ describe('account deletion', () => {
     expect(await listWorkspaceKeys(services)).toEqual([]);
   });
 
+  it('clears the data when another device has deleted the account', async () => {
+    const { api, services } = await renderApp();
+    api.scriptReply('GET /sync', () =>
+      buildProblemResponse(401, 'unauthorized', { isAccountDeleted: true }),
+    );
+
+    api.setRecord('user', api.user);
+    await advanceTime();
+
+    expect(await listWorkspaceKeys(services)).toEqual([]);
+  });
+
   it('keeps the data when the request fails', async () => {
     const { api, services } = await openSettingsRow('Delete account');
     api.scriptReply('DELETE /account', () =>

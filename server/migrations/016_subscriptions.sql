@@ -2,6 +2,12 @@
 ALTER TABLE users ADD COLUMN deleted_at timestamptz;
 CREATE INDEX ON users (tier_expires_at) WHERE tier_expires_at IS NOT NULL;
 
+-- Tells a device that was offline during the deletion to erase its data. A row names no user.
+CREATE TABLE deleted_account_sessions (
+  token_hash bytea PRIMARY KEY,
+  created_at timestamptz NOT NULL DEFAULT now()
+);
+
 CREATE TABLE subscription_codes (
   code_hash bytea PRIMARY KEY,
   tier text NOT NULL CHECK (tier IN ('starter', 'pro', 'max')),

@@ -41,6 +41,7 @@ it('reaches every table with user data through a cascade from users', async () =
   );
 
   expect(unreachedTables.map(table => table.name)).toEqual([
+    'deleted_account_sessions', // Hashes of random tokens
     'rate_limits', // Hashed keys that expire within a day
     'schema_migrations',
     'sign_in_codes', // Deleted by address

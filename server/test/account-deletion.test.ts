@@ -27,13 +27,30 @@ async function createSharedProject(owner, invitee) {
   return project;
 }
 
+it('does not report a signed-out session as a deleted account', async () => {
+  await user.http.post('/auth/sign-out');
+
+  expect((await user.http.get('/tasks')).body.isAccountDeleted).toBe(false);
+});
+
 describe('before the job runs', () => {
   it('ends the session of another device', async () => {
     const secondDevice = await server.createUser({ email: user.email });
 
     await deleteAccount();
 
-    expect((await secondDevice.http.get('/tasks')).status).toBe(401);
+    expect((await secondDevice.http.get('/tasks')).body).toMatchObject({
+      status: 401,
+      isAccountDeleted: true,
+    });
+  });
+
+  it('refuses an MCP token', async () => {
+    const { body } = await user.http.post('/mcp/tokens').send({ label: 'Editor' }).expect(201);
+
+    await deleteAccount();
+
+    expect((await server.http.post('/mcp').auth(body.token, { type: 'bearer' })).status).toBe(401);
   });
 
   it('closes booking links and booking pages', async () => {

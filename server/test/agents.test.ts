@@ -77,7 +77,7 @@ describe('purging', () => {
     await user.updateRecord('/agents', agent.id, EXPIRED_DELETION);
     const { cursor } = await user.pullChanges();
 
-    await server.runScheduledJob('purge_agents');
+    await server.runScheduledJob('purge_deleted_records');
 
     const { changes } = await user.pullChanges({ since: cursor });
     expect(
@@ -95,8 +95,7 @@ describe('purging', () => {
     const { taskId } = await agent.runTask();
     await user.updateRecord('/tasks', taskId, EXPIRED_DELETION);
 
-    await server.runScheduledJob('purge_tasks');
-    await server.runScheduledJob('purge_agents');
+    await server.runScheduledJob('purge_deleted_records');
 
     expect(await pullRecords(user, 'agentRun')).toMatchObject([{ id: keptRun.id }]);
   });

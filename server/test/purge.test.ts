@@ -24,6 +24,8 @@ it.each([
   ['event', '/events'],
   ['knowledgeBase', '/knowledge-bases'],
   ['bookingLink', '/booking-links'],
+  ['recording', '/recordings'],
+  ['agent', '/agents'],
 ])('purges a deleted %s at once', async (entityType, collectionPath) => {
   const { id } = await user.createRecord(collectionPath);
   await user.deleteRecord(collectionPath, id);

@@ -17,7 +17,7 @@ interface RequestOptions {
 
 interface Credentials {
   token: string;
-  onUnauthorized: () => void;
+  onUnauthorized: (error: ApiError) => void;
 }
 
 export class ApiClient {
@@ -41,7 +41,7 @@ export class ApiClient {
     }
     const apiError = createResponseError(error);
     if (apiError.code === 'unauthorized') {
-      this.credentials?.onUnauthorized();
+      this.credentials?.onUnauthorized(apiError);
     }
     throw apiError;
   }

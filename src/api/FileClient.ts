@@ -1,6 +1,6 @@
 import type { LocalFile } from '../services/FileStore';
 import type { FileTransfer, TransferOptions, UploadOptions } from '../services/FileTransfer';
-import { getErrorCode } from './ApiError';
+import { ApiError } from './ApiError';
 import type { Session } from './types';
 
 /** ApiClient's counterpart for routes that take or return a file. `path` may include a query. */
@@ -8,7 +8,7 @@ export class FileClient {
   constructor(
     private readonly fileTransfer: FileTransfer,
     private readonly session: Session,
-    private readonly onUnauthorized: () => void,
+    private readonly onUnauthorized: (error: ApiError) => void,
   ) {}
 
   getUrl(path: string): string {
@@ -39,8 +39,8 @@ export class FileClient {
     try {
       return await runTransfer({ Authorization: `Bearer ${this.session.token}` });
     } catch (error) {
-      if (getErrorCode(error) === 'unauthorized') {
-        this.onUnauthorized();
+      if (error instanceof ApiError && error.code === 'unauthorized') {
+        this.onUnauthorized(error);
       }
       throw error;
     }

@@ -1,4 +1,5 @@
 import { ApiClient } from '../api/ApiClient';
+import type { ApiError } from '../api/ApiError';
 import { FileClient } from '../api/FileClient';
 import type { Session } from '../api/types';
 import type { Services } from '../services/Services';
@@ -52,9 +53,15 @@ export async function openWorkspace(
     records: applyPendingMutations(draft.tables, persistedState.pendingMutations, user.id),
   });
 
-  const api = new ApiClient(serverUrl, { token, onUnauthorized });
+  const handleUnauthorized = (error: ApiError): void => {
+    if (error.problem?.isAccountDeleted) {
+      eraseData();
+    }
+    onUnauthorized();
+  };
+  const api = new ApiClient(serverUrl, { token, onUnauthorized: handleUnauthorized });
   const syncEngine = new SyncEngine(store, api, services.connectivity);
-  const fileClient = new FileClient(services.fileTransfer, session, onUnauthorized);
+  const fileClient = new FileClient(services.fileTransfer, session, handleUnauthorized);
   const mediaFiles = new MediaFiles(store, api, fileClient, services.fileStore);
   const uploadQueue = new UploadQueue(store, fileClient, mediaFiles);
   const recordingSession = new RecordingSession(store, uploadQueue, services.audioRecorder);

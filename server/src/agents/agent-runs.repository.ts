@@ -103,13 +103,17 @@ export class AgentRunsRepository {
     );
   }
 
-  /** Deletes the runs of `purgedAgentIds`, and those whose task no longer exists. */
-  purgeOrphans(transaction: Transaction, purgedAgentIds: string[]): Promise<PurgedRecord[]> {
+  purgeByAgentIds(transaction: Transaction, agentIds: string[]): Promise<PurgedRecord[]> {
     return transaction.query(
-      `DELETE FROM agent_runs
-       WHERE agent_id = ANY($1) OR NOT EXISTS (SELECT FROM tasks WHERE tasks.id = task_id)
-       RETURNING id, owner_id AS "ownerId"`,
-      [purgedAgentIds],
+      'DELETE FROM agent_runs WHERE agent_id = ANY($1) RETURNING id, owner_id AS "ownerId"',
+      [agentIds],
+    );
+  }
+
+  purgeByTaskIds(transaction: Transaction, taskIds: string[]): Promise<PurgedRecord[]> {
+    return transaction.query(
+      'DELETE FROM agent_runs WHERE task_id = ANY($1) RETURNING id, owner_id AS "ownerId"',
+      [taskIds],
     );
   }
 }

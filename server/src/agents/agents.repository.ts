@@ -3,6 +3,7 @@ import type { PageQuery } from '../common/pagination.js';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
 import type { Stored } from '../records/merge-fields.js';
+import { IS_IN_PURGE_SCOPE, type PurgeScope } from '../records/purge-scope.js';
 import type { Task } from '../tasks/tasks.dto.js';
 import type { Agent } from './agents.dto.js';
 
@@ -39,10 +40,10 @@ export class AgentsRepository {
     );
   }
 
-  lockDeletedBefore(transaction: Transaction, cutoff: Date): Promise<Agent[]> {
+  lockDeleted(transaction: Transaction, scope: PurgeScope): Promise<Agent[]> {
     return transaction.query(
-      `SELECT ${AGENT_COLUMNS} FROM agents WHERE deleted_at < $1 FOR UPDATE`,
-      [cutoff],
+      `SELECT ${AGENT_COLUMNS} FROM agents WHERE ${IS_IN_PURGE_SCOPE} FOR UPDATE`,
+      [scope.deletedBefore, scope.ownerId],
     );
   }
 

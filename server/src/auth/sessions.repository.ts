@@ -29,11 +29,26 @@ export class SessionsRepository {
     await database.query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
   }
 
-  async deleteUserSessions(database: Queryable, userId: string): Promise<void> {
-    await database.query('DELETE FROM sessions WHERE user_id = $1', [userId]);
+  async markAccountDeleted(database: Queryable, userId: string): Promise<void> {
+    await database.query(
+      `WITH deleted AS (DELETE FROM sessions WHERE user_id = $1 RETURNING token_hash)
+       INSERT INTO deleted_account_sessions (token_hash) SELECT token_hash FROM deleted`,
+      [userId],
+    );
+  }
+
+  async isAccountDeleted(database: Queryable, tokenHash: Buffer): Promise<boolean> {
+    const rows = await database.query(
+      'SELECT 1 FROM deleted_account_sessions WHERE token_hash = $1',
+      [tokenHash],
+    );
+    return rows.length > 0;
   }
 
   async deleteExpiredSessions(database: Queryable): Promise<void> {
     await database.query(`DELETE FROM sessions WHERE NOT ${IS_SESSION_ACTIVE}`);
+    await database.query(
+      `DELETE FROM deleted_account_sessions WHERE created_at < now() - interval '365 days'`,
+    );
   }
 }

@@ -33,7 +33,9 @@ export class SessionsService {
   async authenticateToken(token: string): Promise<string> {
     const userId = await this.repository.touchSession(this.database, hashToken(token));
     if (!userId) {
-      throw new ApiError('unauthorized', 'The session token is missing, expired or revoked');
+      throw new ApiError('unauthorized', 'The session token is missing, expired or revoked', {
+        isAccountDeleted: await this.repository.isAccountDeleted(this.database, hashToken(token)),
+      });
     }
     return userId;
   }
@@ -44,7 +46,7 @@ export class SessionsService {
 
   @OnDomainEvent(AccountDeletingEvent)
   revokeUserSessions(transaction: Transaction, { user }: AccountDeletingEvent): Promise<void> {
-    return this.repository.deleteUserSessions(transaction, user.id);
+    return this.repository.markAccountDeleted(transaction, user.id);
   }
 
   @OnSchedule('delete_expired_sessions', '13 3 * * *')

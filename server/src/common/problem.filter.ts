@@ -13,6 +13,7 @@ export const problemSchema = z.object({
   limit: z.enum(['aiRequests', 'transcriptionMinutes', 'storageMb']).optional(),
   retryAfterSec: z.int().optional(),
   isCodePending: z.boolean().optional().describe('The address already has a recent sign-in code'),
+  isAccountDeleted: z.boolean().optional().describe('The session ended with its account'),
 });
 
 /** Renders every error as an RFC 9457 problem document. */

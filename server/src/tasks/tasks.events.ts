@@ -9,3 +9,7 @@ export class TaskSavedEvent {
     readonly actorId: string,
   ) {}
 }
+
+export class TasksPurgedEvent {
+  constructor(readonly taskIds: string[]) {}
+}

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { type Access, AccessService } from '../access/access.service.js';
 import { ApiError, createNotFoundError } from '../common/api-error.js';
-import { OnDomainEvent } from '../common/domain-events.js';
+import { DomainEvents, OnDomainEvent } from '../common/domain-events.js';
 import { buildPage, type Page } from '../common/pagination.js';
 import { Database } from '../database/database.js';
 import type { Queryable } from '../database/queryable.js';
@@ -18,9 +18,10 @@ import {
   lockWriteTarget,
   type RecordWrite,
 } from '../records/record-write.js';
-import { recordPurge } from '../records/tombstones.js';
+import { type PurgedRecord, recordPurge } from '../records/tombstones.js';
 import { TaskWriter } from './task-writer.js';
 import type { Task, TaskFields, TaskQuery } from './tasks.dto.js';
+import { TasksPurgedEvent } from './tasks.events.js';
 import { TasksRepository } from './tasks.repository.js';
 
 @Injectable()
@@ -30,6 +31,7 @@ export class TasksService {
     private readonly repository: TasksRepository,
     private readonly writer: TaskWriter,
     private readonly accessService: AccessService,
+    private readonly domainEvents: DomainEvents,
   ) {}
 
   async listTasks(userId: string, query: TaskQuery): Promise<Page<Task>> {
@@ -99,7 +101,7 @@ export class TasksService {
 
   @OnDomainEvent(PurgeRequestedEvent)
   async purgeTasks(transaction: Transaction, { scope }: PurgeRequestedEvent): Promise<void> {
-    await recordPurge(transaction, 'task', await this.repository.purgeDeleted(transaction, scope));
+    await this.recordTaskPurge(transaction, await this.repository.purgeDeleted(transaction, scope));
   }
 
   @OnDomainEvent(ProjectsPurgingEvent)
@@ -107,10 +109,17 @@ export class TasksService {
     transaction: Transaction,
     { projectIds }: ProjectsPurgingEvent,
   ): Promise<void> {
-    await recordPurge(
+    await this.recordTaskPurge(
       transaction,
-      'task',
       await this.repository.purgeByProjectIds(transaction, projectIds),
+    );
+  }
+
+  private async recordTaskPurge(transaction: Transaction, tasks: PurgedRecord[]): Promise<void> {
+    await recordPurge(transaction, 'task', tasks);
+    await this.domainEvents.publishEvent(
+      transaction,
+      new TasksPurgedEvent(tasks.map(task => task.id)),
     );
   }
 

@@ -26,7 +26,7 @@ export function DeleteAccountSheet(): ReactNode {
   const closeSheet = useCloseSheet();
   const [isConfirmed, setIsConfirmed] = useState(false);
 
-  // It ignores the action's signal: the long poll's 401 can unmount this sheet before the response arrives.
+  // It ignores the action's signal: the device must be cleared even if this sheet closes before the response.
   const deleteAccount = useAsyncAction(async () => {
     await api.sendRequest((client, signal) => client.DELETE('/account', { signal }));
     await Promise.allSettled([eraseData(), endSession()]);
