@@ -39,7 +39,7 @@ describe('the card', () => {
 
     await renderTasks({ project: [project], task: [LONG_TASK, SHORT_TASK, stalledTask] });
 
-    expect(listSuggestions()[1]).toHaveTextContent(/Buy milk“Website” stalled 9 days ago/);
+    expect(listSuggestions()[1]).toHaveTextContent(/Buy milkWebsite stalled 9 days/);
   });
 
   it('marks the task as in progress on Start', async () => {

@@ -76,6 +76,18 @@ test('the daily plan', async ({ device, createAccount, t, translateText, saveScr
 
   await device.pressButton(t('dailyPlan.addBlock'));
   await saveScreenshot('daily-plan-pick-task');
+  await device.dismissSheet();
+
+  await device.submitText(
+    t('dailyPlan.adjust'),
+    translateText([
+      'writing first, I leave at three',
+      'сначала тексты, ухожу в три',
+      'primero escribir, me voy a las tres',
+    ]),
+  );
+  await device.getButton(t('dailyPlan.accept')).waitFor();
+  await saveScreenshot('daily-plan-adjusted');
 });
 
 test('a day without room', async ({ device, createAccount, t, translateText, saveScreenshot }) => {

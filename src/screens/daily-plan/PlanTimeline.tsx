@@ -75,4 +75,4 @@ export function PlanTimeline(editablePlan: EditablePlan): ReactNode {
 }
 
 // TimelineSlots starts at midnight, and would otherwise take the touches of the content above the grid.
-const styles = StyleSheet.create({ grid: { overflow: 'hidden' } });
+const styles = StyleSheet.create({ grid: { marginBottom: 6, overflow: 'hidden' } });

@@ -4,7 +4,13 @@ import { DEFAULT_ESTIMATE_MIN } from '../../../server/src/domain/planning';
 import type { Schemas } from '../../api/types';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
-import { buildSection, type ListItem, ScreenList } from '../../components/screen/ScreenList';
+import { Notice } from '../../components/Notice';
+import {
+  buildInsetItem,
+  buildSection,
+  type ListItem,
+  ScreenList,
+} from '../../components/screen/ScreenList';
 import { useSelector } from '../../context/WorkspaceProvider';
 import type { PlanEdit } from '../../domain/planning/planEdits';
 import { useFormatters } from '../../i18n/LocaleProvider';
@@ -60,6 +66,12 @@ export function ProposalList({ proposal, onEdit }: ProposalListProps): ReactNode
         { key: 'timeline', element: <PlanTimeline plan={proposal} onEdit={onEdit} /> },
       ])
     : [{ key: 'empty', element: emptyState }];
+  if (hasBlocks && unscheduledTasks.length > 0) {
+    const message = t('dailyPlan.unscheduledNotice', { count: unscheduledTasks.length });
+    planItems.unshift(
+      buildInsetItem('notice', <Notice hue="amber" icon="timer-sand" message={message} />),
+    );
+  }
   const unscheduledItems = buildSection(
     'unscheduled',
     { title: t('dailyPlan.unscheduled'), count: unscheduledTasks.length },

@@ -21,7 +21,7 @@ import { type PlannedTask, usePlannedTasks } from './usePlannedTasks';
 type TimelineEntry = Omit<ComponentProps<typeof TimelineBlock>, 'position'> &
   Interval & { key: string };
 
-/** The timed events of `date` as the calendar draws them, keyed by event id. */
+/** The timed events of `date`, keyed by event id. A free one is muted, because blocks may overlap it. */
 export function useEventEntries(date: string): TimelineEntry[] {
   const { t } = useTranslation();
   const formatters = useFormatters();
@@ -30,10 +30,13 @@ export function useEventEntries(date: string): TimelineEntry[] {
   const bookedEventIds = useSelector(selectBookedEventIds);
   const records = { events, tasks: [], reminders: [], holidays: [] };
   const { timedEntries } = buildCalendarDay(date, records, { t, formatters, bookedEventIds });
-  return timedEntries.map(({ target, ...entry }) => ({
-    ...entry,
-    onPress: () => openTarget(target),
-  }));
+  return timedEntries.map(({ target, ...calendarEntry }): TimelineEntry => {
+    const entry = { ...calendarEntry, onPress: () => openTarget(target) };
+    const isBusy = events.some(event => event.id === target.id && event.isBusy);
+    return isBusy
+      ? entry
+      : { ...entry, hue: 'gray', subtitle: `${t('dailyPlan.freeEvent')} · ${entry.subtitle}` };
+  });
 }
 
 /** The task blocks and the breaks of a plan. */
