@@ -18,25 +18,23 @@ export function DraftCard({ draft, onChange, onRemove }: DraftCardProps): ReactN
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <View style={styles.types}>
-          <DraftTypeChips selectedType={draft.type} onSelect={type => onChange({ type })} />
-        </View>
+      <DraftTypeChips selectedType={draft.type} onSelect={type => onChange({ type })} />
+      <View style={styles.titleRow}>
+        <TextField
+          {...WRAPPING_LINE_PROPS}
+          label={t('tasks.title')}
+          variant="cardTitle"
+          maxLength={MAX_TITLE_LENGTH}
+          value={draft.title}
+          onChangeText={title => onChange({ title })}
+          style={styles.title}
+        />
         <IconButton
           icon="trash-can-outline"
           label={t('common.removeItem', { title: draft.title })}
           onPress={onRemove}
         />
       </View>
-      <TextField
-        {...WRAPPING_LINE_PROPS}
-        label={t('tasks.title')}
-        variant="cardTitle"
-        maxLength={MAX_TITLE_LENGTH}
-        value={draft.title}
-        onChangeText={title => onChange({ title })}
-        style={styles.title}
-      />
       {draft.notes !== null && (
         <TextField
           multiline
@@ -56,8 +54,7 @@ export function DraftCard({ draft, onChange, onRemove }: DraftCardProps): ReactN
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 12, gap: 0 },
-  header: { flexDirection: 'row', marginRight: -12 },
-  types: { flex: 1 },
-  title: { paddingTop: 11, paddingBottom: 11, marginVertical: -3 },
+  titleRow: { flexDirection: 'row', marginRight: -12 },
+  title: { flex: 1, paddingTop: 11, paddingBottom: 11 },
   notes: { paddingBottom: 10 },
 });
