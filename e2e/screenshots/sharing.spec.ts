@@ -42,7 +42,7 @@ test("a viewer's note", async ({ device, createAccount, t, translateText, saveSc
 test.describe('a shared project', () => {
   let owner, invitee, project, task, share;
   test.beforeEach(async ({ createAccount, translateText }) => {
-    owner = await createAccount({ name: translateText(['Maya Lin', 'Майя Лина', 'Maya Lin']) });
+    owner = await createAccount({ name: translateText(['Maya Lin', 'Майя Ильина', 'Maya Lin']) });
     invitee = await createAccount({ aiConsentCategories: ['tasks'] });
     project = await owner.createRecord('/projects', {
       title: translateText(STUDIO_PROJECT.title),

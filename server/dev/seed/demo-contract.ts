@@ -6,7 +6,7 @@ export const CONTRACT_PAGES: { heading: SeedText; text: SeedText }[] = [
     heading: ['Venue hire agreement', 'Договор аренды зала', 'Contrato de alquiler'],
     text: [
       'The Old Mill lets its upper studio to the organizer for a printmaking workshop of two mornings, for up to twelve guests.',
-      '«Старая мельница» сдаёт организатору верхнюю студию для мастер-класса по печатной графике: два утра, до двенадцати гостей.',
+      '«Старая мельница» сдаёт организатору верхнюю студию для семинара по гравюре: два утра, до двенадцати гостей.',
       'El Molino Viejo alquila su estudio superior para un taller de grabado de dos mañanas, con un máximo de doce asistentes.',
     ],
   },

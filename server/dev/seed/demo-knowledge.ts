@@ -47,7 +47,7 @@ export const RESEARCH_BASE: DemoBase = {
       text: [
         'Dana runs a bakery and found the site on her phone.\n\nShe could not find any pricing and almost left. Three fixed packages would have convinced her sooner than the portfolio did.',
         'У Даны своя пекарня, сайт она нашла с телефона.\n\nОна не увидела цены и чуть не ушла. Три готовых пакета убедили бы её быстрее, чем портфолио.',
-        'Dana tiene una panadería y encontró la web desde el móvil.\n\nNo vio los precios y estuvo a punto de irse. Tres paquetes cerrados la habrían convencido antes que el portafolio.',
+        'Dana tiene una panadería y encontró la web desde el teléfono.\n\nNo vio los precios y estuvo a punto de irse. Tres paquetes cerrados la habrían convencido antes que el portafolio.',
       ],
     },
     {
@@ -74,7 +74,7 @@ export const TRAINING_BASE: DemoBase = {
       title: ['Twelve-week plan.txt', 'План на 12 недель.txt', 'Plan de doce semanas.txt'],
       text: [
         'Run easy on Tuesdays, intervals on Thursdays and long on Sundays.\n\nAdd one kilometer to the long run each week, and rest every fourth week.',
-        'По вторникам лёгкий бег, по четвергам интервалы, по воскресеньям длительная.\n\nКаждую неделю прибавлять километр, каждую четвёртую отдыхать.',
+        'По вторникам лёгкий бег, по четвергам интервалы, по воскресеньям кросс.\n\nКаждую неделю прибавлять километр, каждую четвёртую отдыхать.',
         'Rodaje suave los martes, series los jueves y tirada larga los domingos.\n\nSuma un kilómetro cada semana y descansa una de cada cuatro.',
       ],
     },

@@ -76,7 +76,7 @@ export const DEMO_NOTES: DemoNote[] = [
         type: 'paragraph',
         text: [
           'Venue 1,800, of which 600 is the deposit. Catering about 38 a head.',
-          'Зал — 1800, из них 600 — задаток. Питание — около 38 на человека.',
+          'Зал — 1800, из них 600 — залог. Питание — около 38 на человека.',
           'Local: 1800, de los que 600 son el depósito. Comida: unos 38 por persona.',
         ],
       },

@@ -40,7 +40,7 @@ export const DEMO_INBOX_TASKS: DemoTask[] = [
     dueDayOffset: 4,
     priority: 2,
   },
-  { title: ['Renew the passport', 'Обновить загранпаспорт', 'Renovar el pasaporte'] },
+  { title: ['Renew the passport', 'Поменять загранпаспорт', 'Renovar el pasaporte'] },
 ];
 
 export const WEBSITE_PROJECT: DemoProject = {
@@ -117,7 +117,7 @@ export const WEBSITE_PROJECT: DemoProject = {
       completedDayOffset: -2,
     },
     {
-      title: ['Write the home page', 'Написать главную страницу', 'Redactar la página de inicio'],
+      title: ['Write the home page', 'Написать текст для главной', 'Redactar la página de inicio'],
       completedDayOffset: -1,
     },
   ],
@@ -134,7 +134,7 @@ export const WORKSHOP_PROJECT: DemoProject = {
   createdDayOffset: -5,
   tasks: [
     {
-      title: ['Send the venue deposit', 'Внести залог за зал', 'Pagar la señal del local'],
+      title: ['Send the venue deposit', 'Внести залог за зал', 'Pagar el depósito del local'],
       dueDayOffset: -1,
       priority: 3,
       estimateMin: 15,

@@ -52,7 +52,7 @@ export const VENUE_MEETING: DemoMeeting = {
       [
         'The deposit is 600. We can refund it if the date moves, as long as you tell us a month ahead.',
         'Залог — 600. Если дата изменится, мы его вернём, только предупредите за месяц.',
-        'El depósito es de 600. Lo devolvemos si cambia la fecha, siempre que aviséis con un mes.',
+        'El depósito es de 600. Lo devolvemos si cambia la fecha, siempre que avises un mes antes.',
       ],
     ],
     [

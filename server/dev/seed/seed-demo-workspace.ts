@@ -20,7 +20,7 @@ export async function seedDemoWorkspace(
     isOnboarded: true,
   });
   await collaborator.sendRequest('PATCH', '/account', {
-    name: owner.translateText(['Maya Lin', 'Майя Лина', 'Maya Lin']),
+    name: owner.translateText(['Maya Lin', 'Майя Ильина', 'Maya Lin']),
     isOnboarded: true,
   });
   const workspace: DemoWorkspace = { owner, collaborator, projectIds: await seedProjects(owner) };

@@ -118,7 +118,7 @@ export const agents = {
     assignee: 'Исполнитель',
     me: 'Я',
     consentMessage:
-      'Пока агент работает, Daykeel отправляет эти данные модели ИИ, настроенной для вашего сервера.',
+      'Пока агент работает, Daykeel отправляет эти данные в модель ИИ, подключённую к вашему серверу.',
     consentItems: {
       tasks: 'Эта задача, ваши инструкции и ответы',
       knowledge: 'Фрагменты из прикреплённых баз',
@@ -165,11 +165,11 @@ export const agents = {
       cancelled: 'Отменено',
       reassigned: 'У задачи сменился исполнитель',
       deleted: 'Прервано при удалении задачи или агента',
-      access_lost: 'Вам закрыли доступ к правке этой задачи',
-      step_limit: 'Не хватило шагов. Попробуйте сузить задачу',
+      access_lost: 'Вы больше не можете изменять эту задачу',
+      step_limit: 'Не хватило шагов. Сформулируйте задачу точнее',
       ai_disabled: 'ИИ был выключен',
       ai_consent_required: 'Нужно ваше разрешение для ИИ',
-      ai_owner_consent_required: 'Владелец не разрешил передавать задачу ИИ',
+      ai_owner_consent_required: 'Владелец не дал ИИ доступ к этой задаче',
       ai_input_too_large: 'Задача или инструкции слишком длинные для модели ИИ',
       ai_unavailable: 'Модель ИИ не дала подходящего ответа',
       tier_limit_reached: 'Закончились запросы к ИИ по тарифу',
@@ -195,7 +195,8 @@ export const agents = {
     noInstructions: 'Aún no tiene instrucciones',
     basesHint:
       'El agente solo lee su tarea, estas bases y las que adjuntaste al proyecto de la tarea. Las notas y el audio necesitan su propio permiso en Ajustes.',
-    noBases: 'Crea una base de conocimiento en la Biblioteca para que el agente tenga qué leer.',
+    noBases:
+      'Crea una base de conocimiento en la Biblioteca para que el agente tenga algo que leer.',
     tasks: 'Tareas',
     otherTasks: 'Otras tareas',
     taskCount_one: '{{count}} tarea',
@@ -260,8 +261,8 @@ export const agents = {
       ai_owner_consent_required: 'Su propietario no permite que la IA vea esta tarea',
       ai_input_too_large: 'La tarea o las instrucciones son demasiado largas para la IA',
       ai_unavailable: 'El modelo de IA no dio una respuesta válida',
-      tier_limit_reached: 'Se agotaron las solicitudes de IA de tu plan',
-      internal_error: 'Algo ha fallado',
+      tier_limit_reached: 'Se agotaron las consultas de IA de tu plan',
+      internal_error: 'Algo salió mal',
     },
   },
 };

@@ -28,10 +28,10 @@ export const ai = {
     },
   },
   ru: {
-    consentTitle: 'Отправить это ИИ?',
+    consentTitle: 'Отправить данные в ИИ?',
     consentFootnote:
       'Без вашего разрешения ничего не отправляется. Изменить выбор можно в настройках.',
-    allow: 'Разрешить {{categories}}',
+    allow: 'Дать доступ к {{categories}}',
     allowSeveral: 'Разрешить',
     notNow: 'Не сейчас',
     categories: {
@@ -42,10 +42,10 @@ export const ai = {
       audio: 'Аудио',
     },
     categoryObjects: {
-      tasks: 'задачи и проекты',
-      calendar: 'календарь',
-      notes: 'заметки',
-      knowledge: 'базы знаний',
+      tasks: 'задачам и проектам',
+      calendar: 'календарю',
+      notes: 'заметкам',
+      knowledge: 'базам знаний',
       audio: 'аудио',
     },
     categoryDescriptions: {

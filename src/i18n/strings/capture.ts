@@ -48,7 +48,7 @@ export const capture = {
     },
   },
   ru: {
-    title: 'Записать',
+    title: 'Быстрый ввод',
     input: 'Что нужно сделать?',
     types: { task: 'Задача', event: 'Событие', note: 'Заметка' },
     added: { task: 'Задача добавлена', event: 'Событие добавлено', note: 'Заметка добавлена' },
@@ -58,7 +58,7 @@ export const capture = {
     smartCapture: 'Умный ввод',
     drafting: 'Готовим черновики…',
     consentMessage:
-      'Чтобы разобрать текст на задачи, события и заметки, модели ИИ будет отправлено:',
+      'Чтобы разобрать текст на задачи, события и заметки, Daykeel отправит эти данные в модель ИИ.',
     consentText: 'Введённый текст',
     consentProjects: 'Названия ваших проектов',
     voice: {
@@ -71,13 +71,13 @@ export const capture = {
       kept: 'Сохранено в «Записях»',
       keepFailed: 'Не удалось сохранить аудио. Освободите место на телефоне.',
       discard: 'Удалить аудиозаметку',
-      aiOff: 'Чтобы превратить речь в текст, нужен ИИ. Зато можно сохранить аудио.',
+      aiOff: 'Чтобы превратить речь в текст, нужен ИИ. Без него можно сохранить аудио.',
       notTranscribed: 'Аудио ещё не расшифровано.',
       noSpeech: 'Не удалось распознать речь.',
       microphoneBusy: 'Микрофон недоступен. Завершите звонок и повторите.',
       meetingInProgress: 'Идёт запись встречи. Чтобы диктовать, остановите её.',
       consentMessage:
-        'Чтобы превратить речь в текст, аудио отправится модели ИИ. Daykeel его не хранит.',
+        'Чтобы превратить речь в текст, Daykeel отправит аудио в модель ИИ, но хранить его не будет.',
       consentAudio: 'То, что вы сейчас сказали',
     },
     review: {
@@ -100,14 +100,14 @@ export const capture = {
     },
   },
   es: {
-    title: 'Capturar',
+    title: 'Anotar',
     input: '¿Qué tienes en mente?',
     types: { task: 'Tarea', event: 'Evento', note: 'Nota' },
     added: { task: 'Tarea añadida', event: 'Evento añadido', note: 'Nota añadida' },
     start: 'Empieza',
     duration: 'Duración',
     recordMeeting: 'Grabar una reunión',
-    smartCapture: 'Captura con IA',
+    smartCapture: 'Anotar con IA',
     drafting: 'Creando borradores…',
     consentMessage:
       'Para dividir tu texto en tareas, eventos y notas, se envía esto al modelo de IA.',
@@ -121,11 +121,11 @@ export const capture = {
       clip: 'Nota de voz · {{duration}}',
       keep: 'Guardar el audio',
       kept: 'Guardado en Grabaciones',
-      keepFailed: 'No se ha podido guardar el audio. Libera espacio en el teléfono.',
+      keepFailed: 'No se pudo guardar el audio. Libera espacio en el teléfono.',
       discard: 'Eliminar la nota de voz',
       aiOff: 'Para convertir la voz en texto hace falta la IA. Puedes guardar el audio.',
       notTranscribed: 'Aún no se ha convertido en texto.',
-      noSpeech: 'No se ha reconocido ninguna palabra.',
+      noSpeech: 'No se reconoció ninguna palabra.',
       microphoneBusy: 'El micrófono no está disponible. Termina la llamada e inténtalo de nuevo.',
       meetingInProgress: 'Se está grabando una reunión. Detén la grabación para dictar.',
       consentMessage:

@@ -48,7 +48,7 @@ export const dates = {
     workdays: 'По будням',
     weekly: 'Каждую неделю',
     monthly: 'Каждый месяц',
-    monthlyOnDay: 'Каждое {{day}}-е число',
+    monthlyOnDay: 'Ежемесячно {{day}}-го',
     everyWeekday: {
       MO: 'По понедельникам',
       TU: 'По вторникам',

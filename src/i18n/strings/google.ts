@@ -39,7 +39,7 @@ export const google = {
   },
   es: {
     signIn: 'Continuar con Google',
-    signInFailed: 'No se ha podido iniciar sesión con Google. Revisa la conexión o usa tu correo.',
+    signInFailed: 'No se pudo iniciar sesión con Google. Revisa la conexión o usa tu correo.',
     calendar: 'Google Calendar',
     connectHint: 'Sincroniza tus eventos en ambos sentidos',
     connecting: 'Conectando…',

@@ -89,7 +89,7 @@ export const indexReasons = {
         'Из файлов этого типа нельзя извлечь текст, поэтому поиск работает только по названию.',
     },
     ai_consent_required: {
-      summary: 'Нужно согласие на расшифровку',
+      summary: 'Нужно ваше разрешение',
       explanation:
         'Чтобы искать по словам из записи, разрешите ИИ расшифровать её. Пока поиск работает по названию.',
     },
@@ -130,7 +130,7 @@ export const indexReasons = {
         'Страница не загрузилась, поэтому искать по её тексту нельзя. Проверьте адрес или повторите позже.',
     },
     link_blocked: {
-      summary: 'Адрес не публичный',
+      summary: 'Адрес в частной сети',
       explanation:
         'Это адрес частной сети, и сервер его не читает. Открыть ссылку по-прежнему можно.',
     },
@@ -155,7 +155,7 @@ export const indexReasons = {
     },
     no_text: {
       summary: 'Sin texto · se busca por nombre',
-      explanation: 'No se ha encontrado texto ni voz, así que solo se puede buscar por su nombre.',
+      explanation: 'No se encontró texto ni voz, así que solo se puede buscar por su nombre.',
     },
     unsupported_format: {
       summary: 'Solo se busca por nombre',
@@ -184,7 +184,7 @@ export const indexReasons = {
     },
     corrupt: {
       summary: 'El archivo está dañado',
-      explanation: 'Este archivo está dañado y no se puede leer. Prueba a añadir otra copia.',
+      explanation: 'Este archivo está dañado y no se puede leer. Intenta añadir otra copia.',
     },
     undecodable_text: {
       summary: 'Codificación desconocida',
@@ -197,14 +197,14 @@ export const indexReasons = {
         'Es demasiado grande para buscar en su contenido. Añádelo en partes más pequeñas.',
     },
     timeout: {
-      summary: 'Ha tardado demasiado',
+      summary: 'Tardó demasiado',
       explanation:
-        'La lectura ha tardado demasiado. Inténtalo de nuevo o añádelo en partes más pequeñas.',
+        'La lectura tardó demasiado. Inténtalo de nuevo o añádelo en partes más pequeñas.',
     },
     link_unreachable: {
-      summary: 'No se ha podido abrir el enlace',
+      summary: 'No se pudo abrir el enlace',
       explanation:
-        'La página no ha cargado y no se puede buscar en su texto. Revisa la dirección o inténtalo más tarde.',
+        'La página no se cargó y no se puede buscar en su texto. Revisa la dirección o inténtalo más tarde.',
     },
     link_blocked: {
       summary: 'La dirección no es pública',
@@ -212,8 +212,8 @@ export const indexReasons = {
         'Esta dirección es de una red privada y el servidor no la lee. Aun así puedes abrir el enlace.',
     },
     transcription_failed: {
-      summary: 'No se ha podido transcribir',
-      explanation: 'No se ha podido transcribir. Inténtalo de nuevo en un momento.',
+      summary: 'No se pudo transcribir',
+      explanation: 'No se pudo transcribir. Inténtalo de nuevo en un momento.',
     },
     transcription_limit_reached: {
       summary: 'No quedan minutos suficientes',
@@ -221,8 +221,8 @@ export const indexReasons = {
         'Dura más que los minutos de transcripción que te quedan. Mejora tu plan o inténtalo el mes que viene.',
     },
     internal_error: {
-      summary: 'No se ha podido procesar',
-      explanation: 'Algo ha fallado al prepararlo para la búsqueda. Inténtalo de nuevo.',
+      summary: 'No se pudo procesar',
+      explanation: 'Algo salió mal al prepararlo para la búsqueda. Inténtalo de nuevo.',
     },
   },
 };

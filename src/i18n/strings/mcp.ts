@@ -52,14 +52,14 @@ export const mcp = {
     emptyTitle: 'Токенов пока нет',
     emptyMessage:
       'С токеном Claude Code, Cursor и другие ИИ-приложения смогут работать с вашими задачами и заметками.',
-    offline: 'Нужно подключение. Создавать и отзывать токены можно, когда появится сеть.',
+    offline: 'Нужно подключение. Создавать и отзывать токены можно будет, когда появится сеть.',
     lastUsed: 'Использован {{date}}, {{time}}',
     neverUsed: 'Ещё не использовался',
     permissionsTitle: 'Приложение с токеном',
     permissions: {
       read: 'Видит ваши проекты, задачи, заметки, календарь, базы знаний и то, чем с вами поделились',
       write: 'Может добавлять задачи и заметки, изменять и завершать задачи',
-      excluded: 'Не может удалять записи, приглашать людей и менять настройки',
+      excluded: 'Не может удалять данные, приглашать людей и менять настройки',
     },
     consentHint:
       'Настройки ИИ в Daykeel не ограничивают токен. Он действует, пока вы его не отзовёте.',
@@ -99,7 +99,7 @@ export const mcp = {
     emptyTitle: 'Aún no hay tokens',
     emptyMessage:
       'Con un token, una app de IA como Claude Code o Cursor puede trabajar con tus tareas y notas.',
-    offline: 'Necesita conexión. Podrás crear y revocar tokens cuando vuelvas a conectarte.',
+    offline: 'Se necesita conexión. Podrás crear y revocar tokens cuando vuelvas a conectarte.',
     lastUsed: 'Último uso: {{date}}, {{time}}',
     neverUsed: 'Aún sin usar',
     permissionsTitle: 'Una app con un token',
@@ -124,7 +124,7 @@ export const mcp = {
     copyConfiguration: 'Copiar configuración',
     clients: { ...CLIENT_NAMES, other: 'Otra' },
     clientHints: {
-      claudeCode: 'Ejecuta esto en una terminal de tu ordenador.',
+      claudeCode: 'Ejecuta esto en una terminal de tu equipo.',
       cursor: 'Añade esto a ~/.cursor/mcp.json.',
       vsCode: 'Añade esto a .vscode/mcp.json y pega el token cuando VS Code lo pida.',
       other:

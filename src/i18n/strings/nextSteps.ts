@@ -54,8 +54,9 @@ export const nextSteps = {
     askAi: 'Пусть выберет ИИ',
     choosing: 'Выбираем…',
     consentMessage:
-      'Чтобы выбрать задачу, Daykeel отправит эти данные модели ИИ, настроенной на вашем сервере.',
-    consentTasks: 'Названия, сроки, приоритеты и оценки этих задач и ваше свободное время',
+      'Чтобы выбрать задачу, Daykeel отправит эти данные в модель ИИ, подключённую к вашему серверу.',
+    consentTasks:
+      'Названия, сроки, приоритеты и длительность этих задач, а также ваше свободное время',
   },
   es: {
     title: 'Próximos pasos',
@@ -77,8 +78,8 @@ export const nextSteps = {
     stalled_many: '«{{title}}» lleva {{count}} días sin avanzar',
     stalled_other: '«{{title}}» lleva {{count}} días sin avanzar',
     partOf: 'Parte de «{{title}}»',
-    nextIn: 'La siguiente en {{title}}',
-    nothingFits: 'No da tiempo a nada. Tu tarea más corta lleva {{duration}}.',
+    nextIn: 'La siguiente en «{{title}}»',
+    nothingFits: 'Ninguna tarea cabe en ese tiempo. La más corta dura {{duration}}.',
     noTasks: 'Ahora no hay nada pendiente. Añade una tarea para ver sugerencias.',
     askAi: 'Que elija la IA',
     choosing: 'Eligiendo…',

@@ -50,7 +50,8 @@ export const plans = {
       transcriptionMinutes: 'Вы использовали все {{limit}} минут расшифровки за месяц',
       storageMb: 'Хранилище на {{limit}} заполнено',
     },
-    resetMessage: 'Лимит обновится {{date}}. Всё остальное работает, и ничего не было отправлено.',
+    resetMessage:
+      'Лимит обновится {{date}}. Данные не отправлены, а всё остальное работает как обычно.',
     storageMessage:
       'Все ваши файлы доступны. Чтобы добавить новые, удалите лишнее или смените тариф.',
     upgradeTo: 'Перейти на {{tier}}',
@@ -73,7 +74,7 @@ export const plans = {
     codeRequired: 'Сначала введите код.',
     codeErrors: {
       invalid_code: 'Код неверный или уже использован.',
-      invalid_state: 'У вас уже есть бессрочный тариф не ниже этого, поэтому код не потрачен.',
+      invalid_state: 'У вас уже есть бессрочный тариф не ниже этого, поэтому код не использован.',
     },
     redeem: 'Активировать',
     redeemed_one: 'Добавлен {{count}} месяц {{tier}}',
@@ -89,7 +90,7 @@ export const plans = {
     limitTitles: {
       aiRequests: 'Has usado las {{limit}} consultas de IA de este mes',
       transcriptionMinutes: 'Has usado los {{limit}} minutos de transcripción de este mes',
-      storageMb: 'Tus {{limit}} de espacio están llenos',
+      storageMb: 'Tu espacio de {{limit}} está lleno',
     },
     resetMessage:
       'Se renuevan el {{date}}. Todo lo demás sigue funcionando y no se ha enviado nada.',

@@ -86,7 +86,7 @@ export const recordings = {
     sessionStatus: { idle: 'Новая запись', recording: 'Идёт запись', paused: 'На паузе' },
     record: 'Начать запись',
     pause: 'Пауза',
-    resume: 'Дальше',
+    resume: 'Продолжить',
     stop: 'Стоп',
     minimize: 'Свернуть',
     openRecorder: 'Открывает диктофон',
@@ -112,7 +112,7 @@ export const recordings = {
     },
     consent: {
       message:
-        'Чтобы подготовить расшифровку и итоги, эти данные отправятся модели ИИ. Если откажетесь, аудио просто сохранится.',
+        'Чтобы подготовить расшифровку и итоги, Daykeel отправит эти данные в модель ИИ. Если откажетесь, аудио просто сохранится.',
       audio: 'Аудио этой записи',
       transcript: 'Её расшифровка',
     },
@@ -171,7 +171,7 @@ export const recordings = {
     language: 'Idioma',
     detectLanguage: 'Automático',
     keepAudio: 'Conservar el audio',
-    keepAudioOff: 'El audio se elimina cuando la transcripción esté lista.',
+    keepAudioOff: 'El audio se eliminará cuando la transcripción esté lista.',
     minutesLeft_one: 'Te queda {{count, number}} minuto de transcripción este mes',
     minutesLeft_many: 'Te quedan {{count, number}} minutos de transcripción este mes',
     minutesLeft_other: 'Te quedan {{count, number}} minutos de transcripción este mes',
@@ -182,10 +182,10 @@ export const recordings = {
     playbackBlocked: 'Pausa la grabación para reproducir audio.',
     problems: {
       microphoneUnavailable:
-        'El micrófono está ocupado. Termina la llamada o la otra grabación y vuelve a intentarlo.',
+        'El micrófono está ocupado. Termina la llamada o la otra grabación e inténtalo de nuevo.',
       interrupted: 'Una llamada u otra app ha ocupado el micrófono. Lo grabado está guardado.',
       saveFailed:
-        'No se pudo guardar la última parte. Libera espacio en el teléfono y vuelve a intentarlo.',
+        'No se pudo guardar la última parte. Libera espacio en el teléfono e inténtalo de nuevo.',
       lengthLimit: 'La grabación ha alcanzado la duración máxima. Detenla y empieza otra.',
     },
     consent: {
@@ -219,10 +219,10 @@ export const recordings = {
       transcription_failed:
         'No se pudo transcribir. El audio se conserva y no se han gastado minutos.',
       no_speech:
-        'No se reconoció ninguna voz. El audio se conserva. Revisa el idioma y vuelve a intentarlo.',
+        'No se reconoció ninguna palabra. El audio se conserva. Revisa el idioma e inténtalo de nuevo.',
       summary_failed: 'No se pudo redactar el resumen. La transcripción está guardada.',
       summary_limit_reached:
-        'No quedaban solicitudes de IA para el resumen. La transcripción está guardada.',
+        'No quedaban consultas de IA para el resumen. La transcripción está guardada.',
     },
     summary: 'Resumen',
     addTask: 'Añadir',

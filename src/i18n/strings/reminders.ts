@@ -23,8 +23,8 @@ export const reminders = {
     row: 'Напомнить',
     none: 'Нет',
     needsDate: 'Нужна дата',
-    onTime: 'Вовремя',
-    onTheDay: 'В тот день',
+    onTime: 'В то же время',
+    onTheDay: 'В тот же день',
     before: 'За {{duration}}',
     daysBefore_one: 'За {{count}} день',
     daysBefore_few: 'За {{count}} дня',
@@ -40,7 +40,7 @@ export const reminders = {
   es: {
     title: 'Recordatorios',
     reminder: 'Recordatorio',
-    row: 'Aviso',
+    row: 'Recordatorio',
     none: 'Ninguno',
     needsDate: 'Falta la fecha',
     onTime: 'A la hora',
@@ -52,9 +52,9 @@ export const reminders = {
     passed: 'Ya ha pasado',
     denied:
       'Las notificaciones de Daykeel están desactivadas, así que no verás recordatorios en este teléfono.',
-    deniedToast: 'Los recordatorios necesitan notificaciones',
+    deniedToast: 'Activa las notificaciones para ver recordatorios',
     allow: 'Activar',
-    openSettings: 'Abrir ajustes',
+    openSettings: 'Abrir Ajustes',
     scheduleFailed: 'No se pudieron programar los recordatorios',
   },
 };

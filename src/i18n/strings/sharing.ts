@@ -41,11 +41,11 @@ export const sharing = {
     pending: 'Ждём ответа',
     throughProject: 'Через проект «{{title}}»',
     rolesHint:
-      'Редактор добавляет и меняет записи, читатель только смотрит. Удалять и делиться можете только вы.',
+      'Редактор может вносить изменения, читатель — только просматривать. Удалять и делиться можете только вы.',
     scope: {
       project:
         'Приглашённые увидят задачи и заметки проекта. Ваши события и базы знаний останутся личными.',
-      note: 'Приглашённые здесь увидят только эту заметку и её изображения.',
+      note: 'Те, кого вы пригласите здесь, увидят только эту заметку и её изображения.',
     },
     remove: 'Закрыть доступ',
     removeTitle: 'Закрыть доступ?',
@@ -59,7 +59,7 @@ export const sharing = {
     share: 'Compartir',
     title: 'Compartir «{{title}}»',
     people: 'Personas con acceso',
-    offline: 'Se necesita conexión. Podrás cambiar el acceso cuando vuelvas a tener red.',
+    offline: 'Se necesita conexión. Podrás cambiar el acceso cuando vuelvas a tenerla.',
     email: 'Invitar por correo',
     inviteAs: 'Invitar como',
     send: 'Enviar invitación',
@@ -69,7 +69,7 @@ export const sharing = {
     pending: 'Invitación enviada',
     throughProject: 'A través del proyecto «{{title}}»',
     rolesHint:
-      'Los editores pueden añadir y cambiar cosas. Los lectores solo pueden leer. Solo tú puedes eliminar o compartir.',
+      'Los editores pueden añadir y editar contenido. Los lectores solo pueden leer. Solo tú puedes eliminar o compartir.',
     scope: {
       project:
         'Las personas que invites verán las tareas y notas del proyecto. Tus eventos y bases de conocimiento seguirán siendo privados.',

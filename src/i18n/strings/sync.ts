@@ -44,8 +44,8 @@ export const sync = {
     queued_many: '{{count}} cambios en cola',
     queued_other: '{{count}} cambios en cola',
     storageError:
-      'El teléfono no ha podido guardar tus últimos cambios. Libera espacio antes de cerrar Daykeel.',
-    firstSyncFailedTitle: 'No se han podido cargar tus datos',
+      'El teléfono no pudo guardar tus últimos cambios. Libera espacio antes de cerrar Daykeel.',
+    firstSyncFailedTitle: 'No se pudieron cargar tus datos',
     rejectedTitle: 'Sin sincronizar',
     rejectedIntro: 'Estos cambios no están en el servidor. Copia el texto que quieras conservar.',
     noRejectedTitle: 'No queda nada por revisar',

@@ -15,9 +15,9 @@ export const taskSteps = {
     consentProject: 'The name of its project',
   },
   ru: {
-    title: 'Помоги начать',
+    title: 'С чего начать?',
     review: 'Посмотреть шаги',
-    sheetTitle: 'С чего начать',
+    sheetTitle: 'Первые шаги',
     loading: 'Разбиваем задачу на небольшие шаги…',
     hint: 'Отметьте нужные шаги. Текст можно изменить.',
     step: 'Шаг {{number}}',
@@ -27,7 +27,7 @@ export const taskSteps = {
     add_many: 'Добавить {{count}} подзадач',
     add_other: 'Добавить {{count}} подзадачи',
     consentMessage:
-      'Чтобы предложить первые шаги, Daykeel отправит эти данные модели ИИ, настроенной на вашем сервере.',
+      'Чтобы предложить первые шаги, Daykeel отправит эти данные в модель ИИ, подключённую к вашему серверу.',
     consentTask: 'Название, описание и подзадачи',
     consentProject: 'Название проекта',
   },

@@ -124,7 +124,7 @@ export const PAGE_STRINGS: Record<Locale, typeof en> = {
     book: 'Reservar',
     bookSlot: 'Reservar el {day}, {time}',
     submitting: 'Reservando…',
-    offline: 'Necesitas conexión. Revisa tu red e inténtalo de nuevo.',
+    offline: 'Se necesita conexión. Revisa la red e inténtalo de nuevo.',
     errors: {
       slot_unavailable: 'Lo sentimos, esa hora ya no está disponible. Elige otra.',
       validation_failed: 'Elige una hora y completa tus datos.',
@@ -149,7 +149,7 @@ export const PAGE_STRINGS: Record<Locale, typeof en> = {
         message: 'Revisa la dirección o pide uno nuevo a quien te lo envió.',
       },
       confirmed: { title: 'Reserva confirmada', message: 'Recibirás la confirmación por correo.' },
-      cancelled: { title: 'Reserva cancelada', message: 'Esta reunión ya no se celebrará.' },
+      cancelled: { title: 'Reserva cancelada', message: 'Esta reunión ya no tendrá lugar.' },
       ended: { title: 'Esta reunión ya ha terminado', message: 'No tienes que hacer nada más.' },
     },
     keepPage: 'Guarda esta página para consultar cambios o cancelar.',
