@@ -133,3 +133,27 @@ it('moves text that does not fit the title to the notes', async () => {
     { title: 'word '.repeat(100).trim(), notes: 'and the rest' },
   ]);
 });
+
+it('keeps the picked values of unsaved text across a restart', async () => {
+  const app = await typeInCapture('Call the bank tomorrow');
+  await pressButton('Priority');
+  await pressControl('radio', 'High');
+  await screen.unmount();
+
+  await renderApp(app);
+  await pressButton('Capture');
+  await pressButton('Save');
+
+  expect(app.api.listRecords('task')).toMatchObject([{ dueDate: '2027-01-13', priority: 3 }]);
+});
+
+it('does not apply the picked values of a saved draft to the next one', async () => {
+  const { api } = await typeInCapture('Ideas');
+  await pressControl('radio', 'Note');
+  await pressButton('Save');
+
+  await pressButton('Capture');
+  await submitText(INPUT_LABEL, 'Call the bank');
+
+  expect(api.listRecords('task')).toMatchObject([{ title: 'Call the bank' }]);
+});

@@ -8,9 +8,9 @@ async function openRecorder({ user = { aiConsentCategories: ['audio'] }, records
   await pressControl('tab', 'Library');
   await pressControl('radio', /^Recordings/);
   await pressButton('Record a meeting');
-  const { audioRecorder } = services;
+  const { audioRecorder, fileStore } = services;
   const captureAudio = durationSec => act(() => audioRecorder.captureAudio(durationSec));
-  return { api, audioRecorder, captureAudio };
+  return { api, audioRecorder, fileStore, captureAudio };
 }
 
 async function recordOneMinute(options) {
@@ -151,4 +151,17 @@ describe('the first Stop', () => {
       { hasEnded: true, deletedAt: null, audioSegments: [{ durationSec: 60 }] },
     ]);
   });
+});
+
+it('keeps the tabs when the recorder is minimized while it stops', async () => {
+  const { fileStore } = await recordOneMinute();
+  jest
+    .spyOn(fileStore, 'saveFile')
+    .mockImplementation(() => new Promise(resolve => setTimeout(resolve, 3000)));
+  await pressButton('Stop');
+
+  await pressButton('Minimize');
+  await advanceTime(3000);
+
+  expect(screen.getByRole('tab', { name: 'Library' })).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildProject, buildUsage } from '../../test-support/factories';
+import { buildProject, buildTask, buildUsage, OTHER_USER_ID } from '../../test-support/factories';
 import {
   buildRecording,
   buildSummarizedRecording,
@@ -132,5 +132,30 @@ describe('a recording without a transcript', () => {
 
     expect(screen.getByText(/turn on AI in Settings/)).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Transcribe' })).toBeNull();
+  });
+});
+
+describe('an action item in a project that the user can only view', () => {
+  const project = buildProject({ ownerId: OTHER_USER_ID });
+  const recording = buildSummarizedRecording({ projectId: project.id });
+
+  it('is added to the Inbox', async () => {
+    const { api } = await openRecording(recording, { records: { project: [project] } });
+
+    await pressButton('Add task: Send the deposit');
+
+    expect(api.listRecords('task')).toMatchObject([{ projectId: null }]);
+  });
+
+  it('cannot be completed', async () => {
+    const task = buildTask({
+      ...recording.actionItems[0],
+      ownerId: OTHER_USER_ID,
+      projectId: project.id,
+    });
+
+    await openRecording(recording, { records: { project: [project], task: [task] } });
+
+    expect(screen.getByRole('checkbox', { name: 'Send the deposit' })).toBeDisabled();
   });
 });

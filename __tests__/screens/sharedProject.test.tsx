@@ -16,8 +16,11 @@ const share = buildShare({
 const ACCEPT_ROUTE = `POST /shares/${share.id}/accept`;
 
 let api;
+let services;
 beforeEach(async () => {
-  ({ api } = await renderApp({ records: { project: [project], task: [task], share: [share] } }));
+  ({ api, services } = await renderApp({
+    records: { project: [project], task: [task], share: [share] },
+  }));
   await pressControl('tab', 'Projects');
 });
 
@@ -34,6 +37,21 @@ function listEnabledControls() {
 it('lists the project under "Shared with me" without accepting the share', () => {
   expect(screen.getByText(/^Shared with me/)).toBeOnTheScreen();
   expect(api.listRequests(ACCEPT_ROUTE)).toEqual([]);
+});
+
+it('shows no empty state below a shared project', () => {
+  expect(screen.queryByText('No projects yet')).toBeNull();
+});
+
+it.each([
+  ['viewer', 0],
+  ['editor', 1],
+])('schedules for the role %s %i reminders of a shared task', async (role, reminderCount) => {
+  api.setRecord('share', { ...share, role });
+  api.setRecord('task', { ...task, dueDate: '2027-01-13', reminderMin: 0 });
+  await advanceTime();
+
+  expect(await services.pushService.listScheduled()).toHaveLength(reminderCount);
 });
 
 describe('the open project', () => {

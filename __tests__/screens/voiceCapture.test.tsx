@@ -1,4 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
+import { RECORDING_RESULT_DEFAULTS } from '../../server/src/domain/recordings';
+import { buildUsage } from '../../test-support/factories';
 import {
   advanceTime,
   enterText,
@@ -121,4 +123,14 @@ it('is unavailable while a meeting is being recorded', async () => {
   await pressButton('Dictate');
 
   expect(screen.getByText(/A meeting is being recorded/)).toBeOnTheScreen();
+});
+
+it('names the limit instead of transcribing when no minutes are left', async () => {
+  const { api, services } = await openCapture();
+  api.serverFieldDefaults.recording = RECORDING_RESULT_DEFAULTS;
+  api.setRecord('usage', buildUsage({ transcriptionMinutes: 30 }));
+
+  await dictateClip(services);
+
+  expect(await screen.findByRole('heading', { name: /30 .*minutes/ })).toBeOnTheScreen();
 });

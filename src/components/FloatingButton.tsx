@@ -5,6 +5,7 @@ import { createStyles } from '../theme/createStyles';
 import { RADII, SHADOWS, SIZES } from '../theme/tokens';
 import { Icon } from './Icon';
 import type { Action } from './IconButton';
+import { usePressHandler } from './usePressHandler';
 
 const PRESSED_SCALE = 1.12;
 const PRESS_SPRING = { mass: 0.3, stiffness: 600, damping: 20 };
@@ -17,15 +18,14 @@ export function FloatingButton({
   size = SIZES.headerButton,
 }: Action & { size?: number }): ReactNode {
   const styles = useStyles();
+  const handlePress = usePressHandler(onPress);
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => {
-        onPress();
-      }}
+      onPress={handlePress}
       onPressIn={() => scale.set(withSpring(PRESSED_SCALE, PRESS_SPRING))}
       onPressOut={() => scale.set(withSpring(1, RELEASE_SPRING))}
     >

@@ -1,5 +1,5 @@
 import { createContext, type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { createStyles } from '../theme/createStyles';
@@ -11,6 +11,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 5000;
+/** Long enough to hear the message and move the focus to Undo. */
+const SCREEN_READER_TOAST_DURATION_MS = 20_000;
 
 export interface Toast {
   message: string;
@@ -26,12 +28,16 @@ export function useShowToast(): (toast: Toast) => void {
 /** Shows one toast at a time, above the tab bar. */
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [durationMs, setDurationMs] = useState(TOAST_DURATION_MS);
   useEffect(() => {
     if (toast) {
-      const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+      AccessibilityInfo.isScreenReaderEnabled().then(isEnabled =>
+        setDurationMs(isEnabled ? SCREEN_READER_TOAST_DURATION_MS : TOAST_DURATION_MS),
+      );
+      const timer = setTimeout(() => setToast(null), durationMs);
       return () => clearTimeout(timer);
     }
-  }, [toast]);
+  }, [toast, durationMs]);
 
   return (
     <ShowToastContext value={setToast}>

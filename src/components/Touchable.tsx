@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { PRESSED_OPACITY } from '../theme/tokens';
+import { usePressHandler } from './usePressHandler';
 
 const LONG_PRESS_DELAY_MS = 400;
 
@@ -19,14 +20,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 
 /** The base of every control: a button role and pressed feedback. */
 export function Touchable({ style, onPress, ...props }: TouchableProps): ReactNode {
+  const handlePress = usePressHandler(onPress);
   return (
     <Pressable
       role="button"
       delayLongPress={LONG_PRESS_DELAY_MS}
       {...props}
-      onPress={() => {
-        onPress?.();
-      }}
+      onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />
   );

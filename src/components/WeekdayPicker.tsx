@@ -8,6 +8,8 @@ import { RADII, SIZES } from '../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const DAY_GAP = 4;
+
 /** Picks one or more weekdays. The last selected one cannot be cleared. */
 export function WeekdayPicker({
   weekdays,
@@ -26,6 +28,7 @@ export function WeekdayPicker({
           <Touchable
             key={weekday}
             role="checkbox"
+            hitSlop={DAY_GAP / 2}
             aria-checked={isSelected}
             disabled={isSelected && weekdays.length === 1}
             onPress={() => onChange(toggleItem(weekdays, weekday))}
@@ -47,7 +50,7 @@ export function WeekdayPicker({
 }
 
 const useStyles = createStyles(palette => ({
-  row: { flexDirection: 'row', gap: 4 },
+  row: { flexDirection: 'row', gap: DAY_GAP },
   day: {
     flex: 1,
     minHeight: SIZES.touchTarget,

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { AgentEditorScreen } from '../screens/agents/AgentEditorScreen';
 import { AgentScreen } from '../screens/agents/AgentScreen';
 import { AgentsScreen } from '../screens/agents/AgentsScreen';
@@ -33,6 +34,7 @@ import { InboxScreen } from '../screens/task-lists/InboxScreen';
 import { ReorderTasksScreen } from '../screens/task-lists/ReorderTasksScreen';
 import { UpcomingScreen } from '../screens/task-lists/UpcomingScreen';
 import { TaskScreen } from '../screens/tasks/TaskScreen';
+import { createRecordRouter } from './createRecordRouter';
 import { NavigationRoot, renderInErrorBoundary } from './NavigationRoot';
 import type { WorkspaceRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -41,9 +43,14 @@ import { WorkspaceEffects } from './WorkspaceEffects';
 const Stack = createNativeStackNavigator<WorkspaceRoutes>();
 
 export function WorkspaceNavigator(): ReactNode {
+  const isMotionReduced = useReducedMotion();
   return (
     <NavigationRoot>
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderInErrorBoundary}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+        screenLayout={renderInErrorBoundary}
+        UNSTABLE_router={createRecordRouter}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Task" component={TaskScreen} getId={({ params }) => params.taskId} />
         <Stack.Screen
@@ -83,7 +90,12 @@ export function WorkspaceNavigator(): ReactNode {
         <Stack.Screen name="Agent" component={AgentScreen} getId={({ params }) => params.agentId} />
         <Stack.Screen name="McpTokens" component={McpTokensScreen} />
         {/* These only animate like modals: a native iOS modal would cover sheets and toasts. */}
-        <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
+        <Stack.Group
+          screenOptions={{
+            animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+            gestureEnabled: false,
+          }}
+        >
           <Stack.Screen name="NewProject" component={NewProjectScreen} />
           <Stack.Screen name="ProjectPlan" component={ProjectPlanScreen} />
           <Stack.Screen name="ReorderTasks" component={ReorderTasksScreen} />

@@ -64,7 +64,7 @@ export type ScreenProps<Name extends keyof WorkspaceRoutes> = NativeStackScreenP
 /** Inside a sheet there is no enclosing screen, so only these methods are available everywhere. */
 export function useWorkspaceNavigation(): Pick<
   NativeStackNavigationProp<WorkspaceRoutes>,
-  'navigate' | 'goBack' | 'dispatch'
+  'navigate' | 'goBack'
 > {
   return useNavigation<NativeStackNavigationProp<WorkspaceRoutes>>();
 }

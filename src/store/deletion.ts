@@ -63,7 +63,7 @@ export function deleteRecord(store: WorkspaceStore, entityType: RestorableType, 
   enqueueChanges(store, [buildUpdate(entityType, id, { deletedAt: new Date().toISOString() })]);
 }
 
-/** Also restores a deleted project, parent task or base, without which the record would stay hidden. */
+/** Also restores a deleted project, parent task, base or note, without which the record would stay hidden. */
 export function restoreRecord(store: WorkspaceStore, entityType: RestorableType, id: string): void {
   const record = store.getState().records[entityType].get(id);
   if (!record) {
@@ -78,6 +78,9 @@ export function restoreRecord(store: WorkspaceStore, entityType: RestorableType,
   }
   if ('baseId' in record && typeof record.baseId === 'string') {
     restoreRecord(store, 'knowledgeBase', record.baseId);
+  }
+  if ('noteId' in record && typeof record.noteId === 'string') {
+    restoreRecord(store, 'note', record.noteId);
   }
   if (record.deletedAt !== null) {
     enqueueChanges(store, [buildUpdate(entityType, id, { deletedAt: null })]);

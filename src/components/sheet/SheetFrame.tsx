@@ -21,6 +21,7 @@ import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/tokens';
 import { useBottomBarOffset } from '../screen/screenInsets';
 import { CloseSheetContext } from './sheetContexts';
+import { useRouteChange } from './useRouteChange';
 
 const ANIMATION = { duration: 240, easing: Easing.out(Easing.cubic) };
 
@@ -39,13 +40,18 @@ export function SheetFrame({ isCovered, onClosed, children }: SheetFrameProps): 
   const bottomOffset = useBottomBarOffset();
   const paddingBottom = useKeyboardState(keyboard => keyboard.isVisible) ? 8 : bottomOffset;
 
-  const closeSheet = useCallback(() => {
-    Keyboard.dismiss();
+  const startClosing = useCallback(() => {
     setIsClosing(true);
     sheet.current?.forceClose();
     // The library ignores a close that arrives before its first layout, and then never calls onClose.
     setTimeout(onClosed, ANIMATION.duration);
   }, [onClosed]);
+  const closeSheet = useCallback(() => {
+    Keyboard.dismiss();
+    startClosing();
+  }, [startClosing]);
+  // The sheet would cover the new screen, which may have opened the keyboard for its own input.
+  useRouteChange(startClosing);
 
   useEffect(() => {
     if (Platform.OS === 'android' && !isCovered) {

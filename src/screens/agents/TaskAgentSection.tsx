@@ -33,7 +33,7 @@ export function TaskAgentSection({ taskId }: { taskId: string }): ReactNode {
       leading={<IconTile icon={AGENT_ICON} hue="violet" />}
       title={agent.name || t('common.untitled')}
       trailing={<RunStateBadge state={runState} />}
-      onTitlePress={() => navigation.navigate('Agent', { agentId: agent.id }, { pop: true })}
+      onTitlePress={() => navigation.navigate('Agent', { agentId: agent.id })}
     >
       {run?.result ? (
         <RunResult task={task} runId={run.id} result={run.result} />

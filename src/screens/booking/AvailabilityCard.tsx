@@ -98,6 +98,7 @@ function TimeRow(props: UseControllerProps<BookingLinkForm, 'dayStart' | 'dayEnd
 }
 
 const styles = StyleSheet.create({
-  weekdays: { paddingTop: 12, paddingBottom: 14 },
+  // Seven touch targets need part of the card's padding on a narrow phone.
+  weekdays: { marginHorizontal: -6, paddingTop: 12, paddingBottom: 14 },
   invalidRow: { paddingBottom: 10 },
 });

@@ -9,7 +9,9 @@ import { SkeletonRows } from '../../components/SkeletonRows';
 import { TIMELINE_INSETS } from '../../components/timeline/timelineLayout';
 import { useSelector } from '../../context/WorkspaceProvider';
 import { addDaysToDate } from '../../domain/dates';
+import { SIZES } from '../../theme/tokens';
 import { useToday } from '../../utils/useNow';
+import { useSessionState } from '../recordings/useSessionState';
 import { SyncStatus } from '../sync/SyncStatus';
 import { AllDayChips } from './AllDayChips';
 import { AllDayLanes } from './AllDayLanes';
@@ -35,6 +37,9 @@ export function CalendarPages({
   const { top, bottom } = useContentInsets();
   const today = useToday();
   const isLoading = useSelector(state => state.cursor === null && state.connection === 'online');
+  // The recording indicator floats in the same position as the Today button.
+  const hasIndicator = useSessionState(state => state.status !== 'idle');
+  const todayButtonOffset = bottom + (hasIndicator ? SIZES.chip : 0);
   const pager = useDatePager(selection, dayCount, TIMELINE_INSETS);
   const days = useCalendarDays(addDaysToDate(pager.firstDate, -dayCount), 3 * dayCount);
   const getPageDays = (pageOffset: number): CalendarDay[] =>
@@ -70,7 +75,7 @@ export function CalendarPages({
         </GestureDetector>
       )}
       {!pager.listPageDates(0).includes(today) && (
-        <View style={[styles.todayButton, { bottom }]}>
+        <View style={[styles.todayButton, { bottom: todayButtonOffset }]}>
           <Button
             icon="calendar-today-outline"
             label={t('calendar.backToToday')}

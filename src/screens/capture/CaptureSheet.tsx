@@ -8,7 +8,6 @@ import { CaptureInput } from './CaptureInput';
 import { CaptureToolbar, PendingBar } from './CaptureToolbar';
 import { DraftFieldChips, DraftTypeChips } from './DraftChips';
 import { type CaptureDefaults, useCaptureForm } from './useCaptureForm';
-import { useCloseOnNavigation } from './useCloseOnNavigation';
 import { useSaveDraft } from './useSaveDraft';
 import { useSmartCapture } from './useSmartCapture';
 import { ListeningBar } from './voice/ListeningBar';
@@ -28,7 +27,6 @@ export function CaptureSheet({ defaults }: { defaults: CaptureDefaults }): React
     form.setText('');
     navigation.navigate('CaptureReview', { captureId });
   });
-  useCloseOnNavigation();
 
   const submitDraft = (): void => {
     if (text !== '') {

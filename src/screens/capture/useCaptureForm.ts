@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { MAX_TEXT_LENGTH } from '../../../server/src/domain/limits';
 import { useSelector, useWorkspace } from '../../context/WorkspaceProvider';
 import {
@@ -11,7 +11,7 @@ import { parseCaptureText } from '../../domain/capture/parseCaptureText';
 import { type Phrase, type PhraseKind, removePhrases } from '../../domain/capture/phrases';
 import { useLocalValue } from '../../hooks/useLocalValue';
 import { useFormatters } from '../../i18n/LocaleProvider';
-import { selectLocalValue } from '../../store/localValues';
+import { type LocalValue, selectLocalValue, setLocalValue } from '../../store/localValues';
 import { selectWritableProjects } from '../../store/projects/projectSelectors';
 import { useNow } from '../../utils/useNow';
 
@@ -32,6 +32,11 @@ interface CaptureForm {
 
 /** Kept on the device, so that dismissing the sheet loses nothing. */
 const CAPTURE_TEXT = { key: 'captureText', defaultValue: '' };
+/** What the user picked for CAPTURE_TEXT. */
+const PICKED_FIELDS: LocalValue<Partial<DraftFields> | null> = {
+  key: 'capturePickedFields',
+  defaultValue: null,
+};
 
 /** Combines typed phrases and picked values into a draft. For each field, the later of the two wins. */
 export function useCaptureForm(defaults: CaptureDefaults): CaptureForm {
@@ -40,8 +45,12 @@ export function useCaptureForm(defaults: CaptureDefaults): CaptureForm {
   const now = useNow();
   const projects = useSelector(selectWritableProjects);
   const [text, setText] = useLocalValue(CAPTURE_TEXT);
-  const [type, setType] = useState<DraftType>('task');
-  const [picked, setPicked] = useState<Partial<DraftFields>>(defaults);
+  const [pickedFields, setPickedFields] = useState(() =>
+    text === '' ? null : selectLocalValue(store.getState(), PICKED_FIELDS),
+  );
+  useEffect(() => setLocalValue(store, PICKED_FIELDS, pickedFields), [store, pickedFields]);
+  const picked = { ...defaults, ...pickedFields };
+  const type = picked.type ?? 'task';
   const [ignoredPhrases, setIgnoredPhrases] = useState<string[]>([]);
   const defaultDate = picked.dueDate;
   const parsed = useMemo(
@@ -71,13 +80,13 @@ export function useCaptureForm(defaults: CaptureDefaults): CaptureForm {
       const currentText = selectLocalValue(store.getState(), CAPTURE_TEXT);
       setText(`${currentText.trimEnd()} ${addition}`.trim().slice(0, MAX_TEXT_LENGTH));
     },
-    setType,
+    setType: newType => setPickedFields({ ...pickedFields, type: newType }),
     changeFields: changes => {
       // The phrases become picked values, or they would override this change.
       if (phrases.length > 0) {
         setText(removePhrases(text, phrases));
       }
-      setPicked({ ...fields, ...changes });
+      setPickedFields({ type, ...fields, ...changes });
     },
     ignorePhrases: kind => {
       const phraseTexts = phrases

@@ -71,7 +71,7 @@ export function NewEventScreen({ route, navigation }: ScreenProps<'NewEvent'>): 
         <Button
           label={t('events.add')}
           isWide
-          isDisabled={formState.isSubmitSuccessful}
+
           onPress={submitForm}
         />
       }

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SheetHeader } from '../../components/sheet/SheetHeader';
-import { useCloseSheetOnNavigation } from '../../components/sheet/useCloseSheetOnNavigation';
 import { filterByFreeTime } from '../../domain/planning/nextSteps';
 import { FreeTimeChip } from './FreeTimeChip';
 import { NoSuggestionText } from './NoSuggestionText';
@@ -20,7 +19,6 @@ interface NextStepsSheetProps {
 
 export function NextStepsSheet({ projectId, initialChoice }: NextStepsSheetProps): ReactNode {
   const { t } = useTranslation();
-  useCloseSheetOnNavigation();
   const freeTime = useFreeTime(initialChoice);
   const rankedTasks = useRankedTasks().filter(
     ({ task }) => !projectId || task.projectId === projectId,

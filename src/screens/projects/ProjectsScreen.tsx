@@ -41,11 +41,26 @@ export function ProjectsScreen(): ReactNode {
     onPress: () => navigation.navigate('NewProject'),
   };
 
+  const addItems =
+    sharedProjects.length > 0
+      ? [
+          {
+            key: 'add-project',
+            element: (
+              <ListRow
+                leading={<Icon name="plus" size={28} color="mutedText" />}
+                title={createAction.label}
+                onPress={createAction.onPress}
+              />
+            ),
+          },
+        ]
+      : [];
   const activeItems = [
     ...buildSection(
       'own',
-      { title: t('projects.own'), count: ownProjects.length, action: planAction },
-      buildProjectItems(ownProjects),
+      { title: t('projects.own'), count: ownProjects.length || undefined, action: planAction },
+      ownProjects.length > 0 ? buildProjectItems(ownProjects) : addItems,
     ),
     ...buildSection(
       'shared',
@@ -53,7 +68,7 @@ export function ProjectsScreen(): ReactNode {
       buildProjectItems(sharedProjects),
     ),
   ];
-  if (ownProjects.length === 0) {
+  if (activeProjects.length === 0) {
     const actions = planAction ? [createAction, planAction] : [createAction];
     activeItems.push(
       buildEmptyItem({

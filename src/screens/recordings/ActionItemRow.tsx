@@ -9,6 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { useSelector, useWorkspace } from '../../context/WorkspaceProvider';
 import type { ActionItem } from '../../domain/recordings';
 import { useWorkspaceNavigation } from '../../navigation/routes';
+import { selectRole } from '../../store/access';
 import { addActionItemAsTask } from '../../store/recordings/recordingActions';
 import { selectTask } from '../../store/tasks/taskSelectors';
 import { SIZES } from '../../theme/tokens';
@@ -25,6 +26,7 @@ export function ActionItemRow({ item, projectId }: ActionItemRowProps): ReactNod
   const { store } = useWorkspace();
   const navigation = useWorkspaceNavigation();
   const task = useSelector(state => selectTask(state, item.id));
+  const role = useSelector(state => task && selectRole(state, task));
 
   if (!task) {
     return (
@@ -41,7 +43,7 @@ export function ActionItemRow({ item, projectId }: ActionItemRowProps): ReactNod
   }
   return (
     <View style={styles.row}>
-      <TaskCheckRing task={task} canEdit />
+      <TaskCheckRing task={task} canEdit={role !== 'viewer'} />
       <Touchable
         onPress={() => navigation.navigate('Task', { taskId: task.id })}
         style={[styles.row, styles.link]}

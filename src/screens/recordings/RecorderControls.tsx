@@ -1,4 +1,3 @@
-import { StackActions } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +6,6 @@ import { useServices } from '../../context/ServicesContext';
 import { useWorkspace } from '../../context/WorkspaceProvider';
 import { hasAudio, type RecordingOptions } from '../../domain/recordings';
 import { useAiConsent } from '../../hooks/useAiAccess';
-import { useWorkspaceNavigation } from '../../navigation/routes';
 import {
   selectActiveRecordingId,
   selectCanTranscribe,
@@ -16,12 +14,16 @@ import {
 import { useAudioDisclosure } from './useAudioDisclosure';
 import { useSessionState } from './useSessionState';
 
-/** `options` are those of a recording that has not started yet. */
-export function RecorderControls({ options }: { options: RecordingOptions }): ReactNode {
+interface RecorderControlsProps {
+  /** The options of a recording that has not started yet. */
+  options: RecordingOptions;
+  onStopped: (recordingId: string) => void;
+}
+
+export function RecorderControls({ options, onStopped }: RecorderControlsProps): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { store, recordingSession } = useWorkspace();
-  const navigation = useWorkspaceNavigation();
   const requestConsent = useAiConsent();
   const disclosure = useAudioDisclosure();
   const status = useSessionState(state => state.status);
@@ -45,8 +47,9 @@ export function RecorderControls({ options }: { options: RecordingOptions }): Re
     }
     await recordingSession.stopRecording();
     setIsStopping(false);
-    if (selectRecording(store.getState(), recordingId)?.hasEnded) {
-      navigation.dispatch(StackActions.replace('Recording', { recordingId }));
+    const stoppedRecording = selectRecording(store.getState(), recordingId);
+    if (stoppedRecording?.hasEnded) {
+      onStopped(stoppedRecording.id);
     }
   };
 

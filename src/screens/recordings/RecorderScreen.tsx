@@ -50,6 +50,12 @@ export function RecorderScreen({ route, navigation }: ScreenProps<'Recorder'>): 
     deleteRecord('recording', recordingId);
     await recordingSession.stopRecording();
   };
+  const openResult = (recordingId: string): void => {
+    // If the user left while the audio was being saved, `replace` would remove the screen they are on.
+    if (navigation.isFocused()) {
+      navigation.replace('Recording', { recordingId });
+    }
+  };
 
   return (
     <ThemeProvider appearance="dark">
@@ -69,7 +75,7 @@ export function RecorderScreen({ route, navigation }: ScreenProps<'Recorder'>): 
             },
           ]
         }
-        footer={<RecorderControls options={initialOptions} />}
+        footer={<RecorderControls options={initialOptions} onStopped={openResult} />}
       >
         <ScreenScrollView>
           <RecorderDisplay isCompact={problem !== null} />

@@ -6,7 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useWorkspace } from '../../context/WorkspaceProvider';
 import { toDateString } from '../../domain/dates';
 import { useFormatters } from '../../i18n/LocaleProvider';
-import { selectReminders } from '../../store/reminders';
+import { selectRemindersToNotify } from '../../store/reminders';
 import { buildNotifications } from './buildNotifications';
 import { reconcileReminders } from './reconcileReminders';
 import { useCheckPermission } from './useCheckPermission';
@@ -30,7 +30,7 @@ export function useReminders(): void {
   const updateDevice = useEffectEvent(async (isForced: boolean, signal: AbortSignal) => {
     try {
       const now = new Date();
-      const itemReminders = selectReminders(store.getState(), toDateString(now));
+      const itemReminders = selectRemindersToNotify(store.getState(), toDateString(now));
       const reminders = buildNotifications(itemReminders, now, t, formatters);
       const isGranted = await checkPermission({ canRequest: reminders.length > 0 });
       await reconcileReminders(pushService, isGranted ? reminders : [], { isForced, signal });

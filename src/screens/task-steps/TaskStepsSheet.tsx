@@ -6,7 +6,6 @@ import { RowCard } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { useCloseSheet } from '../../components/sheet/sheetContexts';
 import { SheetHeader } from '../../components/sheet/SheetHeader';
-import { useCloseSheetOnNavigation } from '../../components/sheet/useCloseSheetOnNavigation';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { Text } from '../../components/Text';
 import { useWorkspace } from '../../context/WorkspaceProvider';
@@ -20,7 +19,6 @@ export function TaskStepsSheet({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
   const { store } = useWorkspace();
   const closeSheet = useCloseSheet();
-  useCloseSheetOnNavigation();
   const sendAiRequest = useSendAiRequest();
   const [storedDrafts, storeDrafts] = useStepDrafts(task.id);
   // A copy, so that the rows stay while the sheet closes after the stored drafts are cleared.

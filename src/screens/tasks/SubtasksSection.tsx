@@ -62,7 +62,7 @@ function SubtaskRow({ subtask, canEdit }: { subtask: Task; canEdit: boolean }): 
     <View style={styles.row}>
       <TaskCheckRing task={subtask} canEdit={canEdit} />
       <Touchable
-        onPress={() => navigation.navigate('Task', { taskId: subtask.id }, { pop: true })}
+        onPress={() => navigation.navigate('Task', { taskId: subtask.id })}
         style={styles.content}
       >
         <Text color={isDone ? 'mutedText' : 'text'} style={isDone && styles.doneTitle}>

@@ -101,7 +101,7 @@ export function TaskFieldsCard({ task, role }: { task: Task; role: Role }): Reac
             icon="file-tree-outline"
             label={t('tasks.parent')}
             value={parent.title}
-            onPress={() => navigation.navigate('Task', { taskId: parent.id }, { pop: true })}
+            onPress={() => navigation.navigate('Task', { taskId: parent.id })}
           />
         ) : (
           <FormRow

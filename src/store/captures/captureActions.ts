@@ -10,7 +10,7 @@ import { toDateString } from '../../domain/dates';
 import { createEvent } from '../events/eventActions';
 import { buildCreate, buildUpdate, enqueueChanges } from '../mutations';
 import { createNoteFromText } from '../notes/noteActions';
-import { selectWritableProjects } from '../projects/projectSelectors';
+import { selectWritableProjectId } from '../projects/projectSelectors';
 import { createTasks, type Undo } from '../tasks/taskActions';
 import type { WorkspaceStore } from '../workspaceStore';
 import { selectCapture } from './captureSelectors';
@@ -79,9 +79,7 @@ export function createRecordFromDraft(
 ): string {
   const { type, notes, ...taskFields } = draft;
   const title = draft.title.trim();
-  // The server would reject the record if its project was deleted or unshared in the meantime.
-  const projectId =
-    selectWritableProjects(store.getState()).find(({ id }) => id === draft.projectId)?.id ?? null;
+  const projectId = selectWritableProjectId(store.getState(), draft.projectId);
   switch (type) {
     case 'task':
       createTasks(store, [{ ...taskFields, id: recordId, title, notes: notes || null, projectId }]);

@@ -32,6 +32,14 @@ export function selectWritableProjects(state: WorkspaceState): Project[] {
   );
 }
 
+/** Null if the project was deleted, archived or unshared since it was chosen for a new record. */
+export function selectWritableProjectId(
+  state: WorkspaceState,
+  projectId: string | null,
+): string | null {
+  return selectWritableProjects(state).some(({ id }) => id === projectId) ? projectId : null;
+}
+
 export function selectNextProjectColor(state: WorkspaceState): Project['color'] {
   return PROJECT_COLORS[selectProjects(state).length % PROJECT_COLORS.length] ?? 'blue';
 }

@@ -13,7 +13,7 @@ import {
   type Fields,
   type UpdateOptions,
 } from '../mutations';
-import { selectProject } from '../projects/projectSelectors';
+import { selectWritableProjectId } from '../projects/projectSelectors';
 import { createTasks } from '../tasks/taskActions';
 import type { WorkspaceStore } from '../workspaceStore';
 import {
@@ -102,6 +102,6 @@ export function addActionItemAsTask(
   if (state.records.task.has(item.id)) {
     restoreRecord(store, 'task', item.id);
   } else {
-    createTasks(store, [{ ...item, projectId: selectProject(state, projectId)?.id ?? null }]);
+    createTasks(store, [{ ...item, projectId: selectWritableProjectId(state, projectId) }]);
   }
 }

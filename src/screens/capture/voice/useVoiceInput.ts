@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
 import { useSelector, useWorkspace } from '../../../context/WorkspaceProvider';
-import { useAiConsent } from '../../../hooks/useAiAccess';
+import { type AiDisclosure, useAiAccess } from '../../../hooks/useAiAccess';
 import { type AsyncAction, useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFormatters } from '../../../i18n/LocaleProvider';
 import type { RecordedAudio } from '../../../services/AudioRecorder';
@@ -31,7 +31,7 @@ export function useVoiceInput(
   const { locale } = useFormatters();
   const { fileClient, syncEngine } = useWorkspace();
   const canTranscribe = useSelector(selectCanTranscribe);
-  const requestConsent = useAiConsent();
+  const requestAiAccess = useAiAccess();
   const saveRecording = useKeepAudio(projectId);
   const [audio, setAudio] = useState<RecordedAudio | null>(null);
   const [isSilent, setIsSilent] = useState(false);
@@ -51,13 +51,13 @@ export function useVoiceInput(
     }
   });
 
-  const transcribeWithConsent = async (clip: RecordedAudio): Promise<void> => {
-    const hasConsent = await requestConsent({
+  const transcribeWithAccess = async (clip: RecordedAudio): Promise<void> => {
+    const disclosure: AiDisclosure = {
       categories: ['audio'],
       message: t('capture.voice.consentMessage'),
       items: [{ icon: 'waveform', label: t('capture.voice.consentAudio') }],
-    });
-    if (hasConsent) {
+    };
+    if (await requestAiAccess(disclosure, 'transcriptionMinutes')) {
       await request.run(clip);
     }
   };
@@ -71,7 +71,7 @@ export function useVoiceInput(
     setAudio(clip);
     setIsSilent(false);
     if (canTranscribe) {
-      transcribeWithConsent(clip);
+      transcribeWithAccess(clip);
     }
   });
 
@@ -97,7 +97,7 @@ export function useVoiceInput(
     audio,
     isSilent,
     canTranscribe,
-    transcription: { ...request, run: transcribeWithConsent },
+    transcription: { ...request, run: transcribeWithAccess },
     keepAudio,
     discardAudio: () => setAudio(null),
   };

@@ -48,10 +48,8 @@ function ItemChip({ item }: { item: KnowledgeItem }): ReactNode {
       icon={icon}
       iconTint={hues[hue].accent}
       label={title}
-      // Links are symmetric, so the item may already be open below this screen.
-      onPress={() =>
-        navigation.navigate('KnowledgeItem', { itemId: item.id }, { pop: true, merge: true })
-      }
+      // Merging keeps the page or second of an item that is already open below this screen.
+      onPress={() => navigation.navigate('KnowledgeItem', { itemId: item.id }, { merge: true })}
     />
   );
 }
