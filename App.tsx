@@ -20,7 +20,7 @@ export function App({ services }: { services: Services }): ReactNode {
           <ServicesContext value={services}>
             <PreferencesProvider>
               <ScreenErrorBoundary>
-                <ToastProvider>
+                <ToastProvider deviceSettings={services.deviceSettings}>
                   <SessionProvider>
                     <SessionBranch />
                   </SessionProvider>

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { buildTask } from '../../test-support/factories';
+import { buildProject, buildTask } from '../../test-support/factories';
+import { buildRecording } from '../../test-support/recordingFactories';
 import { advanceTime, pressButton, pressControl, renderApp } from '../../test-support/renderApp';
 
 jest.mock('react-native-reanimated', () => ({
@@ -18,8 +18,8 @@ it.each([
 ])(
   'shows $undoCount Undo buttons after 10 s when isScreenReaderEnabled is $isScreenReaderEnabled',
   async ({ isScreenReaderEnabled, undoCount }) => {
-    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(isScreenReaderEnabled);
-    await renderApp({ records: { task: [task] } });
+    const { services } = await renderApp({ records: { task: [task] } });
+    services.deviceSettings.isScreenReaderEnabled = async () => isScreenReaderEnabled;
 
     await pressControl('checkbox', 'Buy milk');
     await advanceTime(10_000);
@@ -36,4 +36,23 @@ it('fades between screens when motion is reduced', async () => {
 
   const stackScreens = screen.container.queryAll(({ props }) => 'stackAnimation' in props);
   expect(stackScreens.at(-1)).toHaveProp('stackAnimation', 'fade');
+});
+
+it("reads out a row's badge", async () => {
+  const project = buildProject();
+  const stalledTask = buildTask({ projectId: project.id, updatedAt: '2027-01-01T12:00:00.000Z' });
+  await renderApp({ records: { project: [project], task: [stalledTask] } });
+
+  await pressControl('tab', 'Projects');
+
+  expect(screen.getByHintText(/Stalled/)).toHaveAccessibleName('Website');
+});
+
+it("reads out a card's badges", async () => {
+  await renderApp({ records: { recording: [buildRecording()] } });
+
+  await pressControl('tab', 'Library');
+  await pressControl('radio', /^Recordings/);
+
+  expect(screen.getByHintText(/7\smin/)).toHaveAccessibleName('Site visit');
 });

@@ -70,12 +70,20 @@ describe('a base', () => {
     expect(api.listRecords('knowledgeBase')).toMatchObject([{ name: 'Halls' }]);
   });
 
-  it('is deleted with Undo', async () => {
+  it('is deleted', async () => {
     await openKnowledgeBase(base);
 
     await pressButton('More');
     await pressButton('Delete knowledge base');
+
     expect(screen.getByText('No knowledge bases yet')).toBeOnTheScreen();
+  });
+
+  it('is restored by Undo', async () => {
+    await openKnowledgeBase(base);
+    await pressButton('More');
+    await pressButton('Delete knowledge base');
+
     await pressButton('Undo');
 
     expect(screen.getByRole('button', { name: 'Venues' })).toBeOnTheScreen();

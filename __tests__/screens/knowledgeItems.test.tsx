@@ -137,11 +137,16 @@ describe('the index status', () => {
     expect(await screen.findByText('12 pages')).toBeOnTheScreen();
   });
 
-  it('gives the reason of a failure and retries', async () => {
+  it('gives the reason of a failure', async () => {
+    await openKnowledgeBase(base, [failedItem]);
+
+    expect(screen.getByText('Protected by a password')).toBeOnTheScreen();
+  });
+
+  it('retries after a failure', async () => {
     const { api } = await openKnowledgeBase(base, [failedItem]);
     api.scriptReply(retryRoute, () => Response.json(failedItem));
 
-    expect(screen.getByText('Protected by a password')).toBeOnTheScreen();
     await pressButton('Retry');
 
     expect(api.listRequests(retryRoute)).toHaveLength(1);

@@ -176,14 +176,24 @@ describe('extracted text', () => {
     expect(screen.queryByRole('button', { name: 'Show more' })).toBeNull();
   });
 
-  it('loads after a reconnect', async () => {
+  async function openTextOffline() {
     const { services, scriptText } = await arrangeItem({ mime: 'text/plain' });
     await act(() => services.connectivity.setOnline(false));
     scriptText(() => {
       throw new TypeError('Network request failed');
     });
     await pressButton('Contract');
+    return { services, scriptText };
+  }
+
+  it('needs a connection', async () => {
+    await openTextOffline();
+
     expect(screen.getByText(/^Needs connection/)).toBeOnTheScreen();
+  });
+
+  it('loads after a reconnect', async () => {
+    const { services, scriptText } = await openTextOffline();
 
     scriptText(() => ({ items: TRANSCRIPT, nextCursor: null }));
     await act(() => services.connectivity.setOnline(true));

@@ -155,16 +155,25 @@ describe('an overridden version', () => {
     expect(screen.queryByText(/edited in two places/)).toBeNull();
   });
 
-  it('swaps with the current one when it is restored offline', async () => {
+  async function restoreVersionOffline() {
     const { services } = await openNote(note, { noteVersion: [version] });
     await act(() => services.connectivity.setOnline(false));
     await pressButton('See the other version');
-
     await pressButton('Restore');
+  }
+
+  it('becomes the current one when it is restored offline', async () => {
+    await restoreVersionOffline();
 
     expect(screen.getByLabelText('Paragraph')).toHaveDisplayValue('Other');
+  });
+
+  it('is replaced by the current one when it is restored offline', async () => {
+    await restoreVersionOffline();
+
     await pressButton('More');
     await pressButton('Other versions');
+
     expect(screen.getByText('Current')).toBeOnTheScreen();
   });
 });

@@ -96,11 +96,18 @@ it('links to system settings if the microphone is denied', async () => {
   expect(api.listRecords('recording')).toEqual([]);
 });
 
-it('forgets a failed start when the recorder is opened again', async () => {
+it('explains why a recording did not start', async () => {
   const { audioRecorder } = await openRecorder();
   audioRecorder.isMicrophoneBusy = true;
   await pressButton('Start recording');
+
   expect(screen.getByText(/^The microphone is busy/)).toBeVisible();
+});
+
+it('clears the error of a failed start when the recorder is opened again', async () => {
+  const { audioRecorder } = await openRecorder();
+  audioRecorder.isMicrophoneBusy = true;
+  await pressButton('Start recording');
 
   await pressButton('Close');
   await pressButton('Record a meeting');

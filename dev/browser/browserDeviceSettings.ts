@@ -6,6 +6,7 @@ const getFormatOptions = (): Intl.ResolvedDateTimeFormatOptions =>
 export const browserDeviceSettings: DeviceSettings = {
   getLanguageCodes: () => navigator.languages.map(languageTag => languageTag.slice(0, 2)),
   getCountry: () => new Intl.Locale(getFormatOptions().locale).maximize().region ?? 'US',
+  isScreenReaderEnabled: async () => false,
   getTimeZone: () => getFormatOptions().timeZone,
   uses24HourClock: () => !getFormatOptions().hour12,
   setColorScheme(colorScheme) {

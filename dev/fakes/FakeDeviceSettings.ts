@@ -7,6 +7,10 @@ export class FakeDeviceSettings implements DeviceSettings {
 
   getLanguageCodes = (): string[] => this.languageCodes;
   getCountry = (): string => 'GB';
+  async isScreenReaderEnabled(): Promise<boolean> {
+    return false;
+  }
+
   getTimeZone = (): string => this.timeZone;
   uses24HourClock = (): boolean => true;
 

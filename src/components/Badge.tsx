@@ -5,15 +5,13 @@ import { usePalette } from '../theme/ThemeProvider';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export function Badge({
-  label,
-  hue = 'gray',
-  icon,
-}: {
+export interface BadgeProps {
   label: string;
   hue?: Hue;
   icon?: IconName;
-}): ReactNode {
+}
+
+export function Badge({ label, hue = 'gray', icon }: BadgeProps): ReactNode {
   return (
     <View style={[styles.badge, { backgroundColor: usePalette().hues[hue].fill }]}>
       {icon && <Icon name={icon} size={13} color="secondaryText" />}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { createStyles } from '../theme/createStyles';
 import type { ContentColor } from '../theme/palette';
+import { usePalette } from '../theme/ThemeProvider';
 import { DISABLED_OPACITY, SIZES } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -22,23 +23,37 @@ const ICON_COLORS: Record<IconButtonVariant, ContentColor> = {
   primary: 'onPrimary',
 };
 
+interface IconButtonProps extends Action {
+  variant?: IconButtonVariant;
+  isDisabled?: boolean;
+  isLoading?: boolean;
+}
+
 export function IconButton({
   icon,
   label,
   onPress,
   variant = 'plain',
   isDisabled,
-}: Action & { variant?: IconButtonVariant; isDisabled?: boolean }): ReactNode {
+  isLoading,
+}: IconButtonProps): ReactNode {
   const styles = useStyles();
+  const palette = usePalette();
+  const color = ICON_COLORS[variant];
   return (
     <Touchable
       aria-label={label}
-      disabled={isDisabled}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
       onPress={onPress}
       style={[styles.target, isDisabled && styles.disabled]}
     >
       <View style={[styles.circle, styles[variant]]}>
-        <Icon name={icon} color={ICON_COLORS[variant]} />
+        {isLoading ? (
+          <ActivityIndicator aria-hidden color={palette[color]} />
+        ) : (
+          <Icon name={icon} color={color} />
+        )}
       </View>
     </Touchable>
   );

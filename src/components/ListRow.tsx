@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTERS, SIZES } from '../theme/tokens';
+import { Badge, type BadgeProps } from './Badge';
 import { Icon } from './Icon';
 import type { Action } from './IconButton';
 import { getMetaLabel, MetaLine, type MetaPart } from './MetaLine';
@@ -15,7 +16,7 @@ export interface ListRowProps {
   detail?: ReactNode;
   leading?: ReactNode;
   /** Shown before the chevron, as part of the pressable area. */
-  badge?: ReactNode;
+  badge?: BadgeProps | false;
   /** A separate control that replaces the chevron. */
   control?: ReactNode;
   /** Offered to screen readers. */
@@ -44,7 +45,7 @@ export function ListRow({
         <MetaLine parts={meta} />
         {detail}
       </View>
-      {badge}
+      {badge && <Badge {...badge} />}
       {onPress && !control && <Icon name="chevron-right" color="mutedText" />}
     </>
   );
@@ -53,7 +54,7 @@ export function ListRow({
       {onPress ? (
         <Touchable
           aria-label={title}
-          accessibilityHint={getMetaLabel(meta)}
+          accessibilityHint={getMetaLabel([...meta, badge && { text: badge.label }])}
           {...getAccessibilityActionProps(actions)}
           onPress={onPress}
           onLongPress={onLongPress}

@@ -1,8 +1,9 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../theme/createStyles';
 import type { Hue } from '../theme/palette';
 import { GUTTERS } from '../theme/tokens';
+import { Badge, type BadgeProps } from './Badge';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import type { Action } from './IconButton';
@@ -11,33 +12,38 @@ import { getAccessibilityActionProps } from './SwipeRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface RecordCardProps extends PropsWithChildren {
+interface RecordCardProps {
   icon: IconName;
   hue: Hue;
   title: string;
   description: string;
+  /** False and undefined entries are skipped. */
+  badges: (BadgeProps | false | undefined)[];
   /** Offered to screen readers. */
   actions: Action[];
   onPress: () => void;
   onLongPress?: () => void;
 }
 
-/** A card of a list that opens a record. `children` are its badges. */
+/** A card of a list that opens a record. */
 export function RecordCard({
   icon,
   hue,
   title,
   description,
   actions,
-  children,
+  badges,
   ...pressProps
 }: RecordCardProps): ReactNode {
   const styles = useStyles();
+  const visibleBadges = badges.flatMap(badge => badge || []);
   return (
     <View style={styles.inset}>
       <Touchable
         aria-label={title}
-        accessibilityHint={description}
+        accessibilityHint={[...visibleBadges.map(badge => badge.label), description]
+          .filter(Boolean)
+          .join(', ')}
         {...getAccessibilityActionProps(actions)}
         {...pressProps}
       >
@@ -52,7 +58,11 @@ export function RecordCard({
                 {description}
               </Text>
             )}
-            <View style={styles.badges}>{children}</View>
+            <View style={styles.badges}>
+              {visibleBadges.map((badge, index) => (
+                <Badge key={index} {...badge} />
+              ))}
+            </View>
           </View>
           <View style={styles.chevron}>
             <Icon name="chevron-right" color="mutedText" />

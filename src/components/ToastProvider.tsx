@@ -1,7 +1,8 @@
 import { createContext, type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
+import type { DeviceSettings } from '../services/DeviceSettings';
 import { createStyles } from '../theme/createStyles';
 import { GUTTERS, RADII, SHADOWS, SIZES } from '../theme/tokens';
 import { useAnnouncement } from '../utils/useAnnouncement';
@@ -26,18 +27,23 @@ export function useShowToast(): (toast: Toast) => void {
 }
 
 /** Shows one toast at a time, above the tab bar. */
-export function ToastProvider({ children }: PropsWithChildren): ReactNode {
+export function ToastProvider({
+  deviceSettings,
+  children,
+}: PropsWithChildren<{ deviceSettings: DeviceSettings }>): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
   const [durationMs, setDurationMs] = useState(TOAST_DURATION_MS);
   useEffect(() => {
     if (toast) {
-      AccessibilityInfo.isScreenReaderEnabled().then(isEnabled =>
-        setDurationMs(isEnabled ? SCREEN_READER_TOAST_DURATION_MS : TOAST_DURATION_MS),
-      );
+      deviceSettings
+        .isScreenReaderEnabled()
+        .then(isEnabled =>
+          setDurationMs(isEnabled ? SCREEN_READER_TOAST_DURATION_MS : TOAST_DURATION_MS),
+        );
       const timer = setTimeout(() => setToast(null), durationMs);
       return () => clearTimeout(timer);
     }
-  }, [toast, durationMs]);
+  }, [toast, durationMs, deviceSettings]);
 
   return (
     <ShowToastContext value={setToast}>

@@ -9,7 +9,7 @@ import type { TFunction } from 'i18next';
 import { parseRepeatRule, type Weekday, WEEKDAYS } from '../../server/src/domain/repeats';
 import { MB_PER_GB } from '../../server/src/domain/tiers';
 import type { Locale } from '../api/types';
-import { addDaysToDate } from '../domain/dates';
+import { addDaysToDate, toDateString, toTimeString } from '../domain/dates';
 import { WORKDAYS_RULE } from '../domain/tasks/schedule';
 
 export interface RegionalSettings {
@@ -26,6 +26,8 @@ export interface Formatters extends RegionalSettings {
   formatDay: (date: string) => string;
   /** "Tomorrow 09:00", "Tomorrow" or "No date". */
   formatDue: (due: { dueDate?: string | null; dueTime?: string | null }) => string;
+  /** "Today 09:00", for an ISO instant in the device's time zone. */
+  formatInstant: (instant: string) => string;
   /** "22 Jan". */
   formatShortDate: (date: string) => string;
   /** "22 January". */
@@ -111,6 +113,8 @@ export function createFormatters(
     formatDay,
     formatDue: ({ dueDate, dueTime }) =>
       dueDate ? formatDay(dueDate) + (dueTime ? ` ${formatTime(dueTime)}` : '') : t('dates.noDate'),
+    formatInstant: instant =>
+      `${formatDay(toDateString(parseISO(instant)))} ${formatTime(toTimeString(parseISO(instant)))}`,
     formatShortDate: date => formatWithYearIfOther(date, patterns.short),
     formatDayOfMonth: date => formatDate(date, patterns.long),
     formatLongDate: date => formatDate(date, `EEEE, ${patterns.long}`),

@@ -5,6 +5,7 @@ export interface DeviceSettings {
   getCountry(): string;
   getTimeZone(): string;
   uses24HourClock(): boolean;
+  isScreenReaderEnabled(): Promise<boolean>;
   /** Makes the keyboard and system pickers match the app. Null follows the system. */
   setColorScheme(colorScheme: 'light' | 'dark' | null): void;
 }

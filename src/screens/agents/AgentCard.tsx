@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge';
 import type { Action } from '../../components/IconButton';
 import { RecordCard } from '../../components/RecordCard';
 import { SwipeRow } from '../../components/SwipeRow';
@@ -11,7 +10,6 @@ import { useWorkspaceNavigation } from '../../navigation/routes';
 import type { Agent } from '../../store/agents/agentSelectors';
 import { selectAgentTasks, selectTasksNeedingInput } from '../../store/agents/assignmentSelectors';
 import { AGENT_ICON } from './agentIcon';
-import { RunStateBadge } from './RunStateBadge';
 
 export function AgentCard({ agent }: { agent: Agent }): ReactNode {
   const { t } = useTranslation();
@@ -36,14 +34,15 @@ export function AgentCard({ agent }: { agent: Agent }): ReactNode {
         icon={AGENT_ICON}
         hue="violet"
         title={title}
+        badges={[
+          { label: t('agents.taskCount', { count: openTaskCount }) },
+          needsInput && { label: t('agents.states.needs_input'), hue: 'amber' },
+        ]}
         description={agent.instructions}
         actions={[deleteAction]}
         onPress={() => navigation.navigate('Agent', { agentId: agent.id })}
         onLongPress={openMenu}
-      >
-        <Badge label={t('agents.taskCount', { count: openTaskCount })} />
-        {needsInput && <RunStateBadge state="needs_input" />}
-      </RecordCard>
+      />
     </SwipeRow>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BookingLink } from '../../api/types';
-import { Badge } from '../../components/Badge';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { useSelector } from '../../context/WorkspaceProvider';
@@ -34,9 +33,10 @@ export function BookingLinkRow({ link }: { link: BookingLink }): ReactNode {
         upcomingCount > 0 && { text: t('booking.bookingCount', { count: upcomingCount }) },
       ]}
       badge={
-        status !== 'open' && (
-          <Badge label={t(`booking.${status}`)} hue={status === 'paused' ? 'amber' : 'gray'} />
-        )
+        status !== 'open' && {
+          label: t(`booking.${status}`),
+          hue: status === 'paused' ? 'amber' : 'gray',
+        }
       }
       onPress={() => navigation.navigate('BookingLink', { linkId: link.id })}
     />

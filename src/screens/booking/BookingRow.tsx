@@ -7,7 +7,6 @@ import { ListRow } from '../../components/ListRow';
 import { MenuSheet } from '../../components/sheet/MenuSheet';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
 import { getBookingStatus } from '../../domain/booking';
-import { toDateString, toTimeString } from '../../domain/dates';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { useWorkspaceNavigation } from '../../navigation/routes';
@@ -16,14 +15,13 @@ import { useCancelBooking } from './useCancelBooking';
 
 export function BookingRow({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
-  const { formatDue } = useFormatters();
+  const { formatInstant } = useFormatters();
   const navigation = useWorkspaceNavigation();
   const openSheet = useOpenSheet();
   const copyText = useCopyText();
   const cancelBooking = useCancelBooking();
   const status = useClockValue(now => getBookingStatus(booking, now));
   const { eventId, guestName, guestContact } = booking;
-  const start = new Date(booking.start);
 
   const actions: Action[] = [
     {
@@ -52,10 +50,7 @@ export function BookingRow({ booking }: { booking: Booking }): ReactNode {
     <ListRow
       leading={<Avatar name={guestName} hue={status === 'upcoming' ? 'green' : 'gray'} />}
       title={guestName}
-      meta={[
-        { text: formatDue({ dueDate: toDateString(start), dueTime: toTimeString(start) }) },
-        { text: guestContact },
-      ]}
+      meta={[{ text: formatInstant(booking.start) }, { text: guestContact }]}
       onPress={() => openSheet(<MenuSheet title={guestName} actions={actions} />)}
     />
   );

@@ -1,22 +1,21 @@
 import Fuse from 'fuse.js';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Caption } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { FormRowLayout } from '../../components/FormRow';
 import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/screen/Screen';
 import { buildInsetItem, type ListItem, ScreenList } from '../../components/screen/ScreenList';
+import { SearchField } from '../../components/SearchField';
 import { SkeletonRows } from '../../components/SkeletonRows';
-import { TextField } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
 import { useSelector, useWorkspace } from '../../context/WorkspaceProvider';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectUser, updateUser } from '../../store/account';
-import { createStyles } from '../../theme/createStyles';
-import { GUTTERS, RADII, SHADOWS, SIZES } from '../../theme/tokens';
+import { GUTTERS } from '../../theme/tokens';
 import { useHolidayCountries } from './useHolidays';
 
 const SEARCH_OPTIONS = {
@@ -27,7 +26,6 @@ const SEARCH_OPTIONS = {
 
 export function HolidayCountryScreen({ navigation }: ScreenProps<'HolidayCountry'>): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { store } = useWorkspace();
   const { country: deviceCode } = useFormatters();
   const selectedCode = useSelector(state => selectUser(state).holidayCountry);
@@ -96,18 +94,7 @@ export function HolidayCountryScreen({ navigation }: ScreenProps<'HolidayCountry
   const searchItem = buildInsetItem(
     'search',
     <>
-      <View style={styles.search}>
-        <Icon name="magnify" color="mutedText" />
-        <TextField
-          label={t('calendar.searchCountries')}
-          value={query}
-          onChangeText={setQuery}
-          autoCorrect={false}
-          returnKeyType="search"
-          clearButtonMode="while-editing"
-          style={styles.searchInput}
-        />
-      </View>
+      <SearchField label={t('calendar.searchCountries')} text={query} onChangeText={setQuery} />
       <Caption>{t('calendar.holidayCredit')}</Caption>
     </>,
   );
@@ -121,16 +108,4 @@ export function HolidayCountryScreen({ navigation }: ScreenProps<'HolidayCountry
   );
 }
 
-const useStyles = createStyles(palette => ({
-  row: { paddingHorizontal: GUTTERS.card + 12 },
-  search: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: GUTTERS.card,
-    borderRadius: RADII.capsule,
-    backgroundColor: palette.surface,
-    boxShadow: SHADOWS.card,
-  },
-  searchInput: { flex: 1, minHeight: SIZES.headerButton },
-}));
+const styles = StyleSheet.create({ row: { paddingHorizontal: GUTTERS.card + 12 } });

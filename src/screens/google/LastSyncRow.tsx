@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { FormRowLayout } from '../../components/FormRow';
-import { toDateString, toTimeString } from '../../domain/dates';
 import { useFormatters } from '../../i18n/LocaleProvider';
 
 interface LastSyncRowProps {
@@ -14,17 +13,12 @@ interface LastSyncRowProps {
 
 export function LastSyncRow({ lastSyncedAt, isSyncing, onSync }: LastSyncRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDue } = useFormatters();
-  const instant = lastSyncedAt && new Date(lastSyncedAt);
+  const { formatInstant } = useFormatters();
   return (
     <FormRowLayout
       icon="history"
       label={t('google.lastSync')}
-      description={
-        instant
-          ? formatDue({ dueDate: toDateString(instant), dueTime: toTimeString(instant) })
-          : t('google.firstSync')
-      }
+      description={lastSyncedAt ? formatInstant(lastSyncedAt) : t('google.firstSync')}
     >
       <Button
         label={t('google.syncNow')}

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KnowledgeBase } from '../../api/types';
-import { Badge } from '../../components/Badge';
 import type { Action } from '../../components/IconButton';
 import { RecordCard } from '../../components/RecordCard';
 import { SwipeRow } from '../../components/SwipeRow';
@@ -43,20 +42,18 @@ export function BaseCard({ base, detachAction }: BaseCardProps): ReactNode {
         icon={BASE_ICON}
         hue={getBaseHue(base.id)}
         title={title}
+        badges={[
+          { label: t('knowledge.itemCount', { count: itemCount }) },
+          ...targets.map(({ targetType, name }) => ({
+            icon: TARGET_ICONS[targetType],
+            label: name || t('common.untitled'),
+          })),
+        ]}
         description={base.description ?? ''}
         actions={actions}
         onPress={() => navigation.navigate('KnowledgeBase', { baseId: base.id })}
         onLongPress={openMenu}
-      >
-        <Badge label={t('knowledge.itemCount', { count: itemCount })} />
-        {targets.map(({ targetType, targetId, name }) => (
-          <Badge
-            key={targetId}
-            icon={TARGET_ICONS[targetType]}
-            label={name || t('common.untitled')}
-          />
-        ))}
-      </RecordCard>
+      />
     </SwipeRow>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ErrorText } from '../../components/ErrorText';
 import { FormRowLayout } from '../../components/FormRow';
 import { IconButton } from '../../components/IconButton';
@@ -10,8 +10,6 @@ import { useWorkspace } from '../../context/WorkspaceProvider';
 import { toDateString, toTimeString } from '../../domain/dates';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../i18n/LocaleProvider';
-import { usePalette } from '../../theme/ThemeProvider';
-import { SIZES } from '../../theme/tokens';
 import type { McpToken } from './useMcpTokens';
 
 interface TokenRowProps {
@@ -25,7 +23,6 @@ export function TokenRow({ token, isDisabled, onRevoked }: TokenRowProps): React
   const { t } = useTranslation();
   const { api } = useWorkspace();
   const { formatShortDate, formatTime } = useFormatters();
-  const palette = usePalette();
   const confirm = useConfirm();
   const showToast = useShowToast();
   const revocation = useAsyncAction(async () => {
@@ -60,21 +57,14 @@ export function TokenRow({ token, isDisabled, onRevoked }: TokenRowProps): React
         label={label}
         description={lastUsedAt ? formatLastUse(new Date(lastUsedAt)) : t('mcp.neverUsed')}
       >
-        {revocation.isRunning ? (
-          <ActivityIndicator
-            aria-label={t('common.loading')}
-            color={palette.mutedText}
-            style={styles.spinner}
-          />
-        ) : (
-          <IconButton
-            icon="trash-can-outline"
-            variant="muted"
-            label={t('mcp.revokeToken', { label })}
-            isDisabled={isDisabled}
-            onPress={confirmRevocation}
-          />
-        )}
+        <IconButton
+          icon="trash-can-outline"
+          variant="muted"
+          label={t('mcp.revokeToken', { label })}
+          isDisabled={isDisabled}
+          isLoading={revocation.isRunning}
+          onPress={confirmRevocation}
+        />
       </FormRowLayout>
       {revocation.errorMessage !== null && (
         <View style={styles.error}>
@@ -86,6 +76,5 @@ export function TokenRow({ token, isDisabled, onRevoked }: TokenRowProps): React
 }
 
 const styles = StyleSheet.create({
-  spinner: { width: SIZES.touchTarget },
   error: { paddingBottom: 14 },
 });

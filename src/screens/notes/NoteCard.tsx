@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Note } from '../../api/types';
-import { Badge } from '../../components/Badge';
+import { type BadgeProps } from '../../components/Badge';
 import { RecordCard } from '../../components/RecordCard';
 import { SwipeRow } from '../../components/SwipeRow';
 import { useSelector } from '../../context/WorkspaceProvider';
@@ -30,6 +30,7 @@ export const NoteCard = memo(function NoteCardContent({
   const { moveAction, deleteAction } = useNoteOwnerActions(note.id, note.projectId);
   const actions = isOwner ? [moveAction, deleteAction] : [];
   const title = note.title || t('common.untitled');
+  const badges = useNoteBadges(note, isProjectList);
   const openMenu = useOpenContextMenu(title, actions);
 
   return (
@@ -38,36 +39,32 @@ export const NoteCard = memo(function NoteCardContent({
         icon="note-text-outline"
         hue="amber"
         title={title}
+        badges={badges}
         description={getNotePreview(note.blocks)}
         actions={actions}
         onPress={() => navigation.navigate('Note', { noteId: note.id })}
         onLongPress={isOwner ? openMenu : undefined}
-      >
-        <NoteBadges note={note} isProjectList={isProjectList} />
-      </RecordCard>
+      />
     </SwipeRow>
   );
 });
 
-function NoteBadges({ note, isProjectList }: NoteCardProps): ReactNode {
+function useNoteBadges(note: Note, isProjectList: boolean): (BadgeProps | false | undefined)[] {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const role = useSelector(state => selectRole(state, note));
   const project = useSelector(state => selectProject(state, note.projectId));
   const checklistItems = note.blocks.filter(block => block.type === 'checklist' && block.text);
   const checkedCount = checklistItems.filter(block => block.checked).length;
-  return (
-    <>
-      <Badge label={formatDay(toDateString(new Date(note.updatedAt)))} />
-      {checklistItems.length > 0 && (
-        <Badge icon="format-list-checks" label={`${checkedCount}/${checklistItems.length}`} />
-      )}
-      {!isProjectList && project && (
-        <Badge icon="folder-outline" label={project.title || t('common.untitled')} />
-      )}
-      {!isProjectList && role !== 'owner' && (
-        <Badge icon="account-multiple-outline" label={t(`projects.roles.${role}`)} />
-      )}
-    </>
-  );
+  return [
+    { label: formatDay(toDateString(new Date(note.updatedAt))) },
+    checklistItems.length > 0 && {
+      icon: 'format-list-checks',
+      label: `${checkedCount}/${checklistItems.length}`,
+    },
+    !isProjectList &&
+      project && { icon: 'folder-outline', label: project.title || t('common.untitled') },
+    !isProjectList &&
+      role !== 'owner' && { icon: 'account-multiple-outline', label: t(`projects.roles.${role}`) },
+  ];
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Project } from '../../api/types';
-import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { ProgressRing } from '../../components/ProgressRing';
 import { useSelector } from '../../context/WorkspaceProvider';
@@ -41,9 +40,7 @@ export function ProjectRow({ project }: { project: Project }): ReactNode {
       ]}
       badge={
         isActive &&
-        stalledDayCount !== null && (
-          <Badge label={t('projects.stalled', { count: stalledDayCount })} />
-        )
+        stalledDayCount !== null && { label: t('projects.stalled', { count: stalledDayCount }) }
       }
       onPress={() => navigation.navigate('Project', { projectId: project.id })}
     />

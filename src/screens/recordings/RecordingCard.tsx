@@ -1,6 +1,5 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge';
 import { RecordCard } from '../../components/RecordCard';
 import { SwipeRow } from '../../components/SwipeRow';
 import { useSelector } from '../../context/WorkspaceProvider';
@@ -48,23 +47,21 @@ export const RecordingCard = memo(function RecordingCardContent({
         icon="microphone-outline"
         hue="red"
         title={title}
+        badges={[
+          recording.state !== 'ready' && {
+            hue: STATE_HUES[recording.state],
+            label: t(`recordings.states.${recording.state}`),
+          },
+          { label: date },
+          recording.hasEnded && { icon: 'clock-outline', label: duration },
+          !isProjectList &&
+            project && { icon: 'folder-outline', label: project.title || t('common.untitled') },
+        ]}
         description={recording.summary ?? ''}
         actions={isActive ? [] : actions}
         onPress={openRecording}
         onLongPress={isActive ? undefined : openMenu}
-      >
-        {recording.state !== 'ready' && (
-          <Badge
-            hue={STATE_HUES[recording.state]}
-            label={t(`recordings.states.${recording.state}`)}
-          />
-        )}
-        <Badge label={date} />
-        {recording.hasEnded && <Badge icon="clock-outline" label={duration} />}
-        {!isProjectList && project && (
-          <Badge icon="folder-outline" label={project.title || t('common.untitled')} />
-        )}
-      </RecordCard>
+      />
     </SwipeRow>
   );
 });

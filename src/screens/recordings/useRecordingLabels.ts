@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { toDateString, toTimeString } from '../../domain/dates';
 import { getTotalDurationSec, type Recording } from '../../domain/recordings';
 import { useFormatters } from '../../i18n/LocaleProvider';
 
@@ -9,12 +8,11 @@ export function useRecordingLabels(recording: Recording): {
   duration: string;
 } {
   const { t } = useTranslation();
-  const { formatDue, formatDuration } = useFormatters();
-  const startedAt = new Date(recording.createdAt);
+  const { formatInstant, formatDuration } = useFormatters();
   const seconds = Math.floor(getTotalDurationSec(recording.audioSegments));
   return {
     title: recording.title || t('recordings.untitled'),
-    date: formatDue({ dueDate: toDateString(startedAt), dueTime: toTimeString(startedAt) }),
+    date: formatInstant(recording.createdAt),
     duration:
       seconds < 60
         ? t('recordings.seconds', { seconds })

@@ -1,16 +1,19 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { SEARCH_ENTITY_TYPES, type SearchEntityType } from '../../../server/src/domain/search';
 import { ChipStrip } from '../../components/ChipStrip';
+import { FloatingButton } from '../../components/FloatingButton';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/screen/Screen';
 import { buildInsetItem, ScreenList } from '../../components/screen/ScreenList';
+import { SearchField } from '../../components/SearchField';
 import { useSelector } from '../../context/WorkspaceProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import type { SearchResult } from '../../store/search/searchSelectors';
+import { SIZES } from '../../theme/tokens';
 import { useAnnouncement } from '../../utils/useAnnouncement';
 import { buildResultItems } from './buildResultItems';
-import { SearchBar } from './SearchBar';
 import { SearchPlaceholder } from './SearchPlaceholder';
 import { useSearch } from './useSearch';
 
@@ -88,12 +91,22 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
         )
       }
       footer={
-        <SearchBar
-          label={t(baseId ? 'search.baseField' : 'search.workspaceField')}
-          text={text}
-          onChangeText={setText}
-          onClose={navigation.goBack}
-        />
+        <>
+          <View style={styles.field}>
+            <SearchField
+              autoFocus
+              label={t(baseId ? 'search.baseField' : 'search.workspaceField')}
+              text={text}
+              onChangeText={setText}
+            />
+          </View>
+          <FloatingButton
+            icon="close"
+            label={t('common.close')}
+            size={SIZES.button}
+            onPress={navigation.goBack}
+          />
+        </>
       }
     >
       {/* The key scrolls new results to the top. */}
@@ -101,3 +114,5 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ field: { flex: 1 } });

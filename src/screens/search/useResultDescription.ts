@@ -1,7 +1,5 @@
-import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from '../../context/WorkspaceProvider';
-import { toDateString, toTimeString } from '../../domain/dates';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { selectProject } from '../../store/projects/projectSelectors';
 import type { SearchResult } from '../../store/search/searchSelectors';
@@ -16,7 +14,7 @@ export function useResultDescription({
   entityId,
 }: SearchResult): Tile & { subtitle: string } {
   const { t } = useTranslation();
-  const { formatDue } = useFormatters();
+  const { formatDay, formatInstant } = useFormatters();
   const typeName = t(`search.types.${entityType}`);
 
   return useSelector(state => {
@@ -55,11 +53,7 @@ export function useResultDescription({
       case 'event': {
         const event = records.event.get(entityId);
         const startLabel =
-          event &&
-          formatDue({
-            dueDate: toDateString(parseISO(event.start)),
-            dueTime: event.isAllDay ? null : toTimeString(parseISO(event.start)),
-          });
+          event && (event.isAllDay ? formatDay(event.start) : formatInstant(event.start));
         return {
           icon: 'calendar-blank-outline',
           hue: 'blue',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { ErrorText } from '../../components/ErrorText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -58,21 +58,14 @@ export function InvitationForm({
           </Text>
           <Icon name="chevron-down" size={16} color="secondaryText" />
         </Touchable>
-        {form.isSending ? (
-          <ActivityIndicator
-            aria-label={t('common.loading')}
-            color={palette.secondaryText}
-            style={styles.spinner}
-          />
-        ) : (
-          <IconButton
-            icon="arrow-up"
-            label={t('sharing.send')}
-            variant="primary"
-            isDisabled={isDisabled}
-            onPress={form.submitForm}
-          />
-        )}
+        <IconButton
+          icon="arrow-up"
+          label={t('sharing.send')}
+          variant="primary"
+          isDisabled={isDisabled}
+          isLoading={form.isSending}
+          onPress={form.submitForm}
+        />
       </View>
       <ErrorText message={form.errorMessage} />
     </>
@@ -97,5 +90,4 @@ const useStyles = createStyles(palette => ({
     paddingLeft: 8,
     paddingRight: 4,
   },
-  spinner: { width: SIZES.touchTarget },
 }));

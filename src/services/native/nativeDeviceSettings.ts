@@ -1,4 +1,4 @@
-import { Appearance } from 'react-native';
+import { AccessibilityInfo, Appearance } from 'react-native';
 import { getCountry, getLocales, getTimeZone, uses24HourClock } from 'react-native-localize';
 import type { DeviceSettings } from '../DeviceSettings';
 
@@ -7,5 +7,6 @@ export const nativeDeviceSettings: DeviceSettings = {
   getCountry,
   getTimeZone,
   uses24HourClock,
+  isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   setColorScheme: colorScheme => Appearance.setColorScheme(colorScheme ?? 'auto'),
 };

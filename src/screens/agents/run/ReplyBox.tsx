@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { MAX_AGENT_REPLY_LENGTH } from '../../../../server/src/domain/agents';
 import type { Task } from '../../../api/types';
 import { IconButton } from '../../../components/IconButton';
@@ -52,21 +52,14 @@ export function ReplyBox({ run, task }: { run: AgentRun; task: Task }): ReactNod
             onSubmitEditing={submitReply}
             style={styles.input}
           />
-          {isSending ? (
-            <ActivityIndicator
-              aria-label={t('common.loading')}
-              color={palette.text}
-              style={styles.spinner}
-            />
-          ) : (
-            <IconButton
-              icon="arrow-up"
-              label={t('agents.sendReply')}
-              variant="primary"
-              isDisabled={isBlank}
-              onPress={submitReply}
-            />
-          )}
+          <IconButton
+            icon="arrow-up"
+            label={t('agents.sendReply')}
+            variant="primary"
+            isDisabled={isBlank}
+            isLoading={isSending}
+            onPress={submitReply}
+          />
         </View>
       )}
     </>
@@ -90,5 +83,4 @@ const useStyles = createStyles(palette => ({
     backgroundColor: palette.mutedSurface,
   },
   input: { flex: 1, minHeight: SIZES.touchTarget, paddingTop: 11, paddingBottom: 11 },
-  spinner: { width: SIZES.touchTarget, height: SIZES.touchTarget },
 }));
