@@ -5,7 +5,7 @@ import { createEmptyTables, type EntityRecord, TablesDraft } from '../../src/sto
 
 export const FAKE_SERVER_URL = 'https://api.daykeel.test';
 
-export interface FakeRequest {
+interface FakeRequest {
   /** The method and path, such as `POST /sync`. */
   route: string;
   body: unknown;

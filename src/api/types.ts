@@ -8,7 +8,6 @@ export type CalendarEvent = Schemas['Event'];
 export type Capabilities = Schemas['Capabilities'];
 export type KnowledgeBase = Schemas['KnowledgeBase'];
 export type KnowledgeItem = Schemas['KnowledgeItem'];
-export type Media = Schemas['Media'];
 export type Mutation = Schemas['Mutation'];
 export type Note = Schemas['Note'];
 export type NoteBlock = Schemas['NoteBlock'];

@@ -8,7 +8,7 @@ import type { Playback } from '../services/AudioPlayer';
 
 type PlaybackStatus = 'paused' | 'loading' | 'playing' | 'failed';
 
-export interface AudioPlayerControls {
+interface AudioPlayerControls {
   status: PlaybackStatus;
   positionSec: number;
   /** 0 until a file has loaded. */

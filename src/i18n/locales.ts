@@ -7,7 +7,7 @@ export const LANGUAGE_NAMES: Record<Locale, string> = {
   es: 'Español',
 };
 
-export const LOCALES = Object.keys(LANGUAGE_NAMES) as Locale[];
+const LOCALES = Object.keys(LANGUAGE_NAMES) as Locale[];
 
 export const LANGUAGE_OPTIONS = LOCALES.map(locale => ({
   value: locale,

@@ -1,7 +1,7 @@
 import type { EntityRecord } from './records';
 import type { WorkspaceState } from './workspaceStore';
 
-export type GoogleConnection = EntityRecord<'googleConnection'>;
+type GoogleConnection = EntityRecord<'googleConnection'>;
 
 export function selectGoogleConnection(state: WorkspaceState): GoogleConnection | undefined {
   return state.records.googleConnection.get(state.userId);

@@ -9,7 +9,7 @@ import type { PersistedState, RejectedChange, WorkspaceStore } from '../store/wo
 
 type Change = Schemas['Change'];
 
-export interface PushOutcome {
+interface PushOutcome {
   mutation: Mutation;
   result: Schemas['MutationResult'];
 }

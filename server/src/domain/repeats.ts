@@ -16,7 +16,7 @@ export const REPEAT_RULE_PATTERN =
 
 const SUCCESSOR_NAMESPACE = '6f1d3c0e-5b0a-4d52-9a57-0c7d6f4b8e21';
 
-export type Repeat =
+type Repeat =
   | { frequency: 'daily' }
   | { frequency: 'weekly'; weekdays: Weekday[] }
   | { frequency: 'monthly'; dayOfMonth: number };

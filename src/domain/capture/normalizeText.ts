@@ -10,7 +10,7 @@ interface Replacement extends TextRange {
   text: string;
 }
 
-export interface NormalizedText {
+interface NormalizedText {
   text: string;
   /** The index in the source of each character of `text`, followed by the source's length. */
   sourceIndexes: number[];

@@ -31,7 +31,7 @@ interface CaptureOptions {
 }
 
 /** A field that the text does not state is null. */
-export interface ParsedCapture extends CapturedSchedule {
+interface ParsedCapture extends CapturedSchedule {
   title: string;
   projectId: string | null;
   priority: number | null;

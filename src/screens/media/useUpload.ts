@@ -5,7 +5,7 @@ import { useWorkspaceNavigation } from '../../navigation/routes';
 import { cancelUpload, retryUpload } from '../../store/media/mediaActions';
 import { selectPendingUpload } from '../../store/media/mediaSelectors';
 
-export interface Upload {
+interface Upload {
   status: 'queued' | 'uploading' | 'failed';
   /** From 0 to 1. */
   fraction: number;

@@ -13,7 +13,7 @@ export interface AttachmentTarget {
   targetId: string;
 }
 
-export interface NamedTarget extends AttachmentTarget {
+interface NamedTarget extends AttachmentTarget {
   name: string;
 }
 

@@ -7,7 +7,7 @@ import { autosaveNote, buildBlockFields, createNote, discardNoteIfEmpty } from '
 
 const SAVE_INTERVAL_MS = 300;
 
-export interface NoteDraftState extends NoteContent {
+interface NoteDraftState extends NoteContent {
   undoSteps: UndoStep[];
 }
 
