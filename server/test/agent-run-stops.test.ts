@@ -100,6 +100,14 @@ describe("an editor's run on a shared task", () => {
     expect(listModelInputs(server)).toEqual([]);
   });
 
+  it("reads the editor's knowledge although the owner has consented only to tasks", async () => {
+    await agent.base.indexFile('Terms.txt', 'The deposit is 600.');
+
+    const run = await agent.runTask({ projectId: project.id });
+
+    expect(run.log.map(entry => entry.type)).toEqual(['search', 'read', 'ask']);
+  });
+
   it('continues when the owner renames the task', async () => {
     const { taskId } = await agent.runTask({ projectId: project.id });
 

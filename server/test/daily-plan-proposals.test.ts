@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { scriptInvalidReplyAfter } from './support/model-replies.js';
 import { createShare } from './support/shares.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -36,7 +37,7 @@ const proposePlan = async body =>
 const getPrompt = () => server.fakes.ai.chatRequests.at(-1).messages[1].content;
 
 describe('building', () => {
-  it('places tasks around a busy event', async () => {
+  it('schedules tasks around a busy event', async () => {
     const task = await createTask({ estimateMin: 90 });
     await createEvent('10:00', '11:00');
 
@@ -173,11 +174,49 @@ describe('consent', () => {
     expect(getPrompt()).not.toContain('Secret');
   });
 
+  it('does not resend a shared task after its owner withdraws consent', async () => {
+    const owner = await server.createUser({ aiConsentCategories: ['tasks'] });
+    const project = await owner.createRecord('/projects');
+    await createShare(owner, 'project', project, user);
+    await createTask({ projectId: project.id });
+    scriptInvalidReplyAfter(server, () =>
+      owner.http.patch('/account').send({ aiConsentCategories: [] }),
+    );
+
+    await user.http.post('/ai/daily-plan').send({ date: DATE });
+
+    expect(server.fakes.ai.chatRequests).toHaveLength(1);
+  });
+
   it('ignores a view-only task, even if a block names it', async () => {
     const task = await createSharedTask('viewer');
 
     const plan = await proposePlan({ blocks: [{ start: '09:00', end: '10:00', taskId: task.id }] });
 
     expect(plan.emptyReason).toBe('no_tasks');
+  });
+});
+
+describe("an agent's task", () => {
+  let agent, task;
+  beforeEach(async () => {
+    agent = await user.createRecord('/agents');
+    task = await createTask({ assigneeAgentId: agent.id });
+  });
+
+  it('is left out', async () => {
+    expect((await proposePlan()).emptyReason).toBe('no_tasks');
+  });
+
+  it('is scheduled once the agent is deleted', async () => {
+    await user.deleteRecord('/agents', agent.id);
+
+    expect((await proposePlan()).blocks).toMatchObject([{ taskId: task.id }]);
+  });
+
+  it('keeps the block that the user added', async () => {
+    const plan = await proposePlan({ blocks: [{ start: '09:00', end: '10:00', taskId: task.id }] });
+
+    expect(plan.blocks).toMatchObject([{ taskId: task.id }]);
   });
 });

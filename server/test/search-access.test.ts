@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { getKnowledgeAttachmentId } from '../src/domain/knowledge.js';
 import { MAX_POSTING_COUNT } from '../src/search/plan-candidates.js';
+import { scriptInvalidReplyAfter } from './support/model-replies.js';
 import { createSearchFixtures, createTextNote } from './support/search-fixtures.js';
 import { createShare } from './support/shares.js';
 import { useTestServer } from './support/test-server.js';
@@ -211,6 +212,18 @@ describe('Plan with AI', () => {
     expect(await getSentExcerpts(['tasks', 'knowledge'])).toEqual([
       { title: 'Contract', ...passages[0] },
     ]);
+  });
+
+  it('does not resend an excerpt after its category is withdrawn', async () => {
+    const setConsent = aiConsentCategories =>
+      owner.http.patch('/account').send({ aiConsentCategories });
+    await attachItem(owner, { type: 'audio', passages });
+    await setConsent(['tasks', 'knowledge', 'audio']);
+    scriptInvalidReplyAfter(server, () => setConsent(['tasks', 'knowledge']));
+
+    await owner.http.post('/ai/project-plan').send({ goal: 'Book a venue', projectId: project.id });
+
+    expect(server.fakes.ai.chatRequests).toHaveLength(1);
   });
 
   it.each([

@@ -51,9 +51,9 @@ export class RunGuard {
         reason: 'reassigned',
       });
     }
-    const consentScope = {
+    const consentScope: ConsentScope = {
       userId: run.ownerId,
-      ownerId: task.ownerId,
+      taskOwnerIds: [task.ownerId],
       categories: getConsentCategories(run.steps),
     };
     const user = await this.consentService.requireConsent(database, consentScope);

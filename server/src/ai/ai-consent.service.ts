@@ -9,8 +9,8 @@ export interface ConsentScope {
   userId: string;
   /** The categories of the data that must be sent. */
   categories: ConsentCategory[];
-  /** The owner of that data, if it can be a record shared with the requester. */
-  ownerId?: string;
+  /** The owners of the tasks and projects in that data. Each must have consented to `tasks`. */
+  taskOwnerIds?: string[];
 }
 
 export function hasConsent(user: User, category: ConsentCategory): boolean {
@@ -24,7 +24,7 @@ export class AiConsentService {
   /** Returns the requester, or throws the reason why the data must not be sent. */
   async requireConsent(
     database: Queryable,
-    { userId, categories, ownerId = userId }: ConsentScope,
+    { userId, categories, taskOwnerIds = [] }: ConsentScope,
   ): Promise<User> {
     const user = await this.accountRepository.getById(database, userId);
     if (!user.aiEnabled) {
@@ -36,13 +36,15 @@ export class AiConsentService {
         `aiConsentCategories must include ${categories.join(', ')}`,
       );
     }
-    const owner =
-      ownerId === userId ? user : await this.accountRepository.getById(database, ownerId);
-    if (!categories.every(category => hasConsent(owner, category))) {
-      throw new ApiError(
-        'ai_owner_consent_required',
-        `The record's owner has not consented to ${categories.join(', ')}`,
-      );
+    for (const ownerId of new Set(taskOwnerIds)) {
+      const [owner] =
+        ownerId === userId ? [user] : await this.accountRepository.findByIds(database, [ownerId]);
+      if (!owner || !hasConsent(owner, 'tasks')) {
+        throw new ApiError(
+          'ai_owner_consent_required',
+          "The record's owner has not consented to tasks",
+        );
+      }
     }
     return user;
   }

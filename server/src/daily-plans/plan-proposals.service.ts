@@ -59,8 +59,10 @@ export class PlanProposalsService {
       title: event.title,
       ...toTimeRange(getEventInterval(event, date, user.tz)),
     }));
+    const consentedTasks = state.candidates.filter(task => state.refsByTaskId.has(task.id));
     const result = await this.aiGateway.generateResult({
       ...consentScope,
+      taskOwnerIds: consentedTasks.map(task => task.ownerId),
       useCase: dailyPlanUseCase,
       input: {
         date,

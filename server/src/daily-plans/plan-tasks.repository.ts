@@ -41,7 +41,9 @@ export class PlanTasksRepository {
        FROM tasks
        WHERE (owner_id = $1 OR project_id = ANY(ARRAY(
            SELECT item_id FROM shares WHERE user_id = $1 AND item_type = 'project' AND role = 'editor')))
-         AND ${IS_TASK_LIVE} AND status <> 'done' AND assignee_agent_id IS NULL
+         AND ${IS_TASK_LIVE} AND status <> 'done'
+         AND (id = ANY($3) OR NOT EXISTS (
+           SELECT FROM agents WHERE agents.id = tasks.assignee_agent_id AND agents.deleted_at IS NULL))
          AND NOT EXISTS (SELECT FROM projects WHERE projects.id = tasks.project_id AND projects.status = 'archived')
          AND (id = ANY($3) OR status = 'in_progress' OR due_date <= $2
               OR (parent_task_id IS NULL AND repeat_rule IS NULL))

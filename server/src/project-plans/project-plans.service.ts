@@ -38,11 +38,16 @@ export class ProjectPlansService {
       userId,
       projectId ?? null,
     );
-    const consentScope: ConsentScope = { userId, ownerId, categories: ['tasks'] };
+    const consentScope: ConsentScope = { userId, taskOwnerIds: [ownerId], categories: ['tasks'] };
     // Checked first, because finding excerpts sends the goal to the embedding model.
-    const { tz } = await this.consentService.requireConsent(this.database, consentScope);
+    const { tz, aiConsentCategories } = await this.consentService.requireConsent(
+      this.database,
+      consentScope,
+    );
     const result = await this.aiGateway.generateResult({
       ...consentScope,
+      // The excerpts are selected under these categories, so withdrawing any of them stops a retry.
+      categories: aiConsentCategories,
       useCase: projectPlanUseCase,
       input: { goal },
       optionalContext: projectId ? await this.loadProjectContext(userId, projectId, goal) : [],

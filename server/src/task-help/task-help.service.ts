@@ -44,7 +44,7 @@ export class TaskHelpService {
     const subtasks = await this.tasksRepository.findLiveSubtasks(this.database, taskId);
     return this.aiGateway.generateResult({
       userId,
-      ownerId: task.ownerId,
+      taskOwnerIds: [task.ownerId],
       categories: ['tasks'],
       useCase: taskStepsUseCase,
       input: {
@@ -71,6 +71,7 @@ export class TaskHelpService {
     const refs = candidates.map(candidate => candidate.ref);
     const { ref, reason } = await this.aiGateway.generateResult({
       ...consentScope,
+      taskOwnerIds: tasks.map(task => task.ownerId),
       useCase: { ...nextStepUseCase, resultSchema: createNextStepResultSchema(refs) },
       input: { freeMin, candidates },
       signal,
