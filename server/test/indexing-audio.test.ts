@@ -1,5 +1,6 @@
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { buildWav } from '../dev/sample-files/build-wav.js';
+import { uploadMedia } from './support/media.js';
 import { createTestBase } from './support/test-base.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -85,6 +86,16 @@ describe('an audio item', () => {
     });
   });
 
+  it('stays charged when a second item of the same file fails', async () => {
+    const base = await createTestBase(server, AUDIO_CONSENT);
+    const { mediaId } = await base.indexFile('visit.wav', buildWav(9));
+    server.fakes.ai.scriptedTranscriptionReplies.push({ status: 500 });
+
+    await base.getIndexedItem(await base.addItem({ mediaId }));
+
+    expect((await base.user.http.get('/account/usage')).body.transcriptionMinutes).toBe(1);
+  });
+
   it('is not transcribed again by a retry after success', async () => {
     const base = await createTestBase(server, AUDIO_CONSENT);
     const item = await base.indexFile('visit.wav', buildWav(9));
@@ -93,6 +104,38 @@ describe('an audio item', () => {
     await server.runDueJobs();
 
     expect(server.fakes.ai.transcriptionRequests).toHaveLength(1);
+  });
+});
+
+describe('an audio file that is added as a document', () => {
+  const server = useTestServer();
+  let base, fields;
+  beforeEach(async () => {
+    base = await createTestBase(server);
+    fields = { type: 'document', mediaId: (await base.user.createRecord('/media')).id };
+  });
+
+  const uploadAudio = () => uploadMedia(base.user, { id: fields.mediaId, content: buildWav(1) });
+
+  it('has type audio if the upload came first', async () => {
+    await uploadAudio();
+
+    expect((await base.addItem(fields)).type).toBe('audio');
+  });
+
+  it('gets type audio with a later upload', async () => {
+    const { id } = await base.addItem(fields);
+
+    await uploadAudio();
+
+    expect((await base.user.pullRecord('knowledgeItem', id)).type).toBe('audio');
+  });
+
+  it('keeps type audio when the request is repeated', async () => {
+    await uploadAudio();
+    const { id } = await base.addItem(fields);
+
+    expect((await base.user.updateRecord('/knowledge-items', id, fields)).type).toBe('audio');
   });
 });
 

@@ -117,6 +117,18 @@ describe('notes', () => {
     expect((await base.getIndexedItem(item)).text).toBe('Second draft');
   });
 
+  it("indexes an edit made just before the note's project was deleted", async () => {
+    const project = await base.user.createRecord('/projects');
+    await base.user.updateRecord('/notes', item.noteId, { projectId: project.id });
+    await editNote('Second draft');
+    await base.user.deleteRecord('/projects', project.id);
+    await server.runDueJobs();
+
+    await base.user.updateRecord('/projects', project.id, { deletedAt: null });
+
+    expect((await base.getIndexedItem(item)).text).toBe('Second draft');
+  });
+
   it("follows the note's title", async () => {
     await base.user.updateRecord('/notes', item.noteId, { title: 'Schedule' });
 

@@ -64,6 +64,13 @@ describe('items', () => {
     expect((await base.sendItem(buildFields())).status).toBe(400);
   });
 
+  it.each([
+    ['note', () => ({ noteId: item.noteId })],
+    ['link', () => ({ url: server.url })],
+  ])('derives an omitted type %s from the source', async (type, buildFields) => {
+    expect((await base.addItem(buildFields())).type).toBe(type);
+  });
+
   it('returns 400 for a change of the source', async () => {
     const note = await user.createRecord('/notes');
 

@@ -50,7 +50,7 @@ export class IndexingService {
     { itemId }: { itemId: string },
     { signal, isLastAttempt }: JobContext,
   ): Promise<void> {
-    const item = await this.itemsRepository.findLiveById(this.database, itemId);
+    const item = await this.findIndexableItem(itemId);
     if (!item || !needsIndexing(item)) {
       return;
     }
@@ -65,6 +65,12 @@ export class IndexingService {
       }
       throw error;
     }
+  }
+
+  /** A note is indexed even while it is hidden, because restoring its project enqueues no job. */
+  private async findIndexableItem(itemId: string): Promise<KnowledgeItem | undefined> {
+    const [item] = await this.itemsRepository.findByIds(this.database, [itemId]);
+    return item?.type === 'note' ? item : this.itemsRepository.findLiveById(this.database, itemId);
   }
 
   private saveExtraction(itemId: string, extraction: Extraction): Promise<void> {

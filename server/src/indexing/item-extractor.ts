@@ -44,7 +44,7 @@ export class ItemExtractor {
     if (item.url !== null) {
       return this.extractLink(item.url, signal);
     }
-    return item.mediaId === null ? undefined : this.extractMedia(item.mediaId, signal);
+    return item.mediaId === null ? undefined : this.extractMedia(item, item.mediaId, signal);
   }
 
   private async extractNote(noteId: string): Promise<Extraction | undefined> {
@@ -61,6 +61,7 @@ export class ItemExtractor {
   }
 
   private async extractMedia(
+    item: KnowledgeItem,
     mediaId: string,
     signal: AbortSignal,
   ): Promise<Extraction | undefined> {
@@ -68,17 +69,16 @@ export class ItemExtractor {
     if (!media?.mime) {
       return undefined;
     }
-    const { ownerId, mime, fileName } = media;
+    const { mime, fileName } = media;
     const content = await this.mediaService.readFile(mediaId);
     const extraction = ['audio', 'video'].includes(getMediaKind(mime))
-      ? await this.transcribeMedia(ownerId, mediaId, new Blob([content], { type: mime }), signal)
+      ? await this.transcribeMedia(item, new Blob([content], { type: mime }), signal)
       : await this.pool.extractFile({ content, mime, fileName }, signal);
     return { ...extraction, mime, title: fileName };
   }
 
   private async transcribeMedia(
-    userId: string,
-    mediaId: string,
+    { id, ownerId }: KnowledgeItem,
     file: Blob,
     signal: AbortSignal,
   ): Promise<Extraction> {
@@ -87,8 +87,8 @@ export class ItemExtractor {
     }
     try {
       const { durationSec, segments } = await this.aiGateway.transcribeAudio({
-        userId,
-        idempotencyKey: `media:${mediaId}`,
+        userId: ownerId,
+        idempotencyKey: `knowledgeItem:${id}`,
         files: [file],
         signal,
       });

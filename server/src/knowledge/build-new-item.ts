@@ -23,7 +23,12 @@ export function buildNewItem(write: RecordWrite<KnowledgeItemFields>, ownerId: s
     throw new ApiError('validation_failed', 'baseId is required for a new item');
   }
   const item = mergeFields<StoredItem>(
-    { ...KNOWLEDGE_ITEM_DEFAULTS, ...buildNewRecordMetadata(write, ownerId), baseId },
+    {
+      ...KNOWLEDGE_ITEM_DEFAULTS,
+      ...buildNewRecordMetadata(write, ownerId),
+      baseId,
+      type: getDefaultType(write.fields),
+    },
     write,
   );
   const expectedField = SOURCE_FIELD_BY_TYPE[item.type];
@@ -35,4 +40,11 @@ export function buildNewItem(write: RecordWrite<KnowledgeItemFields>, ownerId: s
     );
   }
   return item;
+}
+
+function getDefaultType({ noteId, url }: Partial<KnowledgeItemFields>): StoredItem['type'] {
+  if (noteId) {
+    return 'note';
+  }
+  return url ? 'link' : 'document';
 }

@@ -3,6 +3,7 @@ import { OnDomainEvent } from '../common/domain-events.js';
 import type { Transaction } from '../database/transaction.js';
 import { MediaUploadedEvent } from '../media/media.events.js';
 import { NoteSavedEvent } from '../notes/notes.events.js';
+import { applyMediaType } from './apply-media-type.js';
 import { KnowledgeItemPurger } from './knowledge-item-purger.js';
 import { KnowledgeItemsRepository } from './knowledge-items.repository.js';
 import { KnowledgeItemsService } from './knowledge-items.service.js';
@@ -19,7 +20,7 @@ export class ItemSourceListener {
   @OnDomainEvent(MediaUploadedEvent)
   async updateMediaItems(transaction: Transaction, { media }: MediaUploadedEvent): Promise<void> {
     for (const item of await this.repository.lockByMediaIds(transaction, [media.id])) {
-      await this.itemsService.markPending(transaction, { ...item, mime: media.mime });
+      await this.itemsService.markPending(transaction, applyMediaType(item, media));
     }
   }
 

@@ -87,8 +87,8 @@ export class KnowledgeItemsRepository {
          index_reason, mime, page_count, duration_sec, updated_at, deleted_at, field_updated_at)
        VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17)
        ON CONFLICT (id) DO UPDATE SET
-         base_id = $8, title = $9, index_status = $10, index_reason = $11, mime = $12, page_count = $13,
-         duration_sec = $14, updated_at = $15, deleted_at = $16, field_updated_at = $17`,
+         type = $3, base_id = $8, title = $9, index_status = $10, index_reason = $11, mime = $12,
+         page_count = $13, duration_sec = $14, updated_at = $15, deleted_at = $16, field_updated_at = $17`,
       [
         item.id,
         item.ownerId,

@@ -10,6 +10,7 @@ import { MediaService } from '../media/media.service.js';
 import { NotesRepository } from '../notes/notes.repository.js';
 import { mergeFields, omitFieldStamps } from '../records/merge-fields.js';
 import { changesField, lockWriteTarget, type RecordWrite } from '../records/record-write.js';
+import { applyMediaType } from './apply-media-type.js';
 import { buildNewItem, SOURCE_FIELD_NAMES } from './build-new-item.js';
 import { ItemSectionsRepository } from './item-sections.repository.js';
 import { KnowledgeBasesService } from './knowledge-bases.service.js';
@@ -76,11 +77,11 @@ export class KnowledgeItemsService {
   ): Promise<KnowledgeItem> {
     const previousItem = await lockWriteTarget(transaction, this.repository, write);
     const item = previousItem
-      ? mergeFields(previousItem, write)
+      ? { ...mergeFields(previousItem, write), type: previousItem.type }
       : await this.referenceSource(transaction, buildNewItem(write, userId));
     this.accessService.requireOwner(userId, item);
-    if (previousItem && changesField(write, previousItem, ['type', ...SOURCE_FIELD_NAMES])) {
-      throw new ApiError('validation_failed', 'type, mediaId, url and noteId are immutable');
+    if (previousItem && changesField(write, previousItem, [...SOURCE_FIELD_NAMES])) {
+      throw new ApiError('validation_failed', 'mediaId, url and noteId are immutable');
     }
     if (item.baseId !== previousItem?.baseId) {
       await this.basesService.requireLiveBase(transaction, userId, item.baseId);
@@ -122,7 +123,7 @@ export class KnowledgeItemsService {
     return omitFieldStamps(item);
   }
 
-  /** Requires that a new item's owner also owns its note or file. Returns the item with the file's `mime`. */
+  /** Requires that a new item's owner also owns its note or file. Returns the item with the file's type. */
   private async referenceSource(transaction: Transaction, item: StoredItem): Promise<StoredItem> {
     const { id, ownerId, noteId, mediaId } = item;
     if (noteId !== null) {
@@ -143,6 +144,6 @@ export class KnowledgeItemsService {
       [mediaId],
     );
     const media = await this.mediaService.requireMedia(transaction, ownerId, mediaId);
-    return { ...item, mime: this.accessService.requireOwner(ownerId, media).mime };
+    return applyMediaType(item, this.accessService.requireOwner(ownerId, media));
   }
 }
