@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { MEDIA_STORAGE } from '../src/media/media-storage.js';
-import { MediaService } from '../src/media/media.service.js';
 import { getStorageMb, listStoredFiles, uploadMedia } from './support/media.js';
 import { createShare } from './support/shares.js';
 import { useTestServer } from './support/test-server.js';
@@ -78,6 +77,19 @@ describe('a collaborator', () => {
     expect((await requestUrl(owner, editorImage)).status).toBe(200);
   });
 
+  it.each([
+    ['is removed', () => owner.deleteRecord('/shares', share.id)],
+    ['becomes a viewer', () => owner.updateRecord('/shares', share.id, { role: 'viewer' })],
+  ])('who %s cannot delete the image that they added', async (_description, changeShare) => {
+    const editorImage = await uploadMedia(editor);
+    await editor.updateRecord('/notes', note.id, buildImageFields(editorImage));
+    await changeShare();
+
+    await editor.http.delete(`/media/${editorImage.id}`);
+
+    expect((await requestUrl(owner, editorImage)).status).toBe(200);
+  });
+
   it('leaves the note editable when their account and its image are deleted', async () => {
     const fields = buildImageFields(await uploadMedia(editor));
     await editor.updateRecord('/notes', note.id, fields);
@@ -142,13 +154,19 @@ describe('the purge', () => {
   });
 });
 
-it('releases the file and quota of referenced media on deleteMedia', async () => {
-  await server.database.runTransaction(transaction =>
-    server.app.get(MediaService).deleteMedia(transaction, [image.id]),
-  );
+it('releases the file and quota of referenced media that its owner deletes', async () => {
+  await owner.deleteRecord('/media', image.id);
   await server.runDueJobs();
 
   expect([listStoredFiles(server, owner), await getStorageMb(owner)]).toEqual([[], 0]);
+});
+
+it('does not restore deleted media', async () => {
+  await owner.deleteRecord('/media', image.id);
+
+  const media = await owner.updateRecord('/media', image.id, { deletedAt: null });
+
+  expect(media.deletedAt).not.toBeNull();
 });
 
 it('keeps an uploaded file when its orphan check runs', async () => {

@@ -56,6 +56,16 @@ describe('with keepAudio false, the audio', () => {
     expect(recording.countStoredFiles()).toBe(1);
   });
 
+  it('is kept while another record uses its file', async () => {
+    const { id, user, runJobs, countStoredFiles } = await createRecording();
+    const { audioSegments } = await user.pullRecord('recording', id);
+    await user.createRecord('/recordings', { audioSegments });
+
+    await runJobs();
+
+    expect(countStoredFiles()).toBe(1);
+  });
+
   it('is kept and not sent over quota', async () => {
     const recording = await createRecording();
     await recording.addUsage('transcriptionMinutes', 30);

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import type { AccessScope } from '../access/access.service.js';
 import type { Transaction } from '../database/transaction.js';
 import type { EntityType } from '../domain/entity-types.js';
 
@@ -18,6 +19,16 @@ export class MediaReferencesRepository {
       [referrer.entityId, referrer.entityType],
     );
     return references.map(reference => reference.mediaId);
+  }
+
+  /** The notes whose current blocks include `mediaId`. */
+  findNoteScopes(transaction: Transaction, mediaId: string): Promise<AccessScope[]> {
+    return transaction.query(
+      `SELECT notes.owner_id AS "ownerId", project_id AS "projectId", notes.id AS "noteId"
+       FROM media_references JOIN notes ON notes.id = entity_id
+       WHERE media_id = $1 AND entity_type = 'note'`,
+      [mediaId],
+    );
   }
 
   async replaceMediaIds(

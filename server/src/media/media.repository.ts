@@ -19,6 +19,8 @@ const MEDIA_COLUMNS = `
   created_at AS "createdAt", updated_at AS "updatedAt", deleted_at AS "deletedAt"`;
 const STORED_MEDIA_COLUMNS = `${MEDIA_COLUMNS}, storage_key AS "storageKey", field_updated_at AS "fieldUpdatedAt"`;
 
+const IS_UNREFERENCED = 'NOT EXISTS (SELECT 1 FROM media_references WHERE media_id = media.id)';
+
 @Injectable()
 export class MediaRepository {
   findByIds(database: Queryable, ids: string[]): Promise<Media[]> {
@@ -49,6 +51,13 @@ export class MediaRepository {
            AND (reference.owner_id = $1 OR (notes.deleted_at IS NULL AND projects.deleted_at IS NULL))
        )) AND EXISTS (SELECT 1 FROM users WHERE id = $1 AND deleted_at IS NULL)`,
       [userId, ids, referrerOwnerId],
+    );
+  }
+
+  findUnreferencedByIds(database: Queryable, ids: string[]): Promise<Media[]> {
+    return database.query(
+      `SELECT ${MEDIA_COLUMNS} FROM media WHERE id = ANY($1) AND ${IS_UNREFERENCED}`,
+      [ids],
     );
   }
 
@@ -146,15 +155,14 @@ export class MediaRepository {
     transaction: Transaction,
     { usedBefore, ownerId }: { usedBefore?: Date; ownerId?: string },
   ): Promise<StoredMedia[]> {
-    const isUnreferenced = 'NOT EXISTS (SELECT 1 FROM media_references WHERE media_id = media.id)';
     const candidates = await transaction.query<{ id: string }>(
       `SELECT id FROM media WHERE (last_used_at < $1 OR (owner_id = $2 AND uploaded_at IS NOT NULL))
-       AND ${isUnreferenced} FOR UPDATE SKIP LOCKED`,
+       AND ${IS_UNREFERENCED} FOR UPDATE SKIP LOCKED`,
       [usedBefore, ownerId],
     );
     // A second statement sees the references that were committed before the locks were granted.
     return transaction.query(
-      `DELETE FROM media WHERE id = ANY($1) AND ${isUnreferenced} RETURNING ${STORED_MEDIA_COLUMNS}`,
+      `DELETE FROM media WHERE id = ANY($1) AND ${IS_UNREFERENCED} RETURNING ${STORED_MEDIA_COLUMNS}`,
       [candidates.map(candidate => candidate.id)],
     );
   }

@@ -59,9 +59,16 @@ export class MediaService {
     const { fileName, deletedAt } = write.fields;
     const fields = previousMedia.uploadedAt === null ? write.fields : { fileName, deletedAt };
     const media = mergeFields(previousMedia, { ...write, fields });
+    media.deletedAt ??= previousMedia.deletedAt;
     transaction.recordChange('media', media.id, [userId]);
     if (media.deletedAt === null) {
       return this.repository.saveMedia(transaction, media);
+    }
+    if (media.uploadedAt !== null) {
+      // Deleting an image changes the notes that show it, which its uploader may have left.
+      for (const note of await this.referencesRepository.findNoteScopes(transaction, media.id)) {
+        await this.accessService.requireRole(transaction, userId, note, 'editor');
+      }
     }
     await this.cleanupService.releaseContent(transaction, media);
     return this.repository.saveMedia(transaction, { ...media, ...NO_CONTENT });
@@ -79,9 +86,12 @@ export class MediaService {
       : { ...MEDIA_DEFAULTS, ...buildNewRecordMetadata(write, userId) };
   }
 
-  /** Deletes media on the server's own behalf, even while records reference it. Unknown ids are skipped. */
-  async deleteMedia(transaction: Transaction, mediaIds: string[]): Promise<void> {
-    for (const { id, ownerId } of await this.repository.findByIds(transaction, mediaIds)) {
+  /** Deletes, on the server's own behalf and at once, those of `mediaIds` that no record references. */
+  async deleteUnreferencedMedia(transaction: Transaction, mediaIds: string[]): Promise<void> {
+    for (const { id, ownerId } of await this.repository.findUnreferencedByIds(
+      transaction,
+      mediaIds,
+    )) {
       await this.upsertMedia(transaction, ownerId, buildDeleteWrite(id));
     }
   }

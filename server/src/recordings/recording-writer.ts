@@ -27,8 +27,8 @@ export class RecordingWriter {
     const isAudioDeleted =
       recording.isAudioDeleted || (!recording.keepAudio && transcript !== null);
     if (isAudioDeleted && !recording.isAudioDeleted) {
-      await this.mediaService.deleteMedia(transaction, listMediaIds(recording));
       await this.mediaService.releaseReferences(transaction, 'recording', [id]);
+      await this.mediaService.deleteUnreferencedMedia(transaction, listMediaIds(recording));
     }
 
     const searchEntity: SearchEntity = { entityType: 'recording', entityId: id, ownerId, title };
