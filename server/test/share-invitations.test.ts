@@ -62,6 +62,13 @@ it('returns 404 for a deleted project', async () => {
   expect((await sendInvitation(owner, 'project', project, newEmail)).status).toBe(404);
 });
 
+it('returns 404 for a note in a deleted project', async () => {
+  const note = await owner.createRecord('/notes', { projectId: project.id });
+  await owner.deleteRecord('/projects', project.id);
+
+  expect((await sendInvitation(owner, 'note', note, newEmail)).status).toBe(404);
+});
+
 describe('account privacy', () => {
   it('returns the same share whether or not the address has an account', async () => {
     const knownShare = await createShare(owner, 'project', project, invitee);

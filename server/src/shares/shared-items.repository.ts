@@ -2,12 +2,13 @@ import { Injectable } from '@nestjs/common';
 import type { AccessScope } from '../access/access.service.js';
 import type { Transaction } from '../database/transaction.js';
 import type { EntityType } from '../domain/entity-types.js';
+import { IS_NOTE_LIVE } from '../notes/notes.repository.js';
 import type { ItemKey } from './shares.dto.js';
 
 /** The project or note that a share names. */
 export interface SharedItem extends AccessScope {
   title: string;
-  deletedAt: string | null;
+  isLive: boolean;
 }
 
 interface AccessChange {
@@ -16,11 +17,11 @@ interface AccessChange {
   isReadable: boolean;
 }
 
-const ITEM_COLUMNS = 'owner_id AS "ownerId", title, deleted_at AS "deletedAt"';
+const ITEM_COLUMNS = 'owner_id AS "ownerId", title';
 
 const SELECT_ITEM: Record<ItemKey['itemType'], string> = {
-  project: `SELECT ${ITEM_COLUMNS}, id AS "projectId" FROM projects`,
-  note: `SELECT ${ITEM_COLUMNS}, project_id AS "projectId", id AS "noteId" FROM notes`,
+  project: `SELECT ${ITEM_COLUMNS}, id AS "projectId", deleted_at IS NULL AS "isLive" FROM projects`,
+  note: `SELECT ${ITEM_COLUMNS}, project_id AS "projectId", id AS "noteId", ${IS_NOTE_LIVE} AS "isLive" FROM notes`,
 };
 
 @Injectable()

@@ -38,7 +38,7 @@ export class SharesService {
     return this.database.runTransaction(async transaction => {
       await this.accountRepository.lockEmail(transaction, invitation.email);
       const item = await this.writer.lockItem(transaction, invitation);
-      if (!item || item.deletedAt !== null) {
+      if (!item?.isLive) {
         throw createNotFoundError();
       }
       await this.accessService.requireRole(transaction, userId, item, 'owner');
