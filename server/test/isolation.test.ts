@@ -13,6 +13,14 @@ beforeEach(async () => {
 describe.each([
   ['task', '/tasks'],
   ['project', '/projects'],
+  ['note', '/notes'],
+  ['event', '/events'],
+  ['media', '/media'],
+  ['knowledgeBase', '/knowledge-bases'],
+  ['bookingLink', '/booking-links'],
+  ['capture', '/captures'],
+  ['recording', '/recordings'],
+  ['agent', '/agents'],
 ])("another user's %s", (entityType, collectionPath) => {
   let record;
   beforeEach(async () => {

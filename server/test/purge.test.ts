@@ -1,4 +1,5 @@
 import { beforeEach, expect, it } from 'vitest';
+import { createBooking, createLink } from './support/booking-fixtures.js';
 import { GoogleTestUser } from './support/google-test-user.js';
 import { getStorageMb, listStoredFiles } from './support/media.js';
 import { createShare } from './support/shares.js';
@@ -26,6 +27,7 @@ it.each([
   ['bookingLink', '/booking-links'],
   ['recording', '/recordings'],
   ['agent', '/agents'],
+  ['capture', '/captures'],
 ])('purges a deleted %s at once', async (entityType, collectionPath) => {
   const { id } = await user.createRecord(collectionPath);
   await user.deleteRecord(collectionPath, id);
@@ -35,14 +37,47 @@ it.each([
   expect(await user.pullRecord(entityType, id)).toBeNull();
 });
 
-it('releases the quota and the file of a deleted item', async () => {
+it('releases the quota of a deleted item', async () => {
   await user.deleteRecord('/knowledge-items', (await base.addFile('menu.txt', 'Soup')).id);
 
   await purgeDeletedRecords();
 
   expect(await getStorageMb(user)).toBe(0);
+});
+
+it('deletes the file of a deleted item', async () => {
+  await user.deleteRecord('/knowledge-items', (await base.addFile('menu.txt', 'Soup')).id);
+
+  await purgeDeletedRecords();
   await server.runDueJobs();
+
   expect(listStoredFiles(server, user)).toEqual([]);
+});
+
+it("removes a deleted note's text from the search index", async () => {
+  const { id } = await user.createRecord('/notes', { title: 'Diagnosis' });
+  await server.runDueJobs();
+  await user.deleteRecord('/notes', id);
+
+  await purgeDeletedRecords();
+  await server.runDueJobs();
+
+  expect(
+    await server.database.query('SELECT text FROM search_chunks WHERE entity_id = $1', [id]),
+  ).toEqual([]);
+});
+
+it("keeps another user's ended booking", async () => {
+  const owner = await server.createUser();
+  const { id } = await createBooking(server, await createLink(owner));
+  await server.database.query(
+    `UPDATE bookings SET link_id = NULL, end_at = '2026-01-01' WHERE id = $1`,
+    [id],
+  );
+
+  await purgeDeletedRecords();
+
+  expect(await owner.pullRecord('booking', id)).toMatchObject({ id });
 });
 
 it('keeps the media of an item that is not deleted', async () => {

@@ -85,7 +85,7 @@ export class BookingLinksService {
     }
     await this.repository.deleteByIds(transaction, linkIds);
     await recordPurge(transaction, 'bookingLink', links);
-    const bookings = await this.bookingsRepository.purgeEndedWithoutLink(transaction);
+    const bookings = await this.bookingsRepository.purgeEndedWithoutLink(transaction, scope);
     await recordPurge(transaction, 'booking', bookings);
   }
 }

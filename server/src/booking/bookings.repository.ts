@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { PageQuery } from '../common/pagination.js';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
+import type { PurgeScope } from '../records/purge-scope.js';
 import type { PurgedRecord } from '../records/tombstones.js';
 import type { Booking } from './bookings.dto.js';
 
@@ -119,9 +120,11 @@ export class BookingsRepository {
     );
   }
 
-  purgeEndedWithoutLink(transaction: Transaction): Promise<PurgedRecord[]> {
+  purgeEndedWithoutLink(transaction: Transaction, scope: PurgeScope): Promise<PurgedRecord[]> {
     return transaction.query(
-      'DELETE FROM bookings WHERE link_id IS NULL AND end_at < now() RETURNING id, owner_id AS "ownerId"',
+      `DELETE FROM bookings WHERE link_id IS NULL AND end_at < now() AND ($1::uuid IS NULL OR owner_id = $1)
+       RETURNING id, owner_id AS "ownerId"`,
+      [scope.ownerId],
     );
   }
 }

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, longTextSchema, recordMetadataShape } from '../common/schemas.js';
+import {
+  idSchema,
+  instantSchema,
+  longTextSchema,
+  patchMetadataShape,
+  recordMetadataShape,
+} from '../common/schemas.js';
 import { taskFieldsSchema } from '../tasks/tasks.dto.js';
 
 export const MAX_DRAFT_COUNT = 50;
@@ -30,6 +36,9 @@ export const captureFieldsSchema = z.object({
   deletedAt: instantSchema.nullable(),
 });
 export type CaptureFields = z.infer<typeof captureFieldsSchema>;
+
+export const capturePatchSchema = captureFieldsSchema.partial().extend(patchMetadataShape);
+export type CapturePatch = z.infer<typeof capturePatchSchema>;
 
 export const captureSchema = captureFieldsSchema
   .extend(recordMetadataShape)

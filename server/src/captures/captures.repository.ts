@@ -1,7 +1,9 @@
 import { Injectable } from '@nestjs/common';
+import type { PageQuery } from '../common/pagination.js';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
 import type { Stored } from '../records/merge-fields.js';
+import { IS_IN_PURGE_SCOPE, type PurgeScope } from '../records/purge-scope.js';
 import type { PurgedRecord } from '../records/tombstones.js';
 import type { Capture } from './captures.dto.js';
 
@@ -13,6 +15,15 @@ const CAPTURE_COLUMNS = `
 export class CapturesRepository {
   findByIds(database: Queryable, ids: string[]): Promise<Capture[]> {
     return database.query(`SELECT ${CAPTURE_COLUMNS} FROM captures WHERE id = ANY($1)`, [ids]);
+  }
+
+  findPage(database: Queryable, userId: string, query: PageQuery): Promise<Capture[]> {
+    return database.query(
+      `SELECT ${CAPTURE_COLUMNS} FROM captures
+       WHERE owner_id = $1 AND deleted_at IS NULL AND ($2::uuid IS NULL OR id > $2)
+       ORDER BY id LIMIT $3`,
+      [userId, query.cursor, query.limit + 1],
+    );
   }
 
   lockById(transaction: Transaction, id: string): Promise<Stored<Capture> | undefined> {
@@ -42,12 +53,12 @@ export class CapturesRepository {
     );
   }
 
-  /** Deletes the captures that were saved, discarded or deleted before `cutoff`. */
-  deleteFinishedBefore(transaction: Transaction, cutoff: Date): Promise<PurgedRecord[]> {
+  /** A saved or discarded capture expires like a deleted one. */
+  purgeDeleted(transaction: Transaction, scope: PurgeScope): Promise<PurgedRecord[]> {
     return transaction.query(
-      `DELETE FROM captures WHERE (state <> 'draft' AND updated_at < $1) OR deleted_at < $1
+      `DELETE FROM captures WHERE ${IS_IN_PURGE_SCOPE} OR (state <> 'draft' AND updated_at < $1)
        RETURNING id, owner_id AS "ownerId"`,
-      [cutoff],
+      [scope.deletedBefore, scope.ownerId],
     );
   }
 }

@@ -1,15 +1,17 @@
 import { Injectable } from '@nestjs/common';
 import { AccessService } from '../access/access.service.js';
+import { OnDomainEvent } from '../common/domain-events.js';
+import { buildPage, type Page, type PageQuery } from '../common/pagination.js';
 import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
-import { OnSchedule } from '../jobs/job.js';
 import { mergeFields, omitFieldStamps, type Stored } from '../records/merge-fields.js';
+import { PurgeRequestedEvent } from '../records/purge-scope.js';
 import {
   buildNewRecordMetadata,
   lockWriteTarget,
   type RecordWrite,
 } from '../records/record-write.js';
-import { getPurgeCutoff, recordPurge } from '../records/tombstones.js';
+import { recordPurge } from '../records/tombstones.js';
 import type { Capture, CaptureFields } from './captures.dto.js';
 import { CapturesRepository } from './captures.repository.js';
 
@@ -20,6 +22,10 @@ export class CapturesService {
     private readonly repository: CapturesRepository,
     private readonly accessService: AccessService,
   ) {}
+
+  async listCaptures(userId: string, query: PageQuery): Promise<Page<Capture>> {
+    return buildPage(await this.repository.findPage(this.database, userId, query), query.limit);
+  }
 
   async upsertCapture(
     transaction: Transaction,
@@ -42,11 +48,9 @@ export class CapturesService {
     return omitFieldStamps(capture);
   }
 
-  @OnSchedule('purge_captures', '45 3 * * *')
-  purgeCaptures(): Promise<void> {
-    return this.database.runTransaction(async transaction => {
-      const captures = await this.repository.deleteFinishedBefore(transaction, getPurgeCutoff());
-      await recordPurge(transaction, 'capture', captures);
-    });
+  @OnDomainEvent(PurgeRequestedEvent)
+  async purgeCaptures(transaction: Transaction, { scope }: PurgeRequestedEvent): Promise<void> {
+    const captures = await this.repository.purgeDeleted(transaction, scope);
+    await recordPurge(transaction, 'capture', captures);
   }
 }

@@ -8,7 +8,6 @@ import { KnowledgeItemsService } from '../knowledge/knowledge-items.service.js';
 import {
   KnowledgeBaseRestoredEvent,
   KnowledgeItemSavedEvent,
-  KnowledgeItemsPurgingEvent,
 } from '../knowledge/knowledge.events.js';
 import { NoteSavedEvent } from '../notes/notes.events.js';
 import { SearchIndex } from '../search/search-index.js';
@@ -62,10 +61,5 @@ export class IndexingListener {
         await this.itemsService.markPending(transaction, item);
       }
     }
-  }
-
-  @OnDomainEvent(KnowledgeItemsPurgingEvent)
-  removeItems(transaction: Transaction, { itemIds }: KnowledgeItemsPurgingEvent): Promise<void> {
-    return this.searchIndex.removeEntities(transaction, 'knowledgeItem', itemIds);
   }
 }

@@ -6,9 +6,10 @@ import type { Transaction } from '../database/transaction.js';
 import { getNoteText } from '../domain/note-content.js';
 import { SEARCH_ENTITY_TYPES, type SearchEntityType } from '../domain/search.js';
 import { EventSavedEvent } from '../events/events.events.js';
-import { OnSchedule } from '../jobs/job.js';
+import { Job, OnJob } from '../jobs/job.js';
 import { NoteSavedEvent } from '../notes/notes.events.js';
 import { ProjectSavedEvent } from '../projects/projects.events.js';
+import { PurgeRequestedEvent } from '../records/purge-scope.js';
 import { TaskSavedEvent } from '../tasks/tasks.events.js';
 import { SearchIndex } from './search-index.js';
 import { SearchRepository } from './search.repository.js';
@@ -19,7 +20,9 @@ interface TitledRecord {
   title: string;
 }
 
-/** Keeps the index in step with the records whose text users type. */
+const purgeChunksJob = new Job<{ ownerId?: string }>('purge_search_chunks');
+
+/** Keeps the index consistent with the records whose text users type. */
 @Injectable()
 export class RecordIndexer {
   constructor(
@@ -68,15 +71,20 @@ export class RecordIndexer {
     );
   }
 
-  /** Runs after the records' own purge jobs. Searches already skip these chunks. */
-  @OnSchedule('purge_search_chunks', '30 4 * * *')
-  async purgeChunks(): Promise<void> {
+  /** A job runs after all handlers of the event, and keeps a user's request from locking the vocabulary. */
+  @OnDomainEvent(PurgeRequestedEvent)
+  enqueueChunkPurge(transaction: Transaction, { scope }: PurgeRequestedEvent): Promise<void> {
+    return purgeChunksJob.enqueue(transaction, { ownerId: scope.ownerId });
+  }
+
+  @OnJob(purgeChunksJob)
+  async purgeChunks({ ownerId }: { ownerId?: string }): Promise<void> {
     for (const entityType of SEARCH_ENTITY_TYPES) {
       await this.database.runTransaction(async transaction =>
         this.searchIndex.removeEntities(
           transaction,
           entityType,
-          await this.repository.findPurgedEntityIds(transaction, entityType),
+          await this.repository.findPurgedEntityIds(transaction, entityType, ownerId),
         ),
       );
     }

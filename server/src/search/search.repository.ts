@@ -92,12 +92,17 @@ export class SearchRepository {
     );
   }
 
-  /** The ids of indexed entities whose rows no longer exist. */
-  async findPurgedEntityIds(database: Queryable, entityType: SearchEntityType): Promise<string[]> {
+  /** The ids of indexed entities whose rows no longer exist. Without `ownerId`, those of all users. */
+  async findPurgedEntityIds(
+    database: Queryable,
+    entityType: SearchEntityType,
+    ownerId?: string,
+  ): Promise<string[]> {
     const rows = await database.query<{ id: string }>(
       `SELECT DISTINCT entity_id AS id FROM search_chunks AS chunk
-       WHERE entity_type = $1 AND NOT EXISTS (SELECT FROM ${SEARCH_SOURCES[entityType].table} WHERE id = chunk.entity_id)`,
-      [entityType],
+       WHERE entity_type = $1 AND ($2::uuid IS NULL OR owner_id = $2)
+         AND NOT EXISTS (SELECT FROM ${SEARCH_SOURCES[entityType].table} WHERE id = chunk.entity_id)`,
+      [entityType, ownerId],
     );
     return rows.map(row => row.id);
   }
