@@ -117,6 +117,25 @@ describe("an editor's run on a shared task", () => {
   });
 
   it.each([
+    ['viewer', false],
+    ['editor', true],
+  ])('with the new role %s keeps its task: %s', async (role, isAssigned) => {
+    const { id } = await agent.assignTask({ projectId: project.id });
+
+    await owner.updateRecord('/shares', share.id, { role });
+
+    expect((await owner.pullRecord('task', id)).assigneeAgentId !== null).toBe(isAssigned);
+  });
+
+  it('loses its task when the share ends', async () => {
+    const { id } = await agent.assignTask({ projectId: project.id });
+
+    await owner.deleteRecord('/shares', share.id);
+
+    expect((await owner.pullRecord('task', id)).assigneeAgentId).toBeNull();
+  });
+
+  it.each([
     ['turns AI off', 'ai_owner_consent_required', () => updateAccount(owner, { aiEnabled: false })],
     ['revokes the share', 'access_lost', () => owner.deleteRecord('/shares', share.id)],
     [

@@ -5,10 +5,12 @@ import type { Transaction } from '../database/transaction.js';
 import { KnowledgeAttachmentsService } from '../knowledge/knowledge-attachments.service.js';
 import { PurgeRequestedEvent } from '../records/purge-scope.js';
 import { recordPurge } from '../records/tombstones.js';
+import { ShareAccessChangedEvent } from '../shares/shares.events.js';
 import { TasksPurgedEvent } from '../tasks/tasks.events.js';
 import { AgentRunsRepository } from './agent-runs.repository.js';
 import { AgentsRepository } from './agents.repository.js';
 
+/** Removes deleted agents, and the runs and assignments that can no longer be used. */
 @Injectable()
 export class AgentPurger {
   constructor(
@@ -36,8 +38,18 @@ export class AgentPurger {
     await recordPurge(transaction, 'agentRun', runs);
   }
 
-  private async unassignTasks(transaction: Transaction): Promise<void> {
-    for (const task of await this.agentsRepository.clearDanglingAssignees(transaction)) {
+  @OnDomainEvent(ShareAccessChangedEvent)
+  async unassignFormerEditorAgents(
+    transaction: Transaction,
+    { item }: ShareAccessChangedEvent,
+  ): Promise<void> {
+    if (item.itemType === 'project') {
+      await this.unassignTasks(transaction, item.itemId);
+    }
+  }
+
+  private async unassignTasks(transaction: Transaction, projectId?: string): Promise<void> {
+    for (const task of await this.agentsRepository.clearInvalidAssignees(transaction, projectId)) {
       const memberIds = await this.accessService.getMemberIds(transaction, task);
       transaction.recordChange('task', task.id, memberIds);
     }

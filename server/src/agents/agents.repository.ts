@@ -70,14 +70,20 @@ export class AgentsRepository {
     await transaction.query('DELETE FROM agents WHERE id = ANY($1)', [ids]);
   }
 
-  /** Unassigns and returns the tasks whose agent no longer exists. */
-  clearDanglingAssignees(
+  /** Unassigns and returns the tasks whose agent no longer exists, or belongs to a user who cannot edit them. */
+  clearInvalidAssignees(
     transaction: Transaction,
+    projectId?: string,
   ): Promise<Pick<Task, 'id' | 'ownerId' | 'projectId'>[]> {
     return transaction.query(
       `UPDATE tasks SET assignee_agent_id = NULL
-       WHERE assignee_agent_id IS NOT NULL AND NOT EXISTS (SELECT FROM agents WHERE agents.id = assignee_agent_id)
+       WHERE assignee_agent_id IS NOT NULL AND ($1::uuid IS NULL OR project_id = $1)
+         AND NOT EXISTS (
+           SELECT FROM agents
+           WHERE agents.id = assignee_agent_id AND (agents.owner_id = tasks.owner_id OR agents.owner_id IN (
+             SELECT user_id FROM shares WHERE item_type = 'project' AND item_id = tasks.project_id AND role = 'editor')))
        RETURNING id, owner_id AS "ownerId", project_id AS "projectId"`,
+      [projectId],
     );
   }
 }
