@@ -3,8 +3,8 @@ import type {
   AgentStepInput,
   HistorySource,
 } from '../../src/agents/agent-step.use-case.js';
-import { truncateText } from '../../src/agents/truncate-text.js';
 import type { Locale } from '../../src/common/schemas.js';
+import { truncateText } from '../../src/common/text.js';
 import type { FakePrompt } from './fake-prompt.js';
 
 const MAX_QUOTE_LENGTH = 300;

@@ -1,7 +1,7 @@
+import { toSingleLine, truncateWithEllipsis } from '../common/text.js';
 import { limitPerKey } from '../search/fuse-rankings.js';
 import type { SearchResult } from '../search/search.dto.js';
 import type { ItemPassage } from './stored-run.js';
-import { truncateText } from './truncate-text.js';
 
 const MAX_EXCERPT_LENGTH = 180;
 
@@ -19,7 +19,7 @@ export function buildCitations(passages: CitedPassage[]): SearchResult[] {
     entityId: itemId,
     title,
     titleHighlights: [],
-    excerpt: truncateText(text.replaceAll(/\s+/g, ' '), MAX_EXCERPT_LENGTH),
+    excerpt: truncateWithEllipsis(toSingleLine(text), MAX_EXCERPT_LENGTH),
     highlights: [],
     page,
     startSec,

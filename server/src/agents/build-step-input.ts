@@ -1,9 +1,9 @@
 import { getJsonByteCount } from '../ai/build-prompt.js';
 import { ApiError } from '../common/api-error.js';
+import { truncateWithEllipsis } from '../common/text.js';
 import type { AgentStepInput, HistoryEntry } from './agent-step.use-case.js';
 import type { RunContext } from './run-guard.js';
 import { getRemainingStepCount, type RunStep } from './stored-run.js';
-import { truncateText } from './truncate-text.js';
 
 /** With less of the input than this, the history could not hold what one step returns. */
 const MIN_HISTORY_SHARE = 0.4;
@@ -66,13 +66,13 @@ function isRetrievalStep({ type }: RunStep): boolean {
 function buildEntry(step: RunStep, maxTextLength: number): HistoryEntry {
   const sources = step.sources.map(({ reference, title, page, text }) => ({
     reference,
-    title: truncateText(title, MAX_SOURCE_TITLE_LENGTH),
+    title: truncateWithEllipsis(title, MAX_SOURCE_TITLE_LENGTH),
     page: page ?? undefined,
-    text: truncateText(text, maxTextLength),
+    text: truncateWithEllipsis(text, maxTextLength),
   }));
   return {
     action: step.type,
-    text: truncateText(step.input, maxTextLength),
+    text: truncateWithEllipsis(step.input, maxTextLength),
     sources: isRetrievalStep(step) ? sources : undefined,
   };
 }

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { hasConsent } from '../ai/ai-consent.service.js';
+import { truncateText } from '../common/text.js';
 import { Database } from '../database/database.js';
 import { CONSENT_CATEGORIES_BY_ITEM_TYPE } from '../domain/agents.js';
 import { ItemSectionsRepository } from '../knowledge/item-sections.repository.js';
@@ -129,5 +130,5 @@ function isSameMatch(left: ItemPassage, right: ItemPassage): boolean {
 
 function truncateToBytes(text: string, maxBytes: number): string {
   const { read } = new TextEncoder().encodeInto(text, new Uint8Array(Math.max(maxBytes, 0)));
-  return text.slice(0, read).toWellFormed();
+  return truncateText(text, read);
 }

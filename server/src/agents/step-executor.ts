@@ -1,6 +1,7 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { AiGateway } from '../ai/ai.gateway.js';
 import { getMaxInputBytes } from '../ai/build-prompt.js';
+import { truncateText } from '../common/text.js';
 import { CONFIG, type Config } from '../config/config.js';
 import { Database } from '../database/database.js';
 import { MAX_SEARCH_QUERY_LENGTH } from '../domain/search.js';
@@ -58,7 +59,7 @@ export class StepExecutor {
 
   private async searchKnowledge(context: RunContext, modelQuery: string): Promise<StoredRun> {
     const { run, user } = context;
-    const query = modelQuery.slice(0, MAX_SEARCH_QUERY_LENGTH).toWellFormed();
+    const query = truncateText(modelQuery, MAX_SEARCH_QUERY_LENGTH);
     const passages = await this.reader.searchPassages(context, query);
     const text = LOG_STRINGS[user.locale].formatSearch(query);
     const steps = appendStep(run.steps, { type: 'search', input: query, text }, passages);

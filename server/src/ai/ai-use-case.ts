@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { ConsentCategory } from '../account/account.dto.js';
-import { sanitizeText } from '../common/schemas.js';
+import { truncateText } from '../common/text.js';
 
-/** One thing that the model is asked to do. Each use case has a file of its own. */
+/** One kind of model request. Each use case has a file of its own. */
 export interface AiUseCase<Input, Result> {
   /** snake_case; sent as the name of the response schema. */
   name: string;
@@ -22,5 +22,5 @@ export interface OptionalContext {
 
 /** Text written by the model. Overlong text is cut instead of failing the request. */
 export function createModelTextSchema(maxLength: number): z.ZodString {
-  return z.string().overwrite(text => sanitizeText(text.slice(0, maxLength)).trim());
+  return z.string().overwrite(text => truncateText(text, maxLength).trim());
 }

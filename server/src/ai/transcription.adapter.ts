@@ -3,7 +3,7 @@ import { fileTypeFromBlob } from 'file-type';
 import got from 'got';
 import { z } from 'zod';
 import { ApiError } from '../common/api-error.js';
-import { sanitizeText } from '../common/schemas.js';
+import { sanitizeText } from '../common/text.js';
 import { CONFIG, type Config } from '../config/config.js';
 import { createUpstreamError } from './create-upstream-error.js';
 import type { Transcript } from './transcript.js';

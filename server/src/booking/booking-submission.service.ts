@@ -3,8 +3,8 @@ import { Inject, Injectable, Logger } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
 import { ApiError } from '../common/api-error.js';
 import { type RateLimit, RateLimiter } from '../common/rate-limiter.js';
-import { sanitizeText } from '../common/schemas.js';
 import { createToken } from '../common/secrets.js';
+import { truncateText } from '../common/text.js';
 import { CONFIG, type Config } from '../config/config.js';
 import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
@@ -89,7 +89,7 @@ export class BookingSubmissionService {
     guest: Guest,
   ): Promise<StoredBooking> {
     const end = addMinutes(start, link.durationMin).toISOString();
-    const title = sanitizeText(buildMeetingTitle(link.title, guestName).slice(0, MAX_TITLE_LENGTH));
+    const title = truncateText(buildMeetingTitle(link.title, guestName), MAX_TITLE_LENGTH);
     const event = await this.eventsService.upsertEvent(
       transaction,
       link.ownerId,

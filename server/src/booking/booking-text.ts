@@ -1,9 +1,5 @@
 import { emailSchema } from '../common/schemas.js';
-
-/** Removes line breaks, so that `text` cannot add a line to a mail or an iCalendar file. */
-export function toSingleLine(text: string): string {
-  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
-}
+import { toSingleLine } from '../common/text.js';
 
 /** "Intro call · Ada". Either part can be empty. */
 export function buildMeetingTitle(linkTitle: string, personName: string): string {

@@ -5,11 +5,10 @@ import {
   idSchema,
   instantSchema,
   recordMetadataShape,
-  sanitizeText,
   timeZoneSchema,
 } from '../common/schemas.js';
+import { sanitizeText, toSingleLine } from '../common/text.js';
 import { MAX_NAME_LENGTH } from '../domain/limits.js';
-import { toSingleLine } from './booking-text.js';
 
 export const MAX_CONTACT_LENGTH = 254;
 

@@ -1,7 +1,8 @@
 import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
-import multer, { MulterError } from 'multer';
+import multer from 'multer';
 import { ApiError } from '../common/api-error.js';
+import { buildMultipartLimits, convertMultipartError } from '../common/multipart.js';
 import { type DictationRequest, dictationRequestSchema } from './smart-capture.dto.js';
 
 /** Lower than the limit for stored files, because the audio is held in memory. */
@@ -10,9 +11,7 @@ const MALFORMED_BODY_DETAIL =
   'The body must be multipart/form-data with audio in field "file" and an optional ISO 639-1 code in field "language"';
 
 const parseMultipartBody = promisify(
-  multer({
-    limits: { fileSize: MAX_DICTATION_BYTES, files: 1, fields: 10, fieldSize: 1024 },
-  }).single('file'),
+  multer({ limits: buildMultipartLimits(MAX_DICTATION_BYTES) }).single('file'),
 );
 
 export async function receiveDictation(
@@ -22,9 +21,7 @@ export async function receiveDictation(
   try {
     await parseMultipartBody(request, response);
   } catch (error) {
-    throw error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE'
-      ? new ApiError('file_too_large', `file must not exceed ${MAX_DICTATION_BYTES} bytes (25 MB)`)
-      : new ApiError('validation_failed', MALFORMED_BODY_DETAIL);
+    throw convertMultipartError(error, MAX_DICTATION_BYTES, MALFORMED_BODY_DETAIL);
   }
   const fields = dictationRequestSchema.safeParse(request.body);
   if (!request.file?.size || !fields.success) {

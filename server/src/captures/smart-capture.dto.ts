@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { longTextSchema } from '../common/schemas.js';
+import { languageCodeSchema, longTextSchema } from '../common/schemas.js';
 import { captureDraftSchema } from './captures.dto.js';
 
 export const captureRequestSchema = z.object({ text: longTextSchema.trim().min(1) });
@@ -11,10 +11,7 @@ export const captureProposalSchema = z
 export type CaptureProposal = z.infer<typeof captureProposalSchema>;
 
 export const dictationRequestSchema = z.object({
-  language: z
-    .string()
-    .regex(/^[a-z]{2}$/, 'must be an ISO 639-1 code')
-    .optional(),
+  language: languageCodeSchema.optional(),
 });
 export type DictationRequest = z.infer<typeof dictationRequestSchema> & { file: Blob };
 

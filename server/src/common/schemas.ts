@@ -1,10 +1,6 @@
 import { z } from 'zod';
 import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../domain/limits.js';
-
-/** PostgreSQL stores neither NUL nor a lone surrogate. */
-export function sanitizeText(text: string): string {
-  return text.replaceAll('\0', '').toWellFormed();
-}
+import { sanitizeText } from './text.js';
 
 export function createTextSchema(maxLength: number): z.ZodString {
   return z.string().max(maxLength).overwrite(sanitizeText);
@@ -28,6 +24,7 @@ export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.emai
 export const dateSchema = z.iso.date().refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
 export const timeSchema = z.iso.time({ precision: -1 });
 export const timeZoneSchema = z.string().max(64).refine(isTimeZone, 'must be an IANA time zone');
+export const languageCodeSchema = z.string().regex(/^[a-z]{2}$/, 'must be an ISO 639-1 code');
 export const localeSchema = z.enum(['en', 'ru', 'es']);
 export type Locale = z.infer<typeof localeSchema>;
 

@@ -6,12 +6,12 @@ import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
 import { DAILY_PLAN_DEFAULTS, getDailyPlanId } from '../domain/planning.js';
 import { OnSchedule } from '../jobs/job.js';
-import { requireDerivedId } from '../knowledge/association-records.js';
 import { mergeFields, omitFieldStamps, type Stored } from '../records/merge-fields.js';
 import {
   buildNewRecordMetadata,
   lockWriteTarget,
   type RecordWrite,
+  requireDerivedId,
 } from '../records/record-write.js';
 import { getPurgeCutoff, recordPurge } from '../records/tombstones.js';
 import type { DailyPlan, DailyPlanFields, PlanBlock } from './daily-plans.dto.js';

@@ -1,3 +1,4 @@
+import { truncateText } from '../common/text.js';
 import { getDurationMin } from '../domain/day-intervals.js';
 import { DEFAULT_ESTIMATE_MIN } from '../domain/planning.js';
 import type { DailyPlanInput, DailyPlanResult, PromptTask } from './daily-plan.use-case.js';
@@ -56,7 +57,7 @@ export function buildPromptTasks(state: PlanState): PromptTask[] {
     const constraint = findByTask(state.constraints.tasks, task);
     return {
       ref,
-      title: task.title.slice(0, MAX_PROMPT_TITLE_LENGTH).toWellFormed(),
+      title: truncateText(task.title, MAX_PROMPT_TITLE_LENGTH),
       priority: task.priority,
       durationMin: getTaskDurationMin(task, state),
       isRequired: task.isRequired,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { dateSchema, instantSchema, sanitizeText } from '../common/schemas.js';
+import { dateSchema, instantSchema } from '../common/schemas.js';
+import { truncateText } from '../common/text.js';
 import { addDaysToDate } from '../common/zoned-time.js';
 import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../domain/limits.js';
 import { convertDescriptionToText, convertTextToDescription } from './event-description.js';
@@ -16,9 +17,6 @@ const remoteRangeSchema = z
   .object({ start: remoteTimeSchema, end: remoteTimeSchema })
   .refine(({ start, end }) => start <= end);
 
-const limitText = (text: string | null | undefined, maxLength: number): string =>
-  sanitizeText((text ?? '').slice(0, maxLength));
-
 /** Null for an event that has no local copy: cancelled, the master of a series, or outside the supported years. */
 export function parseRemoteEvent(event: RemoteEvent): SyncedFields | null {
   const range = remoteRangeSchema.safeParse(event).data;
@@ -27,15 +25,15 @@ export function parseRemoteEvent(event: RemoteEvent): SyncedFields | null {
   }
   const isAllDay = Boolean(event.start?.date);
   return toSyncedFields({
-    title: limitText(event.summary, MAX_TITLE_LENGTH),
+    title: truncateText(event.summary ?? '', MAX_TITLE_LENGTH),
     start: range.start,
     end: isAllDay && range.end === range.start ? addDaysToDate(range.start, 1) : range.end,
     isAllDay,
     isBusy: isRemoteEventBusy(event),
     reminderMin:
       event.reminders?.overrides?.find(({ method }) => method === 'popup')?.minutes ?? null,
-    location: limitText(event.location, MAX_TITLE_LENGTH),
-    notes: limitText(convertDescriptionToText(event.description ?? ''), MAX_TEXT_LENGTH),
+    location: truncateText(event.location ?? '', MAX_TITLE_LENGTH),
+    notes: truncateText(convertDescriptionToText(event.description ?? ''), MAX_TEXT_LENGTH),
   });
 }
 

@@ -1,4 +1,4 @@
-import { sanitizeText } from '../common/schemas.js';
+import { sanitizeText } from '../common/text.js';
 import type { ItemSection } from '../knowledge/knowledge-items.dto.js';
 import type { Passage } from '../search/chunk-passages.js';
 

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { sanitizeText } from '../common/schemas.js';
+import { truncateText } from '../common/text.js';
 import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
 import { INDEX_STATUS_BY_REASON } from '../domain/knowledge.js';
@@ -100,7 +100,7 @@ function applyExtraction(
 ): StoredItem {
   return {
     ...item,
-    title: item.title || sanitizeText(title.slice(0, MAX_TITLE_LENGTH)),
+    title: item.title || truncateText(title, MAX_TITLE_LENGTH),
     indexStatus: reason ? INDEX_STATUS_BY_REASON[reason] : 'ready',
     indexReason: reason ?? null,
     mime: mime ?? item.mime,

@@ -1,4 +1,3 @@
-import { ApiError } from '../common/api-error.js';
 import type { Transaction } from '../database/transaction.js';
 import type { EntityType } from '../domain/entity-types.js';
 import type { FieldChanges } from '../records/merge-fields.js';
@@ -11,14 +10,6 @@ type DeletionChanges = FieldChanges<{ deletedAt: string | null }>;
 /** Only `deletedAt` can change. A write that omits it adds the association again. */
 export function getAssociationChanges({ fields, updatedAt }: DeletionChanges): DeletionChanges {
   return { fields: { deletedAt: fields.deletedAt ?? null }, updatedAt };
-}
-
-export function requireDerivedId(id: string, expectedId: string): void {
-  if (id !== expectedId) {
-    throw new ApiError('validation_failed', `id must be ${expectedId}, received ${id}`, {
-      expectedId,
-    });
-  }
 }
 
 /** Leaves no tombstone, because the same id is written when the association is added again. */

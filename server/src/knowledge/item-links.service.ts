@@ -12,12 +12,9 @@ import {
   buildNewRecordMetadata,
   lockWriteTarget,
   type RecordWrite,
-} from '../records/record-write.js';
-import {
-  getAssociationChanges,
-  recordAssociationPurge,
   requireDerivedId,
-} from './association-records.js';
+} from '../records/record-write.js';
+import { getAssociationChanges, recordAssociationPurge } from './association-records.js';
 import type { ItemLink, ItemLinkFields } from './item-links.dto.js';
 import { ItemLinksRepository } from './item-links.repository.js';
 import { KnowledgeItemsService } from './knowledge-items.service.js';

@@ -13,12 +13,9 @@ import {
   buildNewRecordMetadata,
   lockWriteTarget,
   type RecordWrite,
-} from '../records/record-write.js';
-import {
-  getAssociationChanges,
-  recordAssociationPurge,
   requireDerivedId,
-} from './association-records.js';
+} from '../records/record-write.js';
+import { getAssociationChanges, recordAssociationPurge } from './association-records.js';
 import type {
   KnowledgeAttachment,
   KnowledgeAttachmentFields,

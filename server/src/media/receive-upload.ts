@@ -1,12 +1,12 @@
 import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
-import multer, { MulterError, type StorageEngine } from 'multer';
+import multer, { type StorageEngine } from 'multer';
 import { ApiError } from '../common/api-error.js';
-import { sanitizeText } from '../common/schemas.js';
+import { buildMultipartLimits, convertMultipartError } from '../common/multipart.js';
+import { sanitizeText } from '../common/text.js';
 import { MAX_FILE_BYTES, MAX_TITLE_LENGTH } from '../domain/limits.js';
 import type { FileLocation, MediaStorage } from './media-storage.js';
 
-const UPLOAD_LIMITS = { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 1024 };
 const MALFORMED_BODY_DETAIL = 'The body must be multipart/form-data with one file in field "file"';
 
 export interface ReceivedFile {
@@ -30,12 +30,18 @@ export async function receiveUpload(
     },
     _removeFile: (_request, _file, callback) => callback(null),
   };
-  const parser = multer({ storage: storageEngine, limits: UPLOAD_LIMITS, defParamCharset: 'utf8' });
+  const parser = multer({
+    storage: storageEngine,
+    limits: buildMultipartLimits(MAX_FILE_BYTES),
+    defParamCharset: 'utf8',
+  });
   try {
     await promisify(parser.single('file'))(request, response);
   } catch (parserError) {
     const writeError: unknown = await pendingWrite?.catch(error => error);
-    throw writeError instanceof ApiError ? writeError : convertParserError(parserError);
+    throw writeError instanceof ApiError
+      ? writeError
+      : convertMultipartError(parserError, MAX_FILE_BYTES, MALFORMED_BODY_DETAIL);
   }
   if (!request.file) {
     throw new ApiError('validation_failed', MALFORMED_BODY_DETAIL);
@@ -45,10 +51,4 @@ export async function receiveUpload(
     declaredMime: request.file.mimetype,
     bytes: request.file.size,
   };
-}
-
-function convertParserError(error: unknown): ApiError {
-  return error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE'
-    ? new ApiError('file_too_large', `A file must not exceed ${MAX_FILE_BYTES} bytes (100 MB)`)
-    : new ApiError('validation_failed', MALFORMED_BODY_DETAIL);
 }

@@ -6,9 +6,9 @@ import {
   instantSchema,
   patchMetadataShape,
   recordMetadataShape,
-  sanitizeText,
   titleSchema,
 } from '../common/schemas.js';
+import { sanitizeText } from '../common/text.js';
 import { MAX_NOTE_BLOCK_COUNT, NOTE_BLOCK_TYPES } from '../domain/note-content.js';
 
 const MAX_BLOCK_ID_LENGTH = 64;

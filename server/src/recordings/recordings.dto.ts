@@ -3,6 +3,7 @@ import { pageQuerySchema } from '../common/pagination.js';
 import {
   idSchema,
   instantSchema,
+  languageCodeSchema,
   patchMetadataShape,
   recordMetadataShape,
   titleSchema,
@@ -23,9 +24,7 @@ const audioSegmentSchema = z.object({
 export const recordingFieldsSchema = z.object({
   title: titleSchema,
   projectId: idSchema.nullable(),
-  language: z
-    .string()
-    .regex(/^[a-z]{2}$/, 'must be an ISO 639-1 code')
+  language: languageCodeSchema
     .nullable()
     .describe('The spoken language. With null, the transcription server detects it'),
   keepAudio: z.boolean().describe('If false, the audio is deleted once there is a transcript'),

@@ -1,4 +1,4 @@
-import { createNotFoundError } from '../common/api-error.js';
+import { ApiError, createNotFoundError } from '../common/api-error.js';
 import type { Transaction } from '../database/transaction.js';
 import type { FieldChanges, Stored } from './merge-fields.js';
 import { hasTombstone } from './tombstones.js';
@@ -75,4 +75,13 @@ export function changesField<Fields>(
   return fieldNames.some(
     name => write.fields[name] !== undefined && write.fields[name] !== record[name],
   );
+}
+
+/** For a record whose id is a UUIDv5 of its natural key. */
+export function requireDerivedId(id: string, expectedId: string): void {
+  if (id !== expectedId) {
+    throw new ApiError('validation_failed', `id must be ${expectedId}, received ${id}`, {
+      expectedId,
+    });
+  }
 }

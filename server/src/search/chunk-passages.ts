@@ -1,4 +1,4 @@
-import { sanitizeText } from '../common/schemas.js';
+import { sanitizeText } from '../common/text.js';
 
 /** A page, a transcript segment, or text without a location. */
 export interface Passage {

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DomainEvents } from '../common/domain-events.js';
-import { sanitizeText } from '../common/schemas.js';
+import { sanitizeText } from '../common/text.js';
 import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
 import type { SearchEntityType } from '../domain/search.js';

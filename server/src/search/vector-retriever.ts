@@ -1,7 +1,7 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { AiGateway } from '../ai/ai.gateway.js';
 import { ApiError } from '../common/api-error.js';
-import { sanitizeText } from '../common/schemas.js';
+import { truncateText } from '../common/text.js';
 import { CONFIG, type Config } from '../config/config.js';
 import { Database } from '../database/database.js';
 import { MAX_SEARCH_QUERY_LENGTH } from '../domain/search.js';
@@ -57,7 +57,7 @@ export class VectorRetriever {
         userId: scope.userId,
         // With no category named, the gateway requires consent to at least one.
         categories: scope.baseItemIds ? ['knowledge'] : [],
-        texts: [sanitizeText(queryText.slice(0, MAX_SEARCH_QUERY_LENGTH))],
+        texts: [truncateText(queryText, MAX_SEARCH_QUERY_LENGTH)],
         signal: AbortSignal.timeout(QUERY_EMBEDDING_TIMEOUT_MS),
       });
       return components;

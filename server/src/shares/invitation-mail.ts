@@ -1,4 +1,5 @@
 import type { Locale } from '../common/schemas.js';
+import { toSingleLine } from '../common/text.js';
 import type { MailMessage } from '../mail/mail.service.js';
 import type { Share } from './shares.dto.js';
 
@@ -53,20 +54,15 @@ export function buildInvitationMail(
   serverUrl: string,
 ): MailMessage {
   const { actions, roles, quoteTitle, buildInstructions } = TEMPLATES[locale];
-  const name = collapseWhitespace(ownerName);
+  const name = toSingleLine(ownerName);
   // The name is free text, so the body always includes the owner's verified address.
   const sender = name ? `${name} (${ownerEmail})` : ownerEmail;
   return {
     to: email,
     subject: `${name || ownerEmail} ${actions[itemType]}`,
     text: [
-      `${sender} ${actions[itemType]}: ${quoteTitle(collapseWhitespace(title))}. ${roles[role]}`,
+      `${sender} ${actions[itemType]}: ${quoteTitle(toSingleLine(title))}. ${roles[role]}`,
       buildInstructions(email, serverUrl),
     ].join('\n\n'),
   };
-}
-
-/** Keeps a user's text from adding lines that look like part of the template. */
-function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
 }

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { AiConsentService, type ConsentScope } from '../ai/ai-consent.service.js';
 import { AiGateway } from '../ai/ai.gateway.js';
 import { ApiError } from '../common/api-error.js';
+import { truncateText } from '../common/text.js';
 import { Database } from '../database/database.js';
 import { DEFAULT_ESTIMATE_MIN } from '../domain/planning.js';
 import { ProjectsRepository } from '../projects/projects.repository.js';
@@ -49,7 +50,7 @@ export class TaskHelpService {
       useCase: taskStepsUseCase,
       input: {
         title: task.title,
-        notes: task.notes?.slice(0, MAX_PROMPT_NOTES_LENGTH).toWellFormed(),
+        notes: task.notes ? truncateText(task.notes, MAX_PROMPT_NOTES_LENGTH) : undefined,
         projectTitle: project?.title,
       },
       optionalContext: [

@@ -15,7 +15,7 @@ import {
 } from '../../events/events.dto.js';
 import { EventsService } from '../../events/events.service.js';
 import { defineTool, type McpTool } from '../define-tool.js';
-import { fitPage, pageInputShape, truncateText } from './paging.js';
+import { fitPage, pageInputShape, truncateField } from './paging.js';
 
 const DEFAULT_RANGE_DAY_COUNT = 7;
 const MAX_RANGE_EVENT_COUNT = 1000;
@@ -104,6 +104,6 @@ function toEventItem(event: Event, timeZone: string): EventItem {
     ...event,
     start: formatTime(event.start),
     end: formatTime(event.end),
-    notes: event.notes && truncateText(event.notes),
+    notes: event.notes && truncateField(event.notes),
   });
 }

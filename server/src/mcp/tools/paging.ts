@@ -44,7 +44,7 @@ export function getTextPart(text: string, offset?: number): TextPart {
 }
 
 /** For a field that cannot be read in parts. An ellipsis marks truncation. */
-export function truncateText(fullText: string): string {
+export function truncateField(fullText: string): string {
   const { text, nextTextOffset } = getTextPart(fullText, 0);
   return nextTextOffset === null ? text : `${text}…`;
 }

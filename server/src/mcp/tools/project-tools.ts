@@ -4,7 +4,7 @@ import { createPageSchema } from '../../common/pagination.js';
 import { type Project, projectSchema } from '../../projects/projects.dto.js';
 import { ProjectsService } from '../../projects/projects.service.js';
 import { defineTool, type McpTool } from '../define-tool.js';
-import { fitPage, pageInputShape, truncateText } from './paging.js';
+import { fitPage, pageInputShape, truncateField } from './paging.js';
 
 const projectItemSchema = projectSchema.pick({ id: true, title: true, goal: true, status: true });
 
@@ -32,5 +32,5 @@ export class ProjectTools {
 }
 
 function toProjectItem(project: Project): z.infer<typeof projectItemSchema> {
-  return projectItemSchema.parse({ ...project, goal: project.goal && truncateText(project.goal) });
+  return projectItemSchema.parse({ ...project, goal: project.goal && truncateField(project.goal) });
 }
