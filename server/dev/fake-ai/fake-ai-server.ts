@@ -16,7 +16,7 @@ interface ScriptedReply {
   waitUntil?: Promise<unknown>;
 }
 
-export interface ScriptedChatReply extends ScriptedReply {
+interface ScriptedChatReply extends ScriptedReply {
   /** An object is sent as JSON. The default is the fake model's own reply. */
   content?: string | object;
   finishReason?: string;

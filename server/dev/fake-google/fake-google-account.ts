@@ -3,7 +3,7 @@ import { FakeCalendar } from './fake-calendar.js';
 
 export const CALENDAR_SCOPE = 'https://www.googleapis.com/auth/calendar.events.owned';
 
-export interface ScriptedCalendarReply {
+interface ScriptedCalendarReply {
   /** The reply applies to the next Calendar request with this HTTP method. */
   method: string;
   /** Answers with this error instead of handling the request. */

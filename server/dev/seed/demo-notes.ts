@@ -7,7 +7,7 @@ export interface DemoBlock extends Pick<NoteBlock, 'type' | 'checked'> {
   svg?: string;
 }
 
-export interface DemoNote {
+interface DemoNote {
   title: SeedText;
   project?: keyof DemoProjectIds;
   editedDayOffset: number;

@@ -3,12 +3,12 @@ import type { Queryable } from '../database/queryable.js';
 
 export type ShareItemType = 'project' | 'note';
 
-export interface Collaborator {
+interface Collaborator {
   userId: string;
   role: 'editor' | 'viewer';
 }
 
-export interface ProjectOwnership {
+interface ProjectOwnership {
   ownerId: string;
   deletedAt: string | null;
 }

@@ -14,15 +14,12 @@ export class AccountDeletionRepository {
     );
   }
 
-  findShareableIds(
-    transaction: Transaction,
-    userId: string,
-  ): Promise<{ projectIds: string[]; noteIds: string[] }> {
-    return transaction.queryOne(
-      `SELECT ARRAY(SELECT id FROM projects WHERE owner_id = $1) AS "projectIds",
-              ARRAY(SELECT id FROM notes WHERE owner_id = $1 AND project_id IS NULL) AS "noteIds"`,
+  async findProjectIds(transaction: Transaction, userId: string): Promise<string[]> {
+    const projects = await transaction.query<{ id: string }>(
+      'SELECT id FROM projects WHERE owner_id = $1',
       [userId],
     );
+    return projects.map(project => project.id);
   }
 
   /** Every table with user data cascades from `users`. */

@@ -7,7 +7,6 @@ import type { Transaction } from '../database/transaction.js';
 import { Job, OnJob } from '../jobs/job.js';
 import { MEDIA_STORAGE, type MediaStorage } from '../media/media-storage.js';
 import { MediaTransferService } from '../media/media-transfer.service.js';
-import { NotesPurgingEvent } from '../notes/notes.events.js';
 import { ProjectsPurgingEvent } from '../projects/projects.events.js';
 import { AccountDeletionRepository } from './account-deletion.repository.js';
 
@@ -56,8 +55,7 @@ export class AccountDeletionService {
 
   /** A former collaborator's records can refer to the user's. A cascade would change them without a sync. */
   private async detachCollaboratorRecords(transaction: Transaction, userId: string): Promise<void> {
-    const { projectIds, noteIds } = await this.repository.findShareableIds(transaction, userId);
-    await this.domainEvents.publishEvent(transaction, new NotesPurgingEvent(noteIds));
+    const projectIds = await this.repository.findProjectIds(transaction, userId);
     await this.domainEvents.publishEvent(transaction, new ProjectsPurgingEvent(projectIds));
   }
 }

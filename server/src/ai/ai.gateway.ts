@@ -16,7 +16,7 @@ import { readDurationSec } from './read-duration.js';
 import { appendTranscript, getChargedMinuteCount, type Transcript } from './transcript.js';
 import { TranscriptionAdapter } from './transcription.adapter.js';
 
-export interface AiRequest<Input, Result> extends ConsentScope {
+interface AiRequest<Input, Result> extends ConsentScope {
   useCase: AiUseCase<Input, Result>;
   input: Input;
   optionalContext?: OptionalContext[];

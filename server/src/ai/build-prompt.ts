@@ -13,7 +13,7 @@ export interface Prompt {
   jsonSchema: Record<string, unknown>;
 }
 
-export type PromptAudience = Pick<User, 'locale' | 'tz'>;
+type PromptAudience = Pick<User, 'locale' | 'tz'>;
 
 const LANGUAGE_NAMES: Record<Locale, string> = { en: 'English', ru: 'Russian', es: 'Spanish' };
 /** The rest of the context is left for the answer and for the correction of a retry. */

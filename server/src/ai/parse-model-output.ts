@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-export type ParsedOutput<Result> =
-  { isValid: true; result: Result } | { isValid: false; problem: string };
+type ParsedOutput<Result> = { isValid: true; result: Result } | { isValid: false; problem: string };
 
 /** Extracts and validates the JSON object in a reply, which may follow reasoning or sit in a Markdown fence. */
 export function parseModelOutput<Result>(

@@ -1,4 +1,4 @@
-export interface TranscriptSegment {
+interface TranscriptSegment {
   /** Fractional seconds from the start of the recording. */
   startSec: number;
   endSec: number;

@@ -1,7 +1,7 @@
 import type { EntityType } from '../domain/entity-types.js';
 import { Queryable } from './queryable.js';
 
-export interface PendingChange {
+interface PendingChange {
   userId: string;
   entityType: EntityType;
   entityId: string;

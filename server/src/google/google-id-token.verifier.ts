@@ -14,7 +14,7 @@ const claimsSchema = z.object({
   hd: z.string().optional(),
 });
 
-export interface GoogleAccount {
+interface GoogleAccount {
   /** The `sub` claim, which never changes. */
   subject: string;
   email: string;

@@ -35,6 +35,6 @@ import { GoogleTokenCipher } from './google-token.cipher.js';
     GoogleSignInService,
     GoogleTokenCipher,
   ],
-  exports: [GoogleConnectionsRepository, GoogleConnectionsService, GoogleCalendarPullService],
+  exports: [GoogleConnectionsRepository, GoogleCalendarPullService],
 })
 export class GoogleModule {}

@@ -19,7 +19,7 @@ export interface JobContext {
   signal: AbortSignal;
 }
 
-export interface EnqueueOptions {
+interface EnqueueOptions {
   /** Replaces a job with the same key that has not started. */
   jobKey?: string;
   /** Jobs that share a queue name run one at a time. */

@@ -8,7 +8,7 @@ export interface Passage {
 }
 
 /** A transcript segment that starts at `offset` of a chunk's text. */
-export interface Segment {
+interface Segment {
   offset: number;
   startSec: number;
 }

@@ -116,14 +116,9 @@ export class EmbeddingsRepository {
     );
   }
 
-  /** Also covers the user's notes in other users' bases. */
   async deleteWithoutConsent(transaction: Transaction, userId: string): Promise<void> {
     await transaction.query(
-      `DELETE FROM search_embeddings AS chunk
-       WHERE owner_id = ANY($1::uuid || ARRAY(
-           SELECT DISTINCT item.owner_id FROM knowledge_items AS item
-           JOIN notes ON notes.id = item.note_id WHERE notes.owner_id = $1))
-         AND NOT ${HAS_ENTITY_CONSENT}`,
+      `DELETE FROM search_embeddings AS chunk WHERE owner_id = $1 AND NOT ${HAS_ENTITY_CONSENT}`,
       [userId],
     );
   }

@@ -48,32 +48,25 @@ function buildConsentCondition(table: string, category: ConsentCategory): string
   return `(SELECT ai_enabled AND '${category}' = ANY(ai_consent_categories) FROM users WHERE users.id = ${table}.owner_id)`;
 }
 
-const NOTE_SOURCE: SearchSource = {
-  table: 'notes',
-  isLive: IS_NOTE_LIVE,
-  isReadable: `notes.owner_id = ${USER_ID} OR notes.project_id = ANY(${SHARED_PROJECT_IDS}) OR notes.id = ANY(${SHARED_NOTE_IDS})`,
-  hasConsent: buildConsentCondition('notes', 'notes'),
-};
-
-function checkItemNote(condition: string): string {
-  return `(SELECT ${condition} FROM notes WHERE notes.id = knowledge_items.note_id)`;
-}
-
 export const SEARCH_SOURCES: Record<SearchEntityType, SearchSource> = {
   knowledgeItem: {
     table: 'knowledge_items',
     isLive: `deleted_at IS NULL
       AND (SELECT base.deleted_at IS NULL FROM knowledge_bases AS base WHERE base.id = base_id)
-      AND (note_id IS NULL OR ${checkItemNote(NOTE_SOURCE.isLive)})`,
+      AND (note_id IS NULL OR (SELECT ${IS_NOTE_LIVE} FROM notes WHERE notes.id = knowledge_items.note_id))`,
     // A workspace search returns the note itself instead of the items that refer to it.
-    isReadable: `owner_id = ${USER_ID}
-      AND (note_id IS NULL OR (${BASE_ITEM_IDS} IS NOT NULL AND ${checkItemNote(NOTE_SOURCE.isReadable)}))`,
+    isReadable: `owner_id = ${USER_ID} AND (note_id IS NULL OR ${BASE_ITEM_IDS} IS NOT NULL)`,
     hasConsent: `${buildConsentCondition('knowledge_items', 'knowledge')} AND CASE
-      WHEN type = 'note' THEN ${buildConsentCondition('knowledge_items', 'notes')} AND ${checkItemNote(NOTE_SOURCE.hasConsent)}
+      WHEN type = 'note' THEN ${buildConsentCondition('knowledge_items', 'notes')}
       WHEN type IN ('audio', 'video') THEN ${buildConsentCondition('knowledge_items', 'audio')}
       ELSE true END`,
   },
-  note: NOTE_SOURCE,
+  note: {
+    table: 'notes',
+    isLive: IS_NOTE_LIVE,
+    isReadable: `notes.owner_id = ${USER_ID} OR notes.project_id = ANY(${SHARED_PROJECT_IDS}) OR notes.id = ANY(${SHARED_NOTE_IDS})`,
+    hasConsent: buildConsentCondition('notes', 'notes'),
+  },
   task: {
     table: 'tasks',
     isLive: IS_TASK_LIVE,

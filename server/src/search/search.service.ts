@@ -44,7 +44,7 @@ export class SearchService {
   /** Like `findWorkspaceHits`, with one result per location. */
   async searchWorkspace(userId: string, request: SearchRequest): Promise<SearchResult[]> {
     const results = (await this.findWorkspaceHits(userId, request)).map(hit => hit.result);
-    // Two results at one location would open the same thing.
+    // Two results at one location would be duplicates.
     return limitPerKey(
       results,
       result => [getEntityKey(result), result.page, result.startSec].join(),
@@ -122,9 +122,12 @@ export class SearchService {
 
   private async loadBaseScope(userId: string, baseIds: string[]): Promise<SearchScope> {
     return {
-      ...(await this.loadWorkspaceScope(userId)),
+      userId,
       ownerIds: [userId],
+      sharedProjectIds: [],
+      sharedNoteIds: [],
       baseItemIds: await this.repository.findBaseItemIds(this.database, userId, baseIds),
+      requiresConsent: false,
     };
   }
 }

@@ -12,7 +12,7 @@ import { CHANGE_CHANNEL } from '../database/write-change-log.js';
 
 const RECONNECT_DELAY_MS = 1000;
 
-export interface ChangeSubscription {
+interface ChangeSubscription {
   /** Resolves to true on a change, and to false on timeout, disconnect or shutdown. */
   hasChanged: Promise<boolean>;
   unsubscribe: () => void;

@@ -9,7 +9,7 @@ import { TaskSavedEvent } from './tasks.events.js';
 import { TasksRepository } from './tasks.repository.js';
 
 /** An authorized write: who makes it, and who can read the task before and after it. */
-export interface TaskWriteContext {
+interface TaskWriteContext {
   transaction: Transaction;
   actorId: string;
   previousMemberIds: string[];
