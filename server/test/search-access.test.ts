@@ -9,11 +9,11 @@ import { useTestServer } from './support/test-server.js';
 const server = useTestServer();
 const { createIndexedItem, findResults, findTitles } = createSearchFixtures(server);
 let owner;
-let guest;
+let collaborator;
 let project;
 beforeEach(async () => {
   owner = await server.createUser();
-  guest = await server.createUser();
+  collaborator = await server.createUser();
   project = await owner.createRecord('/projects', { title: 'Workshop' });
 });
 
@@ -28,15 +28,22 @@ async function createNoteItem(user, note) {
 }
 
 describe('deletion', () => {
-  it('hides a deleted project with its tasks and notes until it is restored', async () => {
-    await owner.createRecord('/tasks', { title: 'Workshop poster', projectId: project.id });
-    await createTextNote(owner, 'Outline', 'workshop', { projectId: project.id });
+  describe('a deleted project with a task and a note', () => {
+    beforeEach(async () => {
+      await owner.createRecord('/tasks', { title: 'Workshop poster', projectId: project.id });
+      await createTextNote(owner, 'Outline', 'workshop', { projectId: project.id });
+      await owner.deleteRecord('/projects', project.id);
+    });
 
-    await owner.deleteRecord('/projects', project.id);
-    expect(await findResults(owner, 'workshop')).toEqual([]);
+    it('is hidden with both', async () => {
+      expect(await findResults(owner, 'workshop')).toEqual([]);
+    });
 
-    await owner.updateRecord('/projects', project.id, { deletedAt: null });
-    expect(await findResults(owner, 'workshop')).toHaveLength(3);
+    it('is found with both after it is restored', async () => {
+      await owner.updateRecord('/projects', project.id, { deletedAt: null });
+
+      expect(await findResults(owner, 'workshop')).toHaveLength(3);
+    });
   });
 
   it('hides the subtasks of a deleted task', async () => {
@@ -76,8 +83,13 @@ describe('deletion', () => {
 
 describe('sharing', () => {
   it("finds the shared records of another user, and none of that user's others", async () => {
-    await createShare(owner, 'project', project, guest, 'viewer');
-    await createShare(owner, 'note', await createTextNote(owner, 'Shared note', 'deposit'), guest);
+    await createShare(owner, 'project', project, collaborator, 'viewer');
+    await createShare(
+      owner,
+      'note',
+      await createTextNote(owner, 'Shared note', 'deposit'),
+      collaborator,
+    );
     await owner.createRecord('/tasks', { title: 'Shared deposit', projectId: project.id });
     await owner.createRecord('/tasks', { title: 'Private deposit' });
     await createTextNote(owner, 'Private note', 'deposit');
@@ -90,34 +102,37 @@ describe('sharing', () => {
       isAllDay: true,
     });
 
-    expect((await findTitles(guest, 'deposit')).sort()).toEqual(['Shared deposit', 'Shared note']);
+    expect((await findTitles(collaborator, 'deposit')).sort()).toEqual([
+      'Shared deposit',
+      'Shared note',
+    ]);
   });
 
   it('hides a project whose share was revoked', async () => {
-    const share = await createShare(owner, 'project', project, guest);
-    expect(await findTitles(guest, 'workshop')).toEqual(['Workshop']);
+    const share = await createShare(owner, 'project', project, collaborator);
+    expect(await findTitles(collaborator, 'workshop')).toEqual(['Workshop']);
 
     await owner.deleteRecord('/shares', share.id);
 
-    expect(await findTitles(guest, 'workshop')).toEqual([]);
+    expect(await findTitles(collaborator, 'workshop')).toEqual([]);
   });
 
   it('hides a task that was moved out of the shared project', async () => {
-    await createShare(owner, 'project', project, guest);
+    await createShare(owner, 'project', project, collaborator);
     const task = await owner.createRecord('/tasks', { title: 'Deposit', projectId: project.id });
     await server.runDueJobs();
 
     await owner.updateRecord('/tasks', task.id, { projectId: null });
 
-    expect(await findTitles(guest, 'deposit')).toEqual([]);
+    expect(await findTitles(collaborator, 'deposit')).toEqual([]);
   });
 
   it("finds a task for the project's owner after an editor moves it there", async () => {
-    await createShare(owner, 'project', project, guest);
-    const task = await guest.createRecord('/tasks', { title: 'Deposit' });
+    await createShare(owner, 'project', project, collaborator);
+    const task = await collaborator.createRecord('/tasks', { title: 'Deposit' });
     await server.runDueJobs();
 
-    await guest.updateRecord('/tasks', task.id, { projectId: project.id });
+    await collaborator.updateRecord('/tasks', task.id, { projectId: project.id });
 
     expect(await findTitles(owner, 'deposit')).toEqual(['Deposit']);
   });
@@ -127,7 +142,9 @@ describe('bases', () => {
   it("returns 404 for another user's base", async () => {
     const { baseId } = await createIndexedItem(owner, { title: 'Deposit' });
 
-    expect((await guest.http.post('/search').send({ query: 'deposit', baseId })).status).toBe(404);
+    expect(
+      (await collaborator.http.post('/search').send({ query: 'deposit', baseId })).status,
+    ).toBe(404);
   });
 
   it('returns a note that is also a knowledge item once', async () => {
@@ -169,9 +186,9 @@ describe('a word in more chunks than one search reads', () => {
   });
 
   it('is found in a shared note', async () => {
-    await createShare(owner, 'note', await createTextNote(owner, 'Terms', 'deposit'), guest);
+    await createShare(owner, 'note', await createTextNote(owner, 'Terms', 'deposit'), collaborator);
 
-    expect(await findTitles(guest, 'deposit')).toEqual(['Terms']);
+    expect(await findTitles(collaborator, 'deposit')).toEqual(['Terms']);
   });
 
   it('is found in a title', async () => {
@@ -204,9 +221,9 @@ describe('Plan with AI', () => {
   const passages = [{ text: 'The venue needs a deposit.' }];
 
   it("sends excerpts only from the requester's own attached bases", async () => {
-    await createShare(owner, 'project', project, guest);
+    await createShare(owner, 'project', project, collaborator);
     await attachItem(owner, { title: 'Contract', passages });
-    await attachItem(guest, { title: 'Attached by an editor', passages });
+    await attachItem(collaborator, { title: 'Attached by an editor', passages });
     await createIndexedItem(owner, { title: 'Not attached', passages });
 
     expect(await getSentExcerpts(['tasks', 'knowledge'])).toEqual([

@@ -11,7 +11,7 @@ import { parseGuestEmail } from './booking-text.js';
 import { BookingsRepository, type StoredBooking } from './bookings.repository.js';
 import { buildGuestMail, buildOwnerMail } from './mail/booking-mail.js';
 
-const NOTIFY_GUEST_JOB = new Job<{ bookingId: string }>('notify_booking_guest', 12);
+const notifyGuestJob = new Job<{ bookingId: string }>('notify_booking_guest', 12);
 
 @Injectable()
 export class BookingNotifier {
@@ -31,12 +31,12 @@ export class BookingNotifier {
 
   /** Replaces a pending notification about `booking`, so `delaySec` acts as a debounce. */
   notifyGuest(transaction: Transaction, booking: StoredBooking, delaySec = 0): Promise<void> {
-    return NOTIFY_GUEST_JOB.enqueue(
+    return notifyGuestJob.enqueue(
       transaction,
       { bookingId: booking.id },
       {
-        jobKey: `${NOTIFY_GUEST_JOB.name}:${booking.id}`,
-        queueName: `${NOTIFY_GUEST_JOB.name}:${booking.ownerId}`,
+        jobKey: `${notifyGuestJob.name}:${booking.id}`,
+        queueName: `${notifyGuestJob.name}:${booking.ownerId}`,
         runAt: addSeconds(new Date(), delaySec),
       },
     );
@@ -46,7 +46,7 @@ export class BookingNotifier {
    * Mails the guest if the booking differs from the last mail and either lies in the future. The mail
    * is built at delivery, so that a retried confirmation cannot arrive after a cancellation.
    */
-  @OnJob(NOTIFY_GUEST_JOB)
+  @OnJob(notifyGuestJob)
   async sendGuestMail({ bookingId }: { bookingId: string }): Promise<void> {
     const booking = await this.repository.findStoredById(this.database, bookingId);
     const email = booking && parseGuestEmail(booking.guestContact);

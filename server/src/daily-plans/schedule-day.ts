@@ -8,7 +8,7 @@ import {
 import type { PlanBlock, PlanConstraints, PlanProposal } from './daily-plans.dto.js';
 import type { DayAvailability } from './day-availability.js';
 
-/** The least time from the start of one block to the next, which leaves slack after a very short task. */
+/** The least time from the start of one block to the next, which leaves a gap after a very short task. */
 const MIN_START_DISTANCE_MIN = 20;
 
 export interface SchedulerTask {
@@ -17,7 +17,7 @@ export interface SchedulerTask {
   notBefore: string | null;
 }
 
-/** Places `tasks` in their order. Constraints can only narrow `availability`, never widen it. */
+/** Schedules `tasks` in their order. Constraints can only narrow `availability`, never widen it. */
 export function scheduleDay(
   tasks: SchedulerTask[],
   { dayStart, dayEnd, breaks }: PlanConstraints,
@@ -28,7 +28,7 @@ export function scheduleDay(
   const busyIntervals = [...availability.busyIntervals, ...breaks.map(toInterval)];
   const blocks: PlanBlock[] = [];
 
-  const placeTask = (task: SchedulerTask, earliestMinute: number): Interval | undefined => {
+  const scheduleTask = (task: SchedulerTask, earliestMinute: number): Interval | undefined => {
     const bounds = { start: Math.max(start, earliestMinute), end };
     const interval = findFreeInterval(bounds, busyIntervals, task.durationMin);
     if (interval) {
@@ -44,13 +44,13 @@ export function scheduleDay(
   // Tasks with a requested time go first, so that no other task takes it.
   for (const task of tasks) {
     if (task.notBefore !== null) {
-      placeTask(task, parseMinuteOfDay(task.notBefore));
+      scheduleTask(task, parseMinuteOfDay(task.notBefore));
     }
   }
   let previousEnd = start;
   for (const task of tasks.filter(({ notBefore }) => notBefore === null)) {
     // An earlier gap breaks the order, so it is used only if nothing later fits.
-    const interval = placeTask(task, previousEnd) ?? placeTask(task, start);
+    const interval = scheduleTask(task, previousEnd) ?? scheduleTask(task, start);
     previousEnd = Math.max(previousEnd, interval?.end ?? 0);
   }
 

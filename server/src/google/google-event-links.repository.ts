@@ -44,7 +44,7 @@ export class GoogleEventLinksRepository {
     return database.query(`${SELECT_LINKS} AND remote_id = ANY($3)`, [userId, subject, remoteIds]);
   }
 
-  /** The day of slack includes today's all-day events in every time zone. */
+  /** The one-day margin includes today's all-day events in every time zone. */
   findUnlinkedUpcomingEvents(
     database: Queryable,
     { userId, subject }: GoogleGrant,

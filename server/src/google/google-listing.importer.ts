@@ -16,7 +16,7 @@ export interface Listing {
   isFull: boolean;
 }
 
-/** Applies the result of a pull. An event that a listing cannot settle gets a job that fetches it alone. */
+/** Applies the result of a pull. An event that a listing cannot resolve gets a job that fetches it alone. */
 @Injectable()
 export class GoogleListingImporter {
   constructor(
@@ -30,12 +30,12 @@ export class GoogleListingImporter {
     grant: GoogleGrant,
     listing: Listing,
   ): Promise<void> {
-    const unsettledEvents = [
+    const unresolvedEvents = [
       ...(await this.mergeListedEvents(transaction, grant, listing)),
       ...(await this.findNewSeriesMasters(transaction, grant, listing)),
       ...(listing.isFull ? await this.findOutOfSyncEvents(transaction, grant, listing) : []),
     ];
-    for (const { eventId } of unsettledEvents) {
+    for (const { eventId } of unresolvedEvents) {
       await enqueueEventSync(transaction, { userId: grant.userId, eventId });
     }
   }

@@ -6,7 +6,7 @@ import { ItemLinksController } from './item-links.controller.js';
 import { ItemLinksRepository } from './item-links.repository.js';
 import { ItemLinksService } from './item-links.service.js';
 import { ItemSectionsRepository } from './item-sections.repository.js';
-import { ItemSourceListener } from './item-source-listener.js';
+import { ItemEventHandlers } from './item-event-handlers.js';
 import { KnowledgeAttachmentsController } from './knowledge-attachments.controller.js';
 import { KnowledgeAttachmentsRepository } from './knowledge-attachments.repository.js';
 import { KnowledgeAttachmentsService } from './knowledge-attachments.service.js';
@@ -38,7 +38,7 @@ const EXPORTED_PROVIDERS = [
     ItemLinksController,
     KnowledgeAttachmentsController,
   ],
-  providers: [...EXPORTED_PROVIDERS, KnowledgeItemPurger, ItemSourceListener],
+  providers: [...EXPORTED_PROVIDERS, KnowledgeItemPurger, ItemEventHandlers],
   exports: EXPORTED_PROVIDERS,
 })
 export class KnowledgeModule {}

@@ -14,7 +14,7 @@ export interface MailMessage {
 }
 
 const SMTP_TIMEOUT_MS = 10_000;
-const SEND_MAIL_JOB = new Job<MailMessage>('send_mail', 12);
+const sendMailJob = new Job<MailMessage>('send_mail', 12);
 
 @Injectable()
 export class MailService {
@@ -30,7 +30,7 @@ export class MailService {
     this.transport = createTransport(smtpUrl.href, { from: config.MAIL_FROM });
   }
 
-  @OnJob(SEND_MAIL_JOB)
+  @OnJob(sendMailJob)
   async sendMail(message: MailMessage): Promise<void> {
     try {
       await this.transport.sendMail(message);
@@ -42,6 +42,6 @@ export class MailService {
 
   /** Sends `message` from the worker after `transaction` commits, with retries. */
   enqueueMail(transaction: Transaction, message: MailMessage): Promise<void> {
-    return SEND_MAIL_JOB.enqueue(transaction, message);
+    return sendMailJob.enqueue(transaction, message);
   }
 }

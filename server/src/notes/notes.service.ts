@@ -38,7 +38,7 @@ export class NotesService {
   }
 
   /** Returns a note that is not deleted and on which `userId` has at least `minimumRole`. */
-  async getNote(
+  async requireLiveNote(
     database: Queryable,
     userId: string,
     noteId: string,

@@ -32,7 +32,7 @@ export class TaskHelpService {
   ) {}
 
   async proposeSteps(userId: string, taskId: string, signal: AbortSignal): Promise<TaskSteps> {
-    const task = await this.tasksService.getTask(this.database, userId, taskId, 'editor');
+    const task = await this.tasksService.requireLiveTask(this.database, userId, taskId, 'editor');
     if (task.parentTaskId !== null) {
       throw new ApiError(
         'validation_failed',
@@ -87,7 +87,7 @@ export class TaskHelpService {
   private async loadConsentedTasks(userId: string, taskIds: string[]): Promise<Task[]> {
     const tasks: Task[] = [];
     for (const taskId of new Set(taskIds)) {
-      tasks.push(await this.tasksService.getTask(this.database, userId, taskId, 'viewer'));
+      tasks.push(await this.tasksService.requireLiveTask(this.database, userId, taskId, 'viewer'));
     }
     const consentedTasks = await this.consentService.filterByOwnerConsent(
       this.database,

@@ -47,7 +47,7 @@ export class TasksService {
   }
 
   /** Returns a task that is not deleted and on which `userId` has at least `minimumRole`. */
-  async getTask(
+  async requireLiveTask(
     database: Queryable,
     userId: string,
     taskId: string,
@@ -153,7 +153,7 @@ export class TasksService {
     parentTaskId: string,
   ): Promise<Task> {
     await this.repository.lockById(transaction, parentTaskId);
-    const parent = await this.getTask(transaction, userId, parentTaskId, 'editor');
+    const parent = await this.requireLiveTask(transaction, userId, parentTaskId, 'editor');
     const subtasks = await this.repository.lockSubtasks(transaction, taskId);
     if (parent.id === taskId || parent.parentTaskId !== null || subtasks.length > 0) {
       throw new ApiError(

@@ -76,7 +76,7 @@ export class NoteTools {
     { id, textOffset, ...query }: z.infer<typeof LIST_NOTES.inputSchema>,
   ): Promise<Page<NoteItem>> {
     if (id) {
-      const note = await this.notesService.getNote(this.database, userId, id, 'viewer');
+      const note = await this.notesService.requireLiveNote(this.database, userId, id, 'viewer');
       return { items: [toNoteItem(note, textOffset)], nextCursor: null };
     }
     return fitPage(await this.notesService.listNotes(userId, query), toNoteItem);

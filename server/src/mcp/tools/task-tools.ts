@@ -42,7 +42,7 @@ export class TaskTools {
     { id, textOffset, ...query }: ListTasksInput,
   ): Promise<Page<TaskItem>> {
     if (id) {
-      const task = await this.tasksService.getTask(this.database, userId, id, 'viewer');
+      const task = await this.tasksService.requireLiveTask(this.database, userId, id, 'viewer');
       return { items: [toTaskItem(task, textOffset)], nextCursor: null };
     }
     return fitPage(await this.tasksService.listTasks(userId, query), toTaskItem);
@@ -67,7 +67,7 @@ export class TaskTools {
     return this.database.runTransaction(async transaction => {
       // The lock prevents a subtask from being added between the check and the write.
       await this.tasksRepository.lockById(transaction, id);
-      const task = await this.tasksService.getTask(transaction, userId, id, 'editor');
+      const task = await this.tasksService.requireLiveTask(transaction, userId, id, 'editor');
       if (fields.status === 'done' && task.status !== 'done' && !completeSubtasks) {
         await this.requireNoOpenSubtasks(transaction, id);
       }

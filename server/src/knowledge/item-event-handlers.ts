@@ -10,7 +10,7 @@ import { KnowledgeItemsService } from './knowledge-items.service.js';
 
 /** Keeps items consistent with the files and notes that they reference. */
 @Injectable()
-export class ItemSourceListener {
+export class ItemEventHandlers {
   constructor(
     private readonly repository: KnowledgeItemsRepository,
     private readonly itemsService: KnowledgeItemsService,

@@ -15,7 +15,7 @@ import { getSearchEntity, IndexingService } from './indexing.service.js';
 
 /** Decides when an item is indexed. */
 @Injectable()
-export class IndexingListener {
+export class IndexingEventHandlers {
   constructor(
     private readonly itemsRepository: KnowledgeItemsRepository,
     private readonly itemsService: KnowledgeItemsService,
