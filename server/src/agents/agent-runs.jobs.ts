@@ -33,7 +33,7 @@ export class AgentRunJobs {
       }
     } catch (error) {
       // After a shutdown the job runs again, so the step stays pending.
-      if (signal.aborted) {
+      if (signal.aborted && !isLastAttempt) {
         throw error;
       }
       if (error instanceof ApiError) {
