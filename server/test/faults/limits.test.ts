@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { useTestServer } from './support/test-server.js';
+import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
 

@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { buildWav } from '../dev/sample-files/build-wav.js';
-import { SeedClient } from '../dev/seed/seed-client.js';
-import { seedDemoWorkspace } from '../dev/seed/seed-demo-workspace.js';
-import { getDailyPlanId } from '../src/domain/planning.js';
-import { connectClient, createMcpToken } from './support/mcp-client.js';
-import { PNG_CONTENT } from './support/media.js';
-import { OPENAPI_DOCUMENT, SchemaArbitraries } from './support/schema-arbitraries.js';
-import { useTestServer } from './support/test-server.js';
-import { buildMutation } from './support/test-user.js';
+import { buildWav } from '../../dev/sample-files/build-wav.js';
+import { SeedClient } from '../../dev/seed/seed-client.js';
+import { seedDemoWorkspace } from '../../dev/seed/seed-demo-workspace.js';
+import { getDailyPlanId } from '../../src/domain/planning.js';
+import { connectClient, createMcpToken } from '../support/mcp-client.js';
+import { PNG_CONTENT } from '../support/media.js';
+import { OPENAPI_DOCUMENT, SchemaArbitraries } from '../support/schema-arbitraries.js';
+import { useTestServer } from '../support/test-server.js';
+import { buildMutation } from '../support/test-user.js';
 
 const REQUEST_COUNT = Number(process.env.GENERATED_REQUESTS ?? 20);
 const SEED = Number(process.env.GENERATED_SEED ?? 1);
