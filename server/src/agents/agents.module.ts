@@ -8,7 +8,6 @@ import { TasksModule } from '../tasks/tasks.module.js';
 import { UsageModule } from '../usage/usage.module.js';
 import { AgentPurger } from './agent-purger.js';
 import { AgentRunsController } from './agent-runs.controller.js';
-import { AgentRunJobs } from './agent-runs.jobs.js';
 import { AgentRunsRepository } from './agent-runs.repository.js';
 import { AgentRunsService } from './agent-runs.service.js';
 import { AgentsController } from './agents.controller.js';
@@ -17,6 +16,7 @@ import { AgentsService } from './agents.service.js';
 import { KnowledgeReader } from './knowledge-reader.js';
 import { RunEventHandlers } from './run-event-handlers.js';
 import { RunGuard } from './run-guard.js';
+import { RunProcessor } from './run-processor.js';
 import { RunWriter } from './run-writer.js';
 import { StepExecutor } from './step-executor.js';
 import { TextPositionsRepository } from './text-positions.repository.js';
@@ -38,7 +38,7 @@ import { TextPositionsRepository } from './text-positions.repository.js';
     AgentPurger,
     AgentRunsService,
     AgentRunsRepository,
-    AgentRunJobs,
+    RunProcessor,
     RunEventHandlers,
     RunGuard,
     RunWriter,

@@ -12,7 +12,7 @@ import type { StoredRun } from './stored-run.js';
 export type StepPayload = Pick<StoredRun, 'id' | 'pendingStepId'>;
 
 const MAX_STEP_ATTEMPTS = 3;
-export const AGENT_STEP_JOB = new Job<StepPayload>('run_agent_step', MAX_STEP_ATTEMPTS);
+export const runAgentStepJob = new Job<StepPayload>('run_agent_step', MAX_STEP_ATTEMPTS);
 
 /** Changes the state of a locked run, together with its quota and its job. */
 @Injectable()
@@ -45,7 +45,7 @@ export class RunWriter {
   }
 
   async enqueuePendingStep(transaction: Transaction, run: StoredRun): Promise<StoredRun> {
-    await AGENT_STEP_JOB.enqueue(transaction, { id: run.id, pendingStepId: run.pendingStepId });
+    await runAgentStepJob.enqueue(transaction, { id: run.id, pendingStepId: run.pendingStepId });
     return this.saveRun(transaction, run);
   }
 

@@ -7,7 +7,7 @@ import { type JobContext, OnJob, OnSchedule } from '../jobs/job.js';
 import type { FailureReason } from './agent-runs.dto.js';
 import { AgentRunsRepository } from './agent-runs.repository.js';
 import { getFailureReason, type RunContext, RunGuard } from './run-guard.js';
-import { AGENT_STEP_JOB, RunWriter, type StepPayload } from './run-writer.js';
+import { runAgentStepJob, RunWriter, type StepPayload } from './run-writer.js';
 import { StepExecutor } from './step-executor.js';
 import { getRemainingStepCount, type StoredRun } from './stored-run.js';
 
@@ -15,7 +15,7 @@ const STALL_TIMEOUT_MS = AI_REQUEST_TIMEOUT_MS + 30_000;
 
 /** The loop of a run. Each step is one job, and the transaction that saves it enqueues the next. */
 @Injectable()
-export class AgentRunJobs {
+export class RunProcessor {
   constructor(
     private readonly database: Database,
     private readonly repository: AgentRunsRepository,
@@ -24,7 +24,7 @@ export class AgentRunJobs {
     private readonly executor: StepExecutor,
   ) {}
 
-  @OnJob(AGENT_STEP_JOB)
+  @OnJob(runAgentStepJob)
   async runStep(payload: StepPayload, { signal, isLastAttempt }: JobContext): Promise<void> {
     try {
       const context = await this.beginStep(payload);
