@@ -9,7 +9,7 @@ let stopClock: (() => void) | undefined;
 let currentMinute = new Date(0);
 
 function getCurrentMinute(): Date {
-  const minuteStartMs = Date.now() - (Date.now() % MINUTE_MS);
+  const minuteStartMs = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
   if (minuteStartMs !== currentMinute.getTime()) {
     currentMinute = new Date(minuteStartMs);
   }
