@@ -26,6 +26,16 @@ async function openRecording(recording, options) {
   return app;
 }
 
+it('names the project of a transcribed recording', async () => {
+  const project = buildProject();
+
+  await openRecording(buildSummarizedRecording({ projectId: project.id }), {
+    records: { project: [project] },
+  });
+
+  expect(screen.getByText(/min · Website$/)).toBeVisible();
+});
+
 describe('playback', () => {
   it("plays a timestamp from its segment's file", async () => {
     const { services } = await openRecording(buildSummarizedRecording());

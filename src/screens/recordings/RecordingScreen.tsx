@@ -10,6 +10,7 @@ import { useOpenSheet } from '../../components/sheet/sheetContexts';
 import { useSelector, useWorkspace } from '../../context/WorkspaceProvider';
 import { hasAudio, type Recording } from '../../domain/recordings';
 import { type ScreenProps, useWorkspaceNavigation } from '../../navigation/routes';
+import { selectProject } from '../../store/projects/projectSelectors';
 import { updateRecording } from '../../store/recordings/recordingActions';
 import { selectRecording } from '../../store/recordings/recordingSelectors';
 import { SyncedList } from '../sync/SyncedList';
@@ -42,6 +43,7 @@ function RecordingContent({ recording, startSec }: RecordingContentProps): React
   const navigation = useWorkspaceNavigation();
   const openSheet = useOpenSheet();
   const { title, date, duration } = useRecordingLabels(recording);
+  const project = useSelector(state => selectProject(state, recording.projectId));
   const { actions } = useRecordingActions(recording, navigation.goBack);
   const { barProps, playFrom, errorMessage } = useRecordingPlayer(recording, startSec);
   const isPlayable = hasAudio(recording);
@@ -76,7 +78,7 @@ function RecordingContent({ recording, startSec }: RecordingContentProps): React
   return (
     <Screen
       title={title}
-      subtitle={`${date} · ${duration}`}
+      subtitle={[date, duration, project?.title].filter(Boolean).join(' · ')}
       actions={[{ icon: 'dots-horizontal', label: t('common.more'), onPress: openMenu }]}
       footer={isPlayable && <PlayerBar {...barProps} />}
     >
