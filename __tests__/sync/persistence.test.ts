@@ -49,6 +49,47 @@ it('writes one entry for an edit', async () => {
   expect(setMany.mock.calls.flatMap(([entries]) => Object.keys(entries))).toHaveLength(1);
 });
 
+it('stores 3,000 tasks under at most 256 keys', async () => {
+  const device = await openOfflineDevice(Array.from({ length: 3000 }, () => buildTask()));
+
+  const keys = await device.services.storage.getAllKeys();
+
+  expect(keys.filter(key => key.includes('task:')).length).toBeLessThanOrEqual(256);
+});
+
+describe('two tasks under one key', () => {
+  const firstTask = buildTask({ id: '00000000-0000-4000-8000-000000000010', title: 'First' });
+  const secondTask = buildTask({ id: '00000000-0000-4000-8000-000000000020', title: 'Second' });
+
+  async function listStoredTitles(device) {
+    await runSync();
+    device.services.connectivity.setOnline(false);
+    return (await device.restartApp())
+      .listRecords('task')
+      .map(({ title }) => title)
+      .sort();
+  }
+
+  it('keeps one when the other is edited', async () => {
+    const device = await openTestWorkspace(
+      createFakeApi({ records: { task: [firstTask, secondTask] } }),
+    );
+
+    updateTask(device.store, firstTask.id, { title: 'Edited' });
+
+    expect(await listStoredTitles(device)).toEqual(['Edited', 'Second']);
+  });
+
+  it('keeps one when the other is removed', async () => {
+    const api = createFakeApi({ records: { task: [firstTask, secondTask] } });
+    const device = await openTestWorkspace(api);
+
+    api.removeRecord('task', firstTask.id);
+
+    expect(await listStoredTitles(device)).toEqual(['Second']);
+  });
+});
+
 it("does not show one user's cache to another", async () => {
   const device = await openOfflineDevice();
   await device.close();
@@ -64,7 +105,7 @@ it("does not show one user's cache to another", async () => {
 it('refetches a corrupt record without losing the queue', async () => {
   const device = await openOfflineDevice();
   createTask(device.store, { title: 'Queued' });
-  corruptEntry(device, `task:${task.id}`);
+  corruptEntry(device, 'task:');
 
   const restartedDevice = await device.restartApp();
   restartedDevice.services.connectivity.setOnline(true);

@@ -1,8 +1,19 @@
 import { ENTITY_TYPES } from '../../server/src/domain/entity-types';
 import type { PersistedState, WorkspaceStore } from '../store/workspaceStore';
+import { buildShards } from './recordShards';
 import type { WorkspaceStorage } from './WorkspaceStorage';
 
 type Collection = ReadonlyMap<string, unknown>;
+
+/** An undefined value removes the key. */
+type StorageChange = [key: string, value: unknown];
+
+const LOCAL_COLLECTIONS: Record<string, (state: PersistedState) => Collection> = {
+  mutation: state => new Map(state.pendingMutations.map(pending => [pending.mutation.id, pending])),
+  rejected: state => new Map(state.rejectedChanges.map(change => [change.id, change])),
+  local: state => state.localValues,
+  meta: state => new Map([['capabilities', state.capabilities]]),
+};
 
 /** Mirrors the store to device storage, writing only the entries whose identity changed. */
 export class StatePersister {
@@ -43,25 +54,13 @@ export class StatePersister {
   }
 
   private async writeState(state: PersistedState): Promise<void> {
-    const savedCollections = getCollections(this.savedState);
-    const changedEntries: [string, unknown][] = [];
-    const removedKeys: string[] = [];
-    for (const [name, collection] of getCollections(state)) {
-      const savedCollection = savedCollections.get(name);
-      if (!savedCollection || collection === savedCollection) {
-        continue;
-      }
-      for (const [id, value] of collection) {
-        if (savedCollection.get(id) !== value) {
-          changedEntries.push([`${name}:${id}`, value]);
-        }
-      }
-      for (const id of savedCollection.keys()) {
-        if (!collection.has(id)) {
-          removedKeys.push(`${name}:${id}`);
-        }
-      }
-    }
+    // What exists only on this device is written before what the server can send again.
+    const changes = [
+      ...diffLocalData(this.savedState, state),
+      ...diffRecords(this.savedState, state),
+    ];
+    const changedEntries = changes.filter(([, value]) => value !== undefined);
+    const removedKeys = changes.filter(([, value]) => value === undefined).map(([key]) => key);
     // After a crash between these steps, a mutation is replayed or a page is pulled again; both are harmless.
     await this.storage.writeEntries(changedEntries);
     await this.storage.removeKeys(removedKeys);
@@ -72,16 +71,36 @@ export class StatePersister {
   }
 }
 
-/** In write order: what exists only on this device comes before what the server can send again. */
-function getCollections(state: PersistedState): Map<string, Collection> {
-  return new Map<string, Collection>([
-    ['mutation', new Map(state.pendingMutations.map(pending => [pending.mutation.id, pending]))],
-    ['rejected', new Map(state.rejectedChanges.map(change => [change.id, change]))],
-    ['local', state.localValues],
-    ['meta', new Map([['capabilities', state.capabilities]])],
-    ...ENTITY_TYPES.map((entityType): [string, Collection] => [
-      entityType,
-      state.confirmedRecords[entityType],
-    ]),
-  ]);
+function diffLocalData(savedState: PersistedState, state: PersistedState): StorageChange[] {
+  return Object.entries(LOCAL_COLLECTIONS).flatMap(([name, getCollection]) => {
+    const collection = getCollection(state);
+    return findChangedIds(getCollection(savedState), collection).map((id): StorageChange => [
+      `${name}:${id}`,
+      collection.get(id),
+    ]);
+  });
+}
+
+function diffRecords(savedState: PersistedState, state: PersistedState): StorageChange[] {
+  return ENTITY_TYPES.flatMap(entityType => {
+    const table = state.confirmedRecords[entityType];
+    const changedIds = findChangedIds(savedState.confirmedRecords[entityType], table);
+    return [...buildShards(entityType, table, changedIds)].map(
+      ([shardId, records]): StorageChange => [
+        `${entityType}:${shardId}`,
+        records.length > 0 ? records : undefined,
+      ],
+    );
+  });
+}
+
+/** The ids that were added, replaced or removed. */
+function findChangedIds(savedCollection: Collection, collection: Collection): string[] {
+  if (collection === savedCollection) {
+    return [];
+  }
+  return [
+    ...[...collection.keys()].filter(id => collection.get(id) !== savedCollection.get(id)),
+    ...[...savedCollection.keys()].filter(id => !collection.has(id)),
+  ];
 }

@@ -7,6 +7,7 @@ import {
   type PersistedState,
   type RejectedChange,
 } from '../store/workspaceStore';
+import { getShardId } from './recordShards';
 import type { WorkspaceStorage } from './WorkspaceStorage';
 
 /** Reads the keys that StatePersister writes. A corrupt entry never prevents the others from loading. */
@@ -29,10 +30,16 @@ export async function loadPersistedState(storage: WorkspaceStorage): Promise<Per
     : recoverFromCorruption(storage, state, corruptEntries);
 }
 
-/** Returns undefined for text that is not JSON, and for a record or mutation whose id differs from its key. */
+/** Returns undefined for text that is not JSON, and for a value that does not belong under its key. */
 function parseEntry(collectionName: string, id: string, json: string): unknown {
   try {
     const value = JSON.parse(json);
+    const entityType = ENTITY_TYPES.find(type => type === collectionName);
+    if (entityType) {
+      return value.every((record: EntityRecord) => getShardId(entityType, record.id) === id)
+        ? value
+        : undefined;
+    }
     const hasId = collectionName !== 'meta' && collectionName !== 'local';
     return !hasId || (value.mutation ?? value).id === id ? value : undefined;
   } catch {
@@ -45,9 +52,9 @@ function buildState(collections: Map<string, Map<string, unknown>>): PersistedSt
     [...(collections.get(name)?.values() ?? [])] as Value[];
   const draft = new TablesDraft(createEmptyPersistedState().confirmedRecords);
   for (const entityType of ENTITY_TYPES) {
-    listValues<EntityRecord>(entityType).forEach(record =>
-      draft.setRecord(entityType, record.id, record),
-    );
+    listValues<EntityRecord[]>(entityType)
+      .flat()
+      .forEach(record => draft.setRecord(entityType, record.id, record));
   }
   const meta = collections.get('meta');
   return {
