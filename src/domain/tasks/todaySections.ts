@@ -4,7 +4,7 @@ import { toDateString } from '../dates';
 import { compareByDueTime, compareByLatestCompletion } from './order';
 import { isOverdue } from './schedule';
 
-interface TodaySections {
+export interface TodaySections {
   overdueTasks: Task[];
   dueTasks: Task[];
   doneTasks: Task[];

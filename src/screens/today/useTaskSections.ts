@@ -1,11 +1,9 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildSection, type ListItem } from '../../components/screen/ScreenList';
 import { useSelector } from '../../context/WorkspaceProvider';
 import { toDateString } from '../../domain/dates';
-import { getTodaySections } from '../../domain/tasks/todaySections';
 import { selectRole } from '../../store/access';
-import { selectCompletedTasks, selectOpenTasks } from '../../store/tasks/taskSelectors';
+import { selectTodaySections } from '../../store/tasks/taskSelectors';
 import { useNow } from '../../utils/useNow';
 import { buildTaskItems } from '../tasks/TaskListRow';
 import { useRescheduleTasks } from '../tasks/useRescheduleTasks';
@@ -14,11 +12,8 @@ export function useTaskSections(): Record<'overdueItems' | 'dueItems' | 'doneIte
   const { t } = useTranslation();
   const rescheduleTasks = useRescheduleTasks();
   const now = useNow();
-  const openTasks = useSelector(selectOpenTasks);
-  const completedTasks = useSelector(selectCompletedTasks);
-  const { overdueTasks, dueTasks, doneTasks } = useMemo(
-    () => getTodaySections(openTasks, completedTasks, now),
-    [openTasks, completedTasks, now],
+  const { overdueTasks, dueTasks, doneTasks } = useSelector(state =>
+    selectTodaySections(state, now),
   );
   const editableOverdueTasks = useSelector(state =>
     overdueTasks.filter(task => selectRole(state, task) !== 'viewer'),

@@ -30,6 +30,10 @@ const groupLinksByItemId = memoizeLatest((links: Tables['itemLink']) =>
   ),
 );
 
+function hasDeletedNote(state: WorkspaceState, item: KnowledgeItem): boolean {
+  return item.noteId !== null && !selectNote(state, item.noteId);
+}
+
 /** Newest first. */
 export function selectBases(state: WorkspaceState): KnowledgeBase[] {
   return listBases(state.records.knowledgeBase);
@@ -44,16 +48,14 @@ export function selectBase(state: WorkspaceState, baseId: string): KnowledgeBase
 export function selectItem(state: WorkspaceState, itemId: string): KnowledgeItem | undefined {
   const item = state.records.knowledgeItem.get(itemId);
   const isLive =
-    item?.deletedAt === null &&
-    selectBase(state, item.baseId) &&
-    (item.noteId === null || selectNote(state, item.noteId));
+    item?.deletedAt === null && selectBase(state, item.baseId) && !hasDeletedNote(state, item);
   return isLive ? item : undefined;
 }
 
 /** Newest first. */
 export function selectBaseItems(state: WorkspaceState, baseId: string): KnowledgeItem[] {
   const items = groupItemsByBaseId(state.records.knowledgeItem).get(baseId) ?? [];
-  return items.filter(item => selectItem(state, item.id));
+  return selectBase(state, baseId) ? items.filter(item => !hasDeletedNote(state, item)) : [];
 }
 
 export function selectLinkedItems(state: WorkspaceState, itemId: string): KnowledgeItem[] {

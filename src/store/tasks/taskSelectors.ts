@@ -1,6 +1,8 @@
 import type { Task } from '../../api/types';
 import { groupByKey } from '../../domain/collections';
+import { getProjectProgress, type ProjectProgress } from '../../domain/projects/progress';
 import { compareBySortOrder } from '../../domain/tasks/order';
+import { getTodaySections, type TodaySections } from '../../domain/tasks/todaySections';
 import { memoizeLatest } from '../memoizeLatest';
 import type { Tables } from '../records';
 import type { WorkspaceState } from '../workspaceStore';
@@ -40,6 +42,9 @@ const buildTaskIndex = memoizeLatest(
   },
 );
 
+const getMemoizedSections = memoizeLatest(getTodaySections);
+const getMemoizedProgress = memoizeLatest(getProjectProgress);
+
 function selectTaskIndex({ records }: WorkspaceState): TaskIndex {
   return buildTaskIndex(records.task, records.project);
 }
@@ -65,6 +70,18 @@ export function selectCompletedTasks(state: WorkspaceState): Task[] {
 /** Unsorted, with subtasks and completed tasks. A null `projectId` selects the Inbox. */
 export function selectProjectTasks(state: WorkspaceState, projectId: string | null): Task[] {
   return selectTaskIndex(state).tasksByProjectId.get(projectId) ?? NO_TASKS;
+}
+
+export function selectTodaySections(state: WorkspaceState, now: Date): TodaySections {
+  return getMemoizedSections(selectOpenTasks(state), selectCompletedTasks(state), now);
+}
+
+export function selectProjectProgress(
+  state: WorkspaceState,
+  projectId: string,
+  now: Date,
+): ProjectProgress {
+  return getMemoizedProgress(selectProjectTasks(state, projectId), now);
 }
 
 /** The open top-level tasks in the user's order. A null `projectId` selects the Inbox. */
