@@ -41,6 +41,7 @@ CREATE TABLE tasks (
 );
 CREATE INDEX ON tasks (owner_id, id);
 CREATE INDEX ON tasks (owner_id, status, id);
+CREATE INDEX ON tasks (owner_id, id) WHERE status <> 'done';
 CREATE INDEX ON tasks (project_id, id);
 CREATE INDEX ON tasks (parent_task_id) WHERE parent_task_id IS NOT NULL;
 CREATE INDEX ON tasks (deleted_at) WHERE deleted_at IS NOT NULL;

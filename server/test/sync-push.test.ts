@@ -110,6 +110,17 @@ describe('replay', () => {
     ]);
   });
 
+  it('skips a mutation id that is repeated within a batch', async () => {
+    const mutation = buildEdit('10:00', { title: 'First' });
+
+    const results = await user.pushMutations(mutation, {
+      ...mutation,
+      fields: { title: 'Second' },
+    });
+
+    expect(results[1]).toMatchObject({ status: 'applied', record: { title: 'First' } });
+  });
+
   it('applies batches that lock the same tasks in opposite orders', async () => {
     const ids = Array.from({ length: 20 }, () => randomUUID());
     const pushEdits = taskIds =>

@@ -8,6 +8,7 @@ import { OnSchedule } from '../jobs/job.js';
 import { MutationDispatcher } from './mutation-dispatcher.js';
 import { RecordLoader } from './record-loader.js';
 import {
+  type Mutation,
   mutationSchema,
   type PushRequest,
   type PushResponse,
@@ -38,11 +39,7 @@ export class PushService {
     const rejections = await this.database.runTransaction(async transaction => {
       // Two batches that edit the same records in different orders would otherwise deadlock.
       await transaction.lockKeys(entityIds);
-      const errors: (ApiError | undefined)[] = [];
-      for (const mutation of mutations) {
-        errors.push(await this.applyMutation(transaction, userId, mutation));
-      }
-      return errors;
+      return this.applyBatch(transaction, userId, mutations);
     });
     const states = await this.loadRecordStates(userId, entityIds);
     return {
@@ -64,20 +61,43 @@ export class PushService {
     return this.repository.deleteOldAppliedMutations(this.database);
   }
 
-  /** Returns the reason for a rejection. An unexpected error fails the request, so that the client retries. */
-  private async applyMutation(
+  /** Returns the reasons for rejections, at the indexes of their mutations. */
+  private async applyBatch(
     transaction: Transaction,
     userId: string,
-    received: ReceivedMutation,
-  ): Promise<ApiError | undefined> {
-    const { data: mutation, error: validationError } = mutationSchema.safeParse(received);
-    if (validationError) {
-      return createValidationError(validationError.issues);
+    mutations: ReceivedMutation[],
+  ): Promise<(ApiError | undefined)[]> {
+    // Most batches have no rejection, and applying one as a unit saves three statements per mutation.
+    const firstRejection = await this.applyAllOrNone(transaction, userId, mutations);
+    if (!firstRejection) {
+      return [];
     }
+    const rejections: (ApiError | undefined)[] = [];
+    for (const mutation of mutations) {
+      rejections.push(await this.applyAllOrNone(transaction, userId, [mutation]));
+    }
+    return rejections;
+  }
+
+  /** Returns the reason for a rejection. An unexpected error fails the request, so that the client retries. */
+  private async applyAllOrNone(
+    transaction: Transaction,
+    userId: string,
+    receivedMutations: ReceivedMutation[],
+  ): Promise<ApiError | undefined> {
     try {
+      const mutations = receivedMutations.map(parseMutation);
       await transaction.runSavepoint(async () => {
-        if (await this.repository.insertAppliedMutation(transaction, userId, mutation.id)) {
-          await this.dispatcher.dispatchMutation(transaction, userId, mutation);
+        const newIds = await this.repository.insertAppliedMutations(
+          transaction,
+          userId,
+          mutations.map(mutation => mutation.id),
+        );
+        for (const mutation of mutations) {
+          // Deleting the id also skips a duplicate within the batch.
+          if (newIds.delete(mutation.id)) {
+            await this.dispatcher.dispatchMutation(transaction, userId, mutation);
+          }
         }
       });
       return undefined;
@@ -86,7 +106,8 @@ export class PushService {
         return error;
       }
       if (error instanceof pg.DatabaseError && REFUSED_VALUE_CODE_PATTERN.test(error.code ?? '')) {
-        const detail = `The database refused a value of ${mutation.entityType} with code ${error.code}`;
+        const entityTypes = new Set(receivedMutations.map(mutation => mutation.entityType));
+        const detail = `The database refused a value of ${[...entityTypes].join(' or ')} with code ${error.code}`;
         this.logger.warn(detail);
         return new ApiError('internal_error', detail);
       }
@@ -108,4 +129,12 @@ export class PushService {
       changes.map(({ entityType, entityId, ...state }) => [`${entityType}:${entityId}`, state]),
     );
   }
+}
+
+function parseMutation(received: ReceivedMutation): Mutation {
+  const { data: mutation, error } = mutationSchema.safeParse(received);
+  if (error) {
+    throw createValidationError(error.issues);
+  }
+  return mutation;
 }

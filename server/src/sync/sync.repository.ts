@@ -50,17 +50,18 @@ export class SyncRepository {
     );
   }
 
-  /** Returns false if the mutation was applied before. */
-  async insertAppliedMutation(
+  /** Returns the ids that were not applied before. */
+  async insertAppliedMutations(
     transaction: Transaction,
     userId: string,
-    mutationId: string,
-  ): Promise<boolean> {
-    const rows = await transaction.query(
-      'INSERT INTO applied_mutations (user_id, mutation_id) VALUES ($1, $2) ON CONFLICT DO NOTHING RETURNING mutation_id',
-      [userId, mutationId],
+    mutationIds: string[],
+  ): Promise<Set<string>> {
+    const rows = await transaction.query<{ id: string }>(
+      `INSERT INTO applied_mutations (user_id, mutation_id) SELECT $1, unnest($2::uuid[])
+       ON CONFLICT DO NOTHING RETURNING mutation_id AS id`,
+      [userId, mutationIds],
     );
-    return rows.length > 0;
+    return new Set(rows.map(row => row.id));
   }
 
   /** After a year, the field stamps alone stop a replay from overriding later edits. */

@@ -49,14 +49,20 @@ export class TasksRepository {
   ): Promise<Task[]> {
     const statuses =
       query.status === 'open' ? ['todo', 'in_progress'] : query.status && [query.status];
+    const buildSelect = (accessCondition: string): string => `
+      SELECT ${TASK_COLUMNS} FROM tasks
+      WHERE ${accessCondition} AND ${IS_TASK_LIVE}
+        AND ($3::uuid IS NULL OR project_id = $3)
+        AND ($4::text[] IS NULL OR status = ANY($4))
+        AND ($5::date IS NULL OR due_date >= $5)
+        AND ($6::date IS NULL OR due_date <= $6)
+        AND ($7::uuid IS NULL OR id > $7)
+      ORDER BY id LIMIT $8`;
+    // With OR instead of UNION ALL, no index on owner_id could supply the order.
+    // The cardinality check lets the planner drop the second branch when nothing is shared.
     return database.query(
-      `SELECT ${TASK_COLUMNS} FROM tasks
-       WHERE (owner_id = $1 OR project_id = ANY($2)) AND ${IS_TASK_LIVE}
-         AND ($3::uuid IS NULL OR project_id = $3)
-         AND ($4::text[] IS NULL OR status = ANY($4))
-         AND ($5::date IS NULL OR due_date >= $5)
-         AND ($6::date IS NULL OR due_date <= $6)
-         AND ($7::uuid IS NULL OR id > $7)
+      `(${buildSelect('owner_id = $1')})
+       UNION ALL (${buildSelect('project_id = ANY($2) AND cardinality($2) > 0')})
        ORDER BY id LIMIT $8`,
       [
         userId,
