@@ -38,6 +38,12 @@ export class SeedClient {
   }
 
   async sendRequest<Result>(method: string, path: string, body?: object): Promise<Result> {
+    const response = await this.fetchResponse(method, path, body);
+    return JSON.parse((await response.text()) || 'null');
+  }
+
+  /** Throws unless the status is 2xx. */
+  async fetchResponse(method: string, path: string, body?: object): Promise<Response> {
     const isForm = body instanceof FormData;
     const response = await fetch(this.target.url + path, {
       method,
@@ -47,11 +53,11 @@ export class SeedClient {
       },
       body: isForm ? body : JSON.stringify(body),
     });
-    const text = await response.text();
     if (!response.ok) {
+      const text = await response.text();
       throw new Error(`${method} ${path} failed with status ${response.status}: ${text}`);
     }
-    return JSON.parse(text || 'null');
+    return response;
   }
 
   /** Creates a record under a collection such as `/tasks` and returns its id. */
