@@ -46,6 +46,7 @@ it('reaches every table with user data through a cascade from users', async () =
     'schema_migrations',
     'sign_in_codes', // Deleted by address
     'sync_epoch',
+    'worker_heartbeats', // Ids of worker processes
   ]);
 });
 
