@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { usePalette } from '../../theme/ThemeProvider';
 
-const FADE_LENGTH = 22;
+const FADE_LENGTH = 20;
 
 /** A band of the canvas colour that fades out towards the content scrolling under it. */
 export function CanvasFade({
@@ -27,8 +27,7 @@ export function CanvasFade({
             y1={isTop ? '0' : '1'}
             y2={isTop ? '1' : '0'}
           >
-            <Stop offset={0} stopColor={canvas} stopOpacity={1} />
-            <Stop offset={1 - FADE_LENGTH / height} stopColor={canvas} stopOpacity={0.96} />
+            <Stop offset={1 - FADE_LENGTH / height} stopColor={canvas} stopOpacity={1} />
             <Stop offset={1} stopColor={canvas} stopOpacity={0} />
           </LinearGradient>
         </Defs>

@@ -10,6 +10,10 @@ import { Touchable } from '../Touchable';
 import { getTimelineHeight, toPercentage } from './timelineLayout';
 
 const VERTICAL_PADDING = 4;
+/** A shorter block has a smaller title. */
+const MIN_FULL_TITLE_DURATION_MIN = 25;
+/** A narrow column has no room for two titles, so its blocks extend over this many further lanes. */
+const COMPACT_OVERLAP_LANE_COUNT = 3;
 
 interface TimelineBlockProps {
   /** From `layOutBlocks`. */
@@ -33,11 +37,13 @@ export function TimelineBlock({
 }: TimelineBlockProps): ReactNode {
   const { position, title, subtitle } = content;
   const height = getTimelineHeight(position.end - position.start);
+  const overlapLaneCount = isCompact ? COMPACT_OVERLAP_LANE_COUNT : 0;
+  const laneCount = position.laneCount + overlapLaneCount;
   const frame = {
     height,
     top: getTimelineHeight(position.start),
-    left: toPercentage(position.laneIndex, position.laneCount),
-    width: toPercentage(position.laneSpan, position.laneCount),
+    left: toPercentage(position.laneIndex, laneCount),
+    width: toPercentage(position.laneSpan + overlapLaneCount, laneCount),
   };
   const hitSlop = Math.max((SIZES.touchTarget - height) / 2, 0);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_BAR_FONT_SCALE);
@@ -60,15 +66,16 @@ export function TimelineBlock({
 
 type ContentProps = Omit<TimelineBlockProps, 'onPress'> & { lineCount: number };
 
-function FullContent({ title, subtitle, hue, icon, lineCount }: ContentProps): ReactNode {
+function FullContent({ position, title, subtitle, hue, icon, lineCount }: ContentProps): ReactNode {
   const { fill, accent } = usePalette().hues[hue];
   const hasSubtitle = lineCount > 1;
+  const isShort = position.end - position.start < MIN_FULL_TITLE_DURATION_MIN;
   return (
     <View style={[styles.block, { backgroundColor: fill }]}>
       <View style={[styles.sideBar, { backgroundColor: accent }]} />
       <View style={[styles.labels, hasSubtitle ? styles.topAligned : styles.centered]}>
         <Text
-          variant="chip"
+          variant={isShort ? 'badge' : 'chip'}
           numberOfLines={hasSubtitle ? lineCount - 1 : 1}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
@@ -90,26 +97,31 @@ function FullContent({ title, subtitle, hue, icon, lineCount }: ContentProps): R
   );
 }
 
-/** One word a line at the width of the whole column, so that a long word is clipped instead of broken. */
-function CompactContent({ position, title, hue, icon, lineCount }: ContentProps): ReactNode {
-  const { fill, accent } = usePalette().hues[hue];
-  const columnWidth = toPercentage(position.laneCount, position.laneSpan);
+/** One word a line, so that a long word is clipped instead of broken. */
+function CompactContent({ title, hue, icon, lineCount }: ContentProps): ReactNode {
+  const { canvas, hues } = usePalette();
+  const { fill, accent } = hues[hue];
+  const words = title.split(/\s+/, lineCount);
   return (
-    <View style={[styles.compactBlock, { backgroundColor: fill }]}>
+    <View style={[styles.compactBlock, { backgroundColor: fill, outlineColor: canvas }]}>
       <View style={[styles.topBar, { backgroundColor: accent }]} />
-      {title.split(/\s+/, lineCount).map((word, index) => (
+      {words.map((word, index) => (
         <Text
           key={index}
           variant="tab"
           numberOfLines={1}
           ellipsizeMode="clip"
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={[styles.word, { minWidth: columnWidth }]}
+          style={styles.word}
         >
-          {index === 0 && icon && <Icon name={icon} size={10} color="secondaryText" />}
           {word}
         </Text>
       ))}
+      {icon && words.length < lineCount && (
+        <View style={styles.compactIcon}>
+          <Icon name={icon} size={11} color="secondaryText" />
+        </View>
+      )}
     </View>
   );
 }
@@ -121,7 +133,14 @@ const styles = StyleSheet.create({
   labels: { flex: 1, paddingLeft: 3, paddingRight: 4 },
   topAligned: { paddingTop: VERTICAL_PADDING },
   centered: { justifyContent: 'center' },
-  compactBlock: { flex: 1, borderRadius: 6, overflow: 'hidden' },
+  compactBlock: {
+    flex: 1,
+    borderRadius: 6,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    overflow: 'hidden',
+  },
+  compactIcon: { padding: 2 },
   topBar: { height: 3, marginBottom: 2 },
-  word: { paddingLeft: 2, fontWeight: '500', letterSpacing: -0.3 },
+  word: { paddingLeft: 3, fontWeight: '500', letterSpacing: -0.3 },
 });
