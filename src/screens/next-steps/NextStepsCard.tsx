@@ -56,12 +56,12 @@ export function NextStepsCard({ rankedTasks }: { rankedTasks: Suggestion[] }): R
 }
 
 const useStyles = createStyles(palette => ({
-  card: { paddingTop: 5, paddingBottom: 14, gap: 0 },
-  header: { flexDirection: 'row', justifyContent: 'space-between', gap: 12 },
+  card: { paddingTop: 2, paddingBottom: 10, gap: 0 },
+  header: { flexDirection: 'row', justifyContent: 'space-between', gap: 12, marginBottom: -4 },
   title: { minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 2 },
   restart: {
-    marginTop: 10,
-    paddingTop: 10,
+    marginTop: 6,
+    paddingTop: 6,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: palette.border,
   },

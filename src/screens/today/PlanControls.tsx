@@ -45,6 +45,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'space-between',
     gap: 12,
+    // The next section's header has its own space above the title.
+    marginBottom: -8,
     paddingHorizontal: GUTTERS.list,
   },
 });

@@ -65,11 +65,11 @@ export function ScheduleRow({ event, date }: { event: CalendarEvent; date: strin
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 56,
+    minHeight: 53,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: GUTTERS.list,
-    paddingVertical: 8,
+    paddingVertical: 6,
   },
   startLabel: { fontWeight: '600' },
   bar: { alignSelf: 'stretch', width: 3, marginLeft: 6, marginRight: 12, borderRadius: 2 },
