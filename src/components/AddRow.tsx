@@ -5,10 +5,17 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+interface AddRowProps {
+  label: string;
+  onPress: () => void;
+  /** The kind of list item that the icon and the label line up with. */
+  alignment?: 'card' | 'task';
+}
+
 /** The row of a list that starts a new item on another screen. */
-export function AddRow({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
+export function AddRow({ label, onPress, alignment = 'card' }: AddRowProps): ReactNode {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.row}>
+    <Touchable aria-label={label} onPress={onPress} style={[styles.row, styles[alignment]]}>
       <Icon name="plus" size={SIZES.ring} color="mutedText" />
       <Text color="mutedText" style={styles.label}>
         {label}
@@ -18,13 +25,8 @@ export function AddRow({ label, onPress }: { label: string; onPress: () => void 
 }
 
 const styles = StyleSheet.create({
-  // The icon and the label line up with the tile and the title of a card.
-  row: {
-    minHeight: SIZES.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 20,
-    paddingHorizontal: GUTTERS.card + GUTTERS.list + 8,
-  },
+  row: { minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  card: { gap: 20, paddingHorizontal: GUTTERS.card + GUTTERS.list + 8 },
+  task: { gap: 12, paddingHorizontal: GUTTERS.list },
   label: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'surface' | 'danger';
+type ButtonVariant = 'primary' | 'secondary' | 'surface' | 'plain' | 'danger';
 
 export interface ButtonProps {
   label: string;
@@ -27,6 +27,7 @@ const CONTENT_COLORS: Record<ButtonVariant, ContentColor> = {
   primary: 'onPrimary',
   secondary: 'text',
   surface: 'text',
+  plain: 'text',
   danger: 'onPrimary',
 };
 
@@ -91,6 +92,7 @@ const useStyles = createStyles(palette => ({
     boxShadow: SHADOWS.floating,
     minHeight: SIZES.touchTarget,
   },
+  plain: { paddingHorizontal: 8 },
   danger: { backgroundColor: palette.danger },
   label: { flexShrink: 1 },
 }));

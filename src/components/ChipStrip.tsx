@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { GUTTERS } from '../theme/tokens';
 import { Chip } from './Chip';
+import { ChipScrollView } from './ChipScrollView';
 
 export interface ChipOption<Key extends string = string> {
   key: Key;
@@ -22,13 +21,7 @@ export function ChipStrip<Key extends string>({
   onSelect,
 }: ChipStripProps<Key>): ReactNode {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-    >
+    <ChipScrollView>
       {options.map(({ key, label, count }) => (
         <Chip
           key={key}
@@ -38,11 +31,6 @@ export function ChipStrip<Key extends string>({
           onPress={() => onSelect(key)}
         />
       ))}
-    </ScrollView>
+    </ChipScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0 },
-  content: { gap: 8, paddingHorizontal: GUTTERS.card, paddingBottom: 4 },
-});

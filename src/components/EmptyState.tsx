@@ -58,7 +58,7 @@ const useStyles = createStyles(palette => ({
     paddingTop: 140,
     paddingBottom: 24,
   },
-  compact: { paddingTop: 24, paddingBottom: 8 },
+  compact: { paddingTop: 32, paddingBottom: 8 },
   iconCircle: {
     width: 64,
     height: 64,

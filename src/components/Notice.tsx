@@ -39,7 +39,7 @@ export function Notice({
         {action && (
           <ChipRow>
             <Button {...action} size="small" />
-            {secondaryAction && <Button {...secondaryAction} size="small" variant="secondary" />}
+            {secondaryAction && <Button {...secondaryAction} size="small" variant="plain" />}
           </ChipRow>
         )}
       </View>

@@ -12,8 +12,13 @@ import { GUTTERS, RADII, SIZES } from '../theme/tokens';
 
 const TITLE_WIDTHS = ['72%', '48%', '86%', '60%'] as const;
 
+interface SkeletonRowsProps {
+  /** Leaves out the gutters, for a parent that has its own. */
+  isFlush?: boolean;
+}
+
 /** Placeholders in the shape of list rows. */
-export function SkeletonRows(): ReactNode {
+export function SkeletonRows({ isFlush }: SkeletonRowsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const opacity = useSharedValue(1);
@@ -28,7 +33,7 @@ export function SkeletonRows(): ReactNode {
       style={pulseStyle}
     >
       {TITLE_WIDTHS.map(width => (
-        <View key={width} style={styles.row}>
+        <View key={width} style={[styles.row, isFlush && styles.flushRow]}>
           <View style={[styles.shape, styles.ring]} />
           <View style={styles.lines}>
             <View style={[styles.shape, styles.title, { width }]} />
@@ -48,6 +53,7 @@ const useStyles = createStyles(palette => ({
     gap: 12,
     paddingHorizontal: GUTTERS.list,
   },
+  flushRow: { paddingHorizontal: 2 },
   lines: { flex: 1, gap: 8 },
   shape: { borderRadius: RADII.capsule, backgroundColor: palette.selectedFill },
   ring: { width: SIZES.ring, height: SIZES.ring },

@@ -36,7 +36,7 @@ export const SIZES = {
 
 export const RADII = { card: 28, smallCard: 22, sheet: 32, tile: 12, valueChip: 8, capsule: 999 };
 
-export const GUTTERS = { card: 16, list: 18 };
+export const GUTTERS = { card: 16, list: 18, sheet: 20 };
 
 export const SHADOWS = {
   card: '0 1px 6px rgba(0, 0, 0, 0.04)',

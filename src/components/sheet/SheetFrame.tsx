@@ -18,7 +18,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme/createStyles';
-import { RADII } from '../../theme/tokens';
+import { GUTTERS, RADII } from '../../theme/tokens';
 import { useBottomBarOffset } from '../screen/screenInsets';
 import { CloseSheetContext } from './sheetContexts';
 import { useRouteChange } from './useRouteChange';
@@ -136,5 +136,5 @@ const useStyles = createStyles(palette => ({
     borderRadius: RADII.capsule,
     backgroundColor: palette.border,
   },
-  content: { paddingHorizontal: 20, paddingTop: 4, gap: 12 },
+  content: { paddingHorizontal: GUTTERS.sheet, paddingTop: 4, gap: 12 },
 }));

@@ -5,9 +5,8 @@ import { StyleSheet } from 'react-native';
 import { AGENT_DEFAULTS } from '../../../server/src/domain/agents';
 import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../../../server/src/domain/limits';
 import { Button } from '../../components/Button';
-import { RowCard } from '../../components/Card';
+import { DeleteCard } from '../../components/DeleteCard';
 import { FormField } from '../../components/FormField';
-import { FormRow } from '../../components/FormRow';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { useWorkspace } from '../../context/WorkspaceProvider';
@@ -82,14 +81,7 @@ export function AgentEditorScreen({ route, navigation }: ScreenProps<'AgentEdito
         />
         <BaseSwitches baseIds={baseIdsField.value} onChange={baseIdsField.onChange} />
         {agentId ? (
-          <RowCard>
-            <FormRow
-              icon="trash-can-outline"
-              label={t('agents.delete')}
-              isDestructive
-              onPress={() => deleteAgent(agentId)}
-            />
-          </RowCard>
+          <DeleteCard label={t('agents.delete')} onPress={() => deleteAgent(agentId)} />
         ) : null}
       </ScreenScrollView>
     </Screen>

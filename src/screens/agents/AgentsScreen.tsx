@@ -27,7 +27,7 @@ export function AgentsScreen({ navigation }: ScreenProps<'Agents'>): ReactNode {
       hue="gray"
       icon="robot-off-outline"
       message={t('agents.aiOff')}
-      action={{ label: t('settings.title'), onPress: () => navigation.navigate('Settings') }}
+      action={{ label: t('media.openSettings'), onPress: () => navigation.navigate('Settings') }}
     />,
   );
   const emptyItem = buildEmptyItem({

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { Task } from '../../api/types';
+import { AddRow } from '../../components/AddRow';
 import type { Action } from '../../components/IconButton';
 import { buildInsetItem, buildSection, type ListItem } from '../../components/screen/ScreenList';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
-import { TextButton } from '../../components/TextButton';
 import { useSelector } from '../../context/WorkspaceProvider';
 import { selectIsAiAvailable } from '../../store/account';
 import { selectAgentTasks, selectTasksNeedingInput } from '../../store/agents/assignmentSelectors';
@@ -41,6 +41,7 @@ export function useAgentTaskItems(agentId: string): ListItem[] {
       }),
     ];
   }
+  const assignItem = { key: 'assign', element: <AddRow {...assignAction} alignment="task" /> };
   const otherTitle = t(pausedTasks.length > 0 ? 'agents.otherTasks' : 'agents.tasks');
   return [
     ...buildCountedSection(
@@ -49,7 +50,7 @@ export function useAgentTaskItems(agentId: string): ListItem[] {
       pausedTasks.map(buildCardItem),
     ),
     ...buildCountedSection('other', otherTitle, otherTasks.map(buildRowItem)),
-    ...(isAiAvailable ? [buildInsetItem('assign', <TextButton {...assignAction} />)] : []),
+    ...(isAiAvailable ? [assignItem] : []),
     ...buildCountedSection('completed', t('projects.completed'), buildTaskItems(completedTasks)),
   ];
 }

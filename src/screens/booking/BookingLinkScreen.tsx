@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { BookingLink } from '../../api/types';
-import type { Action } from '../../components/IconButton';
+import { DeleteCard } from '../../components/DeleteCard';
 import { MissingRecordScreen } from '../../components/screen/MissingRecordScreen';
 import { Screen } from '../../components/screen/Screen';
 import { useSelector } from '../../context/WorkspaceProvider';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { type ScreenProps, useWorkspaceNavigation } from '../../navigation/routes';
 import { selectBookingLink } from '../../store/booking/bookingSelectors';
+import { GUTTERS } from '../../theme/tokens';
 import { SyncedList } from '../sync/SyncedList';
 import { BookingLinkSummary } from './BookingLinkSummary';
 import { useBookingItems } from './useBookingItems';
@@ -27,19 +29,23 @@ function BookingLinkContent({ link }: { link: BookingLink }): ReactNode {
     navigation.goBack();
     deleteRecord('bookingLink', link.id);
   };
-  const actions: Action[] = [
-    { icon: 'pencil-outline', label: t('booking.edit'), onPress: openEditor },
-    { icon: 'trash-can-outline', label: t('booking.delete'), onPress: deleteLink },
-  ];
+  const deleteCard = (
+    <View style={styles.deleteCard}>
+      <DeleteCard label={t('booking.delete')} onPress={deleteLink} />
+    </View>
+  );
 
   return (
-    <Screen actions={actions}>
+    <Screen actions={[{ icon: 'pencil-outline', label: t('booking.edit'), onPress: openEditor }]}>
       <SyncedList
         items={[
           { key: 'summary', element: <BookingLinkSummary link={link} onEdit={openEditor} /> },
           ...bookingItems,
+          { key: 'delete', element: deleteCard },
         ]}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ deleteCard: { padding: GUTTERS.card } });

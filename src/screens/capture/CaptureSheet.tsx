@@ -1,9 +1,11 @@
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInputInstance, View } from 'react-native';
+import { ChipScrollView } from '../../components/ChipScrollView';
 import { Notice } from '../../components/Notice';
 import { useCloseSheet } from '../../components/sheet/sheetContexts';
 import { useWorkspaceNavigation } from '../../navigation/routes';
+import { GUTTERS } from '../../theme/tokens';
 import { CaptureInput } from './CaptureInput';
 import { CaptureToolbar, PendingBar } from './CaptureToolbar';
 import { DraftFieldChips, DraftTypeChips } from './DraftChips';
@@ -84,13 +86,15 @@ export function CaptureSheet({ defaults }: { defaults: CaptureDefaults }): React
       />
       <View>
         <DraftTypeChips selectedType={draft.type} onSelect={form.setType} />
-        <DraftFieldChips
-          draft={draft}
-          onChange={form.changeFields}
-          removableNames={phrases.map(phrase => phrase.kind)}
-          onRemove={form.ignorePhrases}
-          onPickerClosed={() => input.current?.focus()}
-        />
+        <ChipScrollView parentPadding={GUTTERS.sheet}>
+          <DraftFieldChips
+            draft={draft}
+            onChange={form.changeFields}
+            removableNames={phrases.map(phrase => phrase.kind)}
+            onRemove={form.ignorePhrases}
+            onPickerClosed={() => input.current?.focus()}
+          />
+        </ChipScrollView>
       </View>
       <VoiceNotice voice={voice} />
       {smartCapture.errorMessage && text !== '' && (

@@ -59,13 +59,11 @@ export function DraftFieldChips({ draft, ...chipProps }: DraftFieldChipsProps): 
     .filter(name => name !== 'repeat' || fields.repeatRule !== null)
     .filter(name => name !== 'estimate' || fields.estimateMin !== null);
   return (
-    <ChipRow>
-      <TaskFieldChips
-        {...chipProps}
-        names={names}
-        fields={fields}
-        labels={isEvent ? { due: t('capture.start'), estimate: t('capture.duration') } : undefined}
-      />
-    </ChipRow>
+    <TaskFieldChips
+      {...chipProps}
+      names={names}
+      fields={fields}
+      labels={isEvent ? { due: t('capture.start'), estimate: t('capture.duration') } : undefined}
+    />
   );
 }

@@ -69,7 +69,7 @@ export function DailyPlanReviewScreen({
           {request.errorMessage === null ? (
             <>
               <Caption>{t('dailyPlan.building')}</Caption>
-              <SkeletonRows />
+              <SkeletonRows isFlush />
             </>
           ) : (
             <Notice

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AutosaveField } from '../../components/AutosaveField';
 import { Badge } from '../../components/Badge';
-import { Caption, RowCard } from '../../components/Card';
+import { Caption } from '../../components/Card';
 import { ChipRow } from '../../components/Chip';
-import { FormRow } from '../../components/FormRow';
+import { DeleteCard } from '../../components/DeleteCard';
 import { MissingRecordScreen } from '../../components/screen/MissingRecordScreen';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
@@ -14,6 +14,7 @@ import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import type { ScreenProps } from '../../navigation/routes';
 import { updateEvent } from '../../store/events/eventActions';
 import { selectBookedEventIds, selectEvent } from '../../store/events/eventSelectors';
+import { SyncStatus } from '../sync/SyncStatus';
 import { EventForm, type EventTextName } from './EventForm';
 
 export function EventScreen({ route, navigation }: ScreenProps<'Event'>): ReactNode {
@@ -40,6 +41,7 @@ export function EventScreen({ route, navigation }: ScreenProps<'Event'>): ReactN
   return (
     <Screen title={t('events.event')}>
       <ScreenScrollView>
+        <SyncStatus />
         {(event.isReadOnly || isImported || isBooked) && (
           <ChipRow>
             {event.isReadOnly && <ViewOnlyBadge />}
@@ -61,16 +63,7 @@ export function EventScreen({ route, navigation }: ScreenProps<'Event'>): ReactN
             />
           )}
         />
-        {!event.isReadOnly && (
-          <RowCard>
-            <FormRow
-              icon="trash-can-outline"
-              label={t('events.delete')}
-              isDestructive
-              onPress={deleteEvent}
-            />
-          </RowCard>
-        )}
+        {!event.isReadOnly && <DeleteCard label={t('events.delete')} onPress={deleteEvent} />}
       </ScreenScrollView>
     </Screen>
   );

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ErrorText } from '../../components/ErrorText';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { TextField, type TextFieldProps } from '../../components/TextField';
@@ -77,10 +76,10 @@ export function NewEventScreen({ route, navigation }: ScreenProps<'NewEvent'>): 
       }
     >
       <ScreenScrollView>
-        <ErrorText message={formState.errors.title?.message} />
         <EventForm
           values={watch()}
           isReadOnly={false}
+          titleError={formState.errors.title?.message}
           onChange={fields => setValues(fields, { shouldDirty: true })}
           renderField={renderField}
         />

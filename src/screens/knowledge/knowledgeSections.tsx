@@ -36,7 +36,7 @@ export function useLibraryKnowledgeSection(): ListSection {
     key: 'knowledge',
     label: t('knowledge.title'),
     count: bases.length,
-    items: bases.length > 0 ? [...cardItems, buildAddItem(createAction)] : [emptyItem],
+    items: bases.length > 0 ? [buildAddItem(createAction), ...cardItems] : [emptyItem],
   };
 }
 
@@ -83,7 +83,7 @@ export function useAttachedBasesSection(target: AttachmentTarget): ListSection {
     key: 'knowledge',
     label: t('knowledge.title'),
     count: bases.length,
-    items: bases.length > 0 ? [...cardItems, buildAddItem(attachAction)] : [emptyItem],
+    items: bases.length > 0 ? [buildAddItem(attachAction), ...cardItems] : [emptyItem],
   };
 }
 

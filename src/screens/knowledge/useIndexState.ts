@@ -12,7 +12,7 @@ import { selectUser } from '../../store/account';
 type TextAction = Pick<Action, 'label' | 'onPress'>;
 
 export interface IndexState {
-  status: 'pending' | 'titleOnly' | 'failed';
+  status: 'pending' | 'titleOnly' | 'limitReached' | 'failed';
   summary: string;
   explanation: string;
   /** Makes the content searchable without leaving the screen. */
@@ -46,15 +46,16 @@ export function useIndexState({ id, indexStatus, indexReason }: KnowledgeItem): 
     return null;
   }
   if (indexStatus === 'failed') {
+    const isLimitReached = indexReason === 'transcription_limit_reached';
     const plansAction = {
       label: t('media.seePlans'),
       onPress: () => navigation.navigate('Plans', { reachedLimit: 'transcriptionMinutes' }),
     };
     return {
-      status: 'failed',
+      status: isLimitReached ? 'limitReached' : 'failed',
       ...describeReason(indexReason),
       action: { label: t('common.retry'), onPress: retry.run },
-      navigationAction: indexReason === 'transcription_limit_reached' ? plansAction : undefined,
+      navigationAction: isLimitReached ? plansAction : undefined,
     };
   }
   if (needsConsent && !aiEnabled) {

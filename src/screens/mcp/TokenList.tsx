@@ -16,7 +16,7 @@ export function TokenList(): ReactNode {
       {!isOffline && errorMessage !== null && (
         <Notice message={errorMessage} action={{ label: t('common.retry'), onPress: loadTokens }} />
       )}
-      {!isOffline && errorMessage === null && tokens === null && <SkeletonRows />}
+      {!isOffline && errorMessage === null && tokens === null && <SkeletonRows isFlush />}
       {tokens?.length === 0 && (
         <EmptyState
           isCompact

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Chip, ChipRow } from '../../components/Chip';
+import { Chip } from '../../components/Chip';
+import { ChipScrollView } from '../../components/ChipScrollView';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
@@ -12,6 +13,7 @@ import { useConfirm } from '../../components/sheet/useConfirm';
 import { Text } from '../../components/Text';
 import { buildClientConfiguration, MCP_CLIENTS, type McpClient } from '../../domain/mcpClients';
 import { useCopyText } from '../../hooks/useCopyText';
+import { GUTTERS } from '../../theme/tokens';
 import { CodeBlock } from './CodeBlock';
 
 export function TokenSecretStep({
@@ -61,7 +63,7 @@ export function TokenSecretStep({
           <Text role="heading" variant="section">
             {t('mcp.connect')}
           </Text>
-          <ChipRow>
+          <ChipScrollView parentPadding={GUTTERS.list}>
             {MCP_CLIENTS.map(client => (
               <Chip
                 key={client}
@@ -71,7 +73,7 @@ export function TokenSecretStep({
                 onPress={() => setSelectedClient(client)}
               />
             ))}
-          </ChipRow>
+          </ChipScrollView>
           <Text variant="subtitle" color="mutedText">
             {t(`mcp.clientHints.${selectedClient}`)}
           </Text>

@@ -52,7 +52,7 @@ export function GoalStep({ goal, request, onChangeGoal, onSubmit }: GoalStepProp
         </Card>
         {request.errorMessage !== null && <Notice message={request.errorMessage} />}
         <Caption>{t(request.isRunning ? 'projectPlan.drafting' : 'projectPlan.hint')}</Caption>
-        {request.isRunning && <SkeletonRows />}
+        {request.isRunning && <SkeletonRows isFlush />}
       </ScreenScrollView>
     </Screen>
   );

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reorderItems } from 'react-native-reorderable-list';
+import { AddRow } from '../../components/AddRow';
 import { Button } from '../../components/Button';
 import { ReorderableScreenList } from '../../components/screen/ReorderableScreenList';
 import { Screen } from '../../components/screen/Screen';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
-import { TextButton } from '../../components/TextButton';
 import { useConfirmDiscard, useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useWorkspaceNavigation } from '../../navigation/routes';
 import { buildTaskDraft, type PlanDraft, removeBlankDrafts, type TaskDraft } from './planDraft';
@@ -101,7 +101,7 @@ export function ReviewStep({
             tasks={tasks}
           />
         }
-        footer={<TextButton icon="plus" label={t('tasks.add')} onPress={addTask} />}
+        footer={<AddRow label={t('tasks.add')} alignment="task" onPress={addTask} />}
       />
     </Screen>
   );

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
-import { ErrorText } from '../../components/ErrorText';
 import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
 import { useCloseSheet } from '../../components/sheet/sheetContexts';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
@@ -55,7 +55,7 @@ export function DeleteAccountSheet(): ReactNode {
           onChange={setIsConfirmed}
         />
       </RowCard>
-      <ErrorText message={deleteAccount.errorMessage} />
+      {deleteAccount.errorMessage !== null && <Notice message={deleteAccount.errorMessage} />}
       <View style={styles.buttons}>
         <Button
           label={t('settings.deletion.confirm')}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BYTES_PER_MB } from '../../../server/src/domain/limits';
 import { Button } from '../../components/Button';
-import { ErrorText } from '../../components/ErrorText';
 import { FormRow } from '../../components/FormRow';
+import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useCloseSheet } from '../../components/sheet/sheetContexts';
 import { SheetHeader } from '../../components/sheet/SheetHeader';
@@ -56,7 +56,7 @@ export function ExportSheet(): ReactNode {
           value={formatStorage(storageMb)}
         />
       </View>
-      <ErrorText message={exportData.errorMessage} />
+      {exportData.errorMessage !== null && <Notice message={exportData.errorMessage} />}
       {exportData.isRunning ? (
         <>
           <View style={styles.progress}>

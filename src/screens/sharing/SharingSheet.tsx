@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ErrorText } from '../../components/ErrorText';
 import { Notice } from '../../components/Notice';
 import { SheetHeader } from '../../components/sheet/SheetHeader';
 import { Text } from '../../components/Text';
@@ -46,7 +45,7 @@ export function SharingSheet({ itemType, itemId }: ItemKey): ReactNode {
         projectId={'projectId' in item ? item.projectId : null}
         canManage={isOwner && !isOffline}
       />
-      <ErrorText message={errorMessage} />
+      {errorMessage !== null && <Notice message={errorMessage} />}
       {ownShare && (
         <Button
           icon="logout"

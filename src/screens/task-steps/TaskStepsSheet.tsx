@@ -68,7 +68,7 @@ export function TaskStepsSheet({ task }: { task: Task }): ReactNode {
           action={{ label: t('common.retry'), onPress: request.run }}
         />
       )}
-      {request.isRunning && <SkeletonRows />}
+      {request.isRunning && <SkeletonRows isFlush />}
       {drafts && (
         <>
           <RowCard isMuted>

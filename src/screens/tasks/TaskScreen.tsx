@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RowCard } from '../../components/Card';
-import { FormRow } from '../../components/FormRow';
+import { DeleteCard } from '../../components/DeleteCard';
 import { MissingRecordScreen } from '../../components/screen/MissingRecordScreen';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
@@ -13,6 +12,7 @@ import { selectRole } from '../../store/access';
 import { selectIsAiAvailable } from '../../store/account';
 import { selectTask } from '../../store/tasks/taskSelectors';
 import { TaskAgentSection } from '../agents/TaskAgentSection';
+import { SyncStatus } from '../sync/SyncStatus';
 import { HelpMeStartButton } from '../task-steps/HelpMeStartButton';
 import { SubtasksSection } from './SubtasksSection';
 import { TaskFieldsCard } from './TaskFieldsCard';
@@ -42,21 +42,13 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactNod
       footer={canSuggestSteps && <HelpMeStartButton task={task} />}
     >
       <ScreenScrollView>
+        <SyncStatus />
         {!canEdit && <ViewOnlyBadge />}
         <TaskTitleCard task={task} canEdit={canEdit} />
         <TaskAgentSection taskId={task.id} />
         <TaskFieldsCard task={task} role={role} />
         {task.parentTaskId === null && <SubtasksSection parent={task} canEdit={canEdit} />}
-        {role === 'owner' && (
-          <RowCard>
-            <FormRow
-              icon="trash-can-outline"
-              label={t('tasks.delete')}
-              isDestructive
-              onPress={deleteTask}
-            />
-          </RowCard>
-        )}
+        {role === 'owner' && <DeleteCard label={t('tasks.delete')} onPress={deleteTask} />}
       </ScreenScrollView>
     </Screen>
   );

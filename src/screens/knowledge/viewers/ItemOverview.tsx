@@ -10,6 +10,7 @@ import { selectPendingUpload } from '../../../store/media/mediaSelectors';
 import { GUTTERS } from '../../../theme/tokens';
 import { MediaImage } from '../../media/MediaImage';
 import { UploadStatus } from '../../media/UploadStatus';
+import { SyncStatus } from '../../sync/SyncStatus';
 import { type IndexState, useIndexState } from '../useIndexState';
 import { LinkedItemChips } from './LinkedItemChips';
 
@@ -19,6 +20,7 @@ const NOTICE_STYLES: Record<
 > = {
   pending: { hue: 'gray', icon: 'timer-sand' },
   titleOnly: { hue: 'gray', icon: 'information-outline' },
+  limitReached: { hue: 'amber', icon: 'alert-circle-outline' },
   failed: { hue: 'red', icon: 'alert-circle-outline' },
 };
 
@@ -38,6 +40,7 @@ export function ItemOverview({ item, sharing }: ItemOverviewProps): ReactNode {
 
   return (
     <>
+      <SyncStatus />
       <LinkedItemChips item={item} />
       <View style={styles.notices}>
         {sharing.isRunning && (

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import type { KnowledgeItem } from '../../../api/types';
 import { Chip } from '../../../components/Chip';
+import { ChipScrollView } from '../../../components/ChipScrollView';
 import { useOpenSheet } from '../../../components/sheet/sheetContexts';
 import { useSelector } from '../../../context/WorkspaceProvider';
 import { useWorkspaceNavigation } from '../../../navigation/routes';
 import { selectLinkedItems } from '../../../store/knowledge/knowledgeSelectors';
 import { usePalette } from '../../../theme/ThemeProvider';
-import { GUTTERS } from '../../../theme/tokens';
 import { TILES_BY_ITEM_TYPE } from '../itemTiles';
 import { LinkItemsSheet } from '../sheets/LinkItemsSheet';
 import { useItemTitle } from '../useItemTitle';
@@ -20,12 +19,7 @@ export function LinkedItemChips({ item }: { item: KnowledgeItem }): ReactNode {
   const linkedItems = useSelector(state => selectLinkedItems(state, item.id));
   const count = linkedItems.length;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-    >
+    <ChipScrollView>
       <Chip
         icon="link-variant-plus"
         label={count > 0 ? t('knowledge.linkCount', { count }) : t('knowledge.linkItems')}
@@ -34,7 +28,7 @@ export function LinkedItemChips({ item }: { item: KnowledgeItem }): ReactNode {
       {linkedItems.map(linkedItem => (
         <ItemChip key={linkedItem.id} item={linkedItem} />
       ))}
-    </ScrollView>
+    </ChipScrollView>
   );
 }
 
@@ -53,8 +47,3 @@ function ItemChip({ item }: { item: KnowledgeItem }): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: 8, paddingHorizontal: GUTTERS.card },
-});

@@ -32,7 +32,7 @@ export interface TaskFieldChipsProps {
   onPickerClosed?: () => void;
 }
 
-/** Chips that edit the fields of a task that is not saved yet. Place them in a ChipRow. */
+/** Chips that edit the fields of a task that is not saved yet. The parent lays them out. */
 export function TaskFieldChips({
   names,
   labels,
