@@ -5,6 +5,7 @@ import type { Task } from '../../api/types';
 import { Badge } from '../../components/Badge';
 import { RowCard } from '../../components/Card';
 import { FormRow, FormRowLayout } from '../../components/FormRow';
+import { Text } from '../../components/Text';
 import { ValueChip } from '../../components/ValueChip';
 import { useSelector, useWorkspace } from '../../context/WorkspaceProvider';
 import { getTaskStart } from '../../domain/reminders';
@@ -48,11 +49,17 @@ export function TaskFieldsCard({ task, role }: { task: Task; role: Role }): Reac
       <RowCard>
         <FormRowLayout icon="calendar-blank-outline" label={t('tasks.due')}>
           {isTaskOverdue && <Badge label={t('tasks.overdue')} hue="red" />}
-          <ValueChip
-            label={t('tasks.due')}
-            value={formatDue(task)}
-            onPress={pickers?.pickSchedule}
-          />
+          {canEdit ? (
+            <ValueChip
+              label={t('tasks.due')}
+              value={formatDue(task)}
+              onPress={allPickers.pickSchedule}
+            />
+          ) : (
+            <Text variant="control" color="mutedText">
+              {formatDue(task)}
+            </Text>
+          )}
         </FormRowLayout>
         {start === null ? (
           <FormRow
