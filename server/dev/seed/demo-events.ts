@@ -17,8 +17,8 @@ interface DemoEvent {
 
 export const DESIGN_REVIEW_EVENT: DemoEvent = {
   title: ['Design review', 'Разбор дизайна', 'Revisión de diseño'],
-  start: [0, '10:00'],
-  end: [0, '11:00'],
+  start: [0, '10:30'],
+  end: [0, '11:30'],
   location: ['Studio', 'Студия', 'Estudio'],
   notes: [
     'Go through the home page and both pricing layouts.',
@@ -45,18 +45,19 @@ export const DEMO_EVENTS: DemoEvent[] = [
   { title: LUNCH, start: [-2, '13:00'], end: [-2, '14:00'] },
   {
     title: ['Print fair', 'Ярмарка', 'Feria gráfica'],
-    start: [-1],
-    end: [1],
+    start: [-2],
+    end: [0],
+    isBusy: false,
+  },
+  { title: TEAM_SYNC, start: [-1, '11:00'], end: [-1, '12:00'], project: 'website' },
+  {
+    title: ['Studio delivery', 'Доставка', 'Entrega'],
+    start: [-1, '11:30'],
+    end: [-1, '12:45'],
     isBusy: false,
   },
   DESIGN_REVIEW_EVENT,
-  {
-    title: ['Studio delivery', 'Доставка', 'Entrega'],
-    start: [0, '10:30'],
-    end: [0, '11:45'],
-    isBusy: false,
-  },
-  { title: LUNCH, start: [0, '12:30'], end: [0, '13:30'] },
+  { title: LUNCH, start: [0, '13:00'], end: [0, '14:00'] },
   {
     title: ['Venue visit', 'Осмотр зала', 'Visita al local'],
     start: [1, '15:00'],
