@@ -1,35 +1,28 @@
 import { CONTRACT_PAGES } from '../../server/dev/seed/demo-contract';
 import { RESEARCH_BASE, VENUE_NOTE, VENUES_BASE } from '../../server/dev/seed/demo-knowledge';
 import { WORKSHOP_PROJECT } from '../../server/dev/seed/demo-projects';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import {
   addFiles,
   buildAudioFile,
   openBase,
   printPdfFile,
   recordVideoFile,
+  waitUntilIndexed,
 } from '../support/knowledge';
-import { drawPhoto, UPLOAD_URL } from '../support/media';
+import { DOWNLOAD_URL, drawPhoto, UPLOAD_URL } from '../support/media';
 
 const CONTRACT_NAME = ['Old Mill contract.pdf', 'Договор аренды.pdf', 'Contrato del Molino.pdf'];
 const AUDIO_NAME = ['Site visit.wav', 'Осмотр зала.wav', 'Visita al local.wav'];
 const VIDEO_NAME = ['Walkthrough.webm', 'Обход.webm', 'Recorrido.webm'];
 const PHOTO_NAME = ['Terrace view.png', 'Вид с террасы.png', 'Vista de la terraza.png'];
 const LINK_TITLE = ['Catering price list', 'Цены на кейтеринг', 'Precios del catering'];
-const DOWNLOAD_URL = /\/media\/.*signature=/;
 
 function createBase(account, translateText, { name, description }) {
   return account.createRecord('/knowledge-bases', {
     name: translateText(name),
     description: translateText(description),
   });
-}
-
-function waitUntilIndexed(account, itemCount) {
-  const countIndexedItems = async () =>
-    (await account.listRecords('/knowledge-items')).filter(item => item.indexStatus !== 'pending')
-      .length;
-  return expect.poll(countIndexedItems, { timeout: 90_000 }).toBe(itemCount);
 }
 
 test('a new base', async ({ device, createAccount, t, translateText, saveScreenshot }) => {

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { buildWav } from '../../server/dev/sample-files/build-wav';
 
 /** Prints one PDF page for each `{heading, text}`, in the form that Playwright's file chooser takes. */
@@ -51,4 +52,11 @@ export async function addFiles(device, t, files) {
   const fileChooser = device.page.waitForEvent('filechooser');
   await device.pressButton(t('knowledge.sources.documents'));
   await (await fileChooser).setFiles(files);
+}
+
+export function waitUntilIndexed(account, itemCount) {
+  const countIndexedItems = async () =>
+    (await account.listRecords('/knowledge-items')).filter(item => item.indexStatus !== 'pending')
+      .length;
+  return expect.poll(countIndexedItems, { timeout: 90_000 }).toBe(itemCount);
 }

@@ -1,4 +1,5 @@
 export const UPLOAD_URL = /\/media\?id=/;
+export const DOWNLOAD_URL = /\/media\/.*signature=/;
 
 /** Draws a landscape, in the form that Playwright's file chooser takes. */
 export async function drawPhoto(page) {
