@@ -54,6 +54,19 @@ it.each([
   expect(await services.pushService.listScheduled()).toHaveLength(reminderCount);
 });
 
+it.each([
+  ['viewer', 0],
+  ['editor', 1],
+])('lists on Today for the role %s %i overdue shared tasks', async (role, taskCount) => {
+  api.setRecord('share', { ...share, role });
+  api.setRecord('task', { ...task, dueDate: '2027-01-11' });
+  await advanceTime();
+
+  await pressControl('tab', 'Today');
+
+  expect(screen.queryAllByRole('checkbox', { name: 'Buy milk' })).toHaveLength(taskCount);
+});
+
 describe('the open project', () => {
   beforeEach(() => pressButton('Website'));
 

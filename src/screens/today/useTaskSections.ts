@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import type { Task } from '../../api/types';
 import { buildSection, type ListItem } from '../../components/screen/ScreenList';
 import { useSelector } from '../../context/WorkspaceProvider';
 import { toDateString } from '../../domain/dates';
@@ -12,15 +13,13 @@ export function useTaskSections(): Record<'overdueItems' | 'dueItems' | 'doneIte
   const { t } = useTranslation();
   const rescheduleTasks = useRescheduleTasks();
   const now = useNow();
-  const { overdueTasks, dueTasks, doneTasks } = useSelector(state =>
-    selectTodaySections(state, now),
-  );
-  const editableOverdueTasks = useSelector(state =>
-    overdueTasks.filter(task => selectRole(state, task) !== 'viewer'),
-  );
+  const sections = useSelector(state => selectTodaySections(state, now));
+  const overdueTasks = useEditableTasks(sections.overdueTasks);
+  const dueTasks = useEditableTasks(sections.dueTasks);
+  const doneTasks = useEditableTasks(sections.doneTasks);
   const rescheduleAction = {
     label: t('tasks.reschedule'),
-    onPress: () => rescheduleTasks(editableOverdueTasks),
+    onPress: () => rescheduleTasks(overdueTasks),
   };
 
   return {
@@ -30,7 +29,7 @@ export function useTaskSections(): Record<'overdueItems' | 'dueItems' | 'doneIte
         title: t('today.overdue'),
         count: overdueTasks.length,
         isDanger: true,
-        action: editableOverdueTasks.length > 0 ? rescheduleAction : undefined,
+        action: rescheduleAction,
       },
       buildTaskItems(overdueTasks),
     ),
@@ -45,4 +44,9 @@ export function useTaskSections(): Record<'overdueItems' | 'dueItems' | 'doneIte
       buildTaskItems(doneTasks),
     ),
   };
+}
+
+/** Excludes view-only tasks, which the user can neither complete nor reschedule. */
+function useEditableTasks(tasks: Task[]): Task[] {
+  return useSelector(state => tasks.filter(task => selectRole(state, task) !== 'viewer'));
 }
