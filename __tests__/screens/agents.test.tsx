@@ -44,6 +44,29 @@ describe('the editor', () => {
     });
   });
 
+  it('opens the agent after creating it', async () => {
+    await openList('Agents', { records: RECORDS });
+    await pressButton('New agent');
+
+    await enterText('Name', 'Planner');
+    await pressButton('Create agent');
+
+    expect(screen.getByRole('button', { name: 'Assign a task' })).toBeVisible();
+  });
+
+  it('assigns the task from which the agent was created', async () => {
+    const { api } = await openList('Inbox', { records: { task: [buildTask()] } });
+    await pressButton('Buy milk');
+    await pressButton('Assignee: Me');
+    await pressButton('New agent');
+
+    await enterText('Name', 'Planner');
+    await pressButton('Create agent');
+    await pressButton('Allow tasks and projects');
+
+    expect(api.listRecords('task')[0].assigneeAgentId).toBe(api.listRecords('agent')[0].id);
+  });
+
   it('requires a name', async () => {
     await openEditor();
 

@@ -51,7 +51,7 @@ export type WorkspaceRoutes = {
   DailyPlanReview: { instruction?: string };
   Agents: undefined;
   Agent: { agentId: string };
-  AgentEditor: { agentId?: string };
+  AgentEditor: { agentId?: string; taskIdToAssign?: string };
   McpTokens: undefined;
   NewMcpToken: undefined;
 };

@@ -16,28 +16,41 @@ import type { ScreenProps } from '../../navigation/routes';
 import { type AgentDraft, createAgent, updateAgent } from '../../store/agents/agentActions';
 import { selectAgent } from '../../store/agents/agentSelectors';
 import { selectAttachedBases } from '../../store/knowledge/attachmentSelectors';
+import { selectTask } from '../../store/tasks/taskSelectors';
 import type { WorkspaceState } from '../../store/workspaceStore';
 import { BaseSwitches } from './BaseSwitches';
+import { useAssignTask } from './useAssignTask';
 
 export function AgentEditorScreen({ route, navigation }: ScreenProps<'AgentEditor'>): ReactNode {
-  const { agentId } = route.params;
+  const { agentId, taskIdToAssign } = route.params;
   const { t } = useTranslation();
   const { store } = useWorkspace();
   const deleteRecord = useDeleteRecord();
+  const assignTask = useAssignTask();
   const [initialDraft] = useState(() => buildInitialDraft(store.getState(), agentId));
   const { control, handleSubmit, formState, setFocus } = useForm({ defaultValues: initialDraft });
   const { field: baseIdsField } = useController({ control, name: 'baseIds' });
   const allowLeaving = useDiscardGuard(formState.isDirty);
 
+  const handleAgentCreated = (newAgentId: string): void => {
+    const task = selectTask(store.getState(), taskIdToAssign);
+    if (task) {
+      navigation.goBack();
+      assignTask(task, newAgentId);
+    } else {
+      navigation.replace('Agent', { agentId: newAgentId });
+    }
+  };
+
   const submitForm = handleSubmit(({ name, instructions, baseIds }) => {
     const draft = { name: name.trim(), instructions: instructions.trim(), baseIds };
+    allowLeaving();
     if (agentId) {
       updateAgent(store, agentId, draft, initialDraft);
+      navigation.goBack();
     } else {
-      createAgent(store, draft);
+      handleAgentCreated(createAgent(store, draft));
     }
-    allowLeaving();
-    navigation.goBack();
   });
 
   const deleteAgent = (id: string): void => {

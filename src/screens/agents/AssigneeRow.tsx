@@ -43,7 +43,7 @@ function AssigneeSheet({ task }: { task: Task }): ReactNode {
     }));
   const openEditor = (): void => {
     closeSheet();
-    navigation.navigate('AgentEditor', {});
+    navigation.navigate('AgentEditor', { taskIdToAssign: task.id });
   };
 
   return (

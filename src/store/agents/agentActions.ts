@@ -9,10 +9,11 @@ export interface AgentDraft {
   baseIds: string[];
 }
 
-export function createAgent(store: WorkspaceStore, { baseIds, ...fields }: AgentDraft): void {
+export function createAgent(store: WorkspaceStore, { baseIds, ...fields }: AgentDraft): string {
   const agentId = createUuid();
   enqueueChanges(store, [buildCreate('agent', agentId, fields)]);
   updateAttachments(store, agentId, baseIds, []);
+  return agentId;
 }
 
 /** Writes only what differs from `initialDraft`, so that another device's edits of the rest survive. */
