@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from '../../context/WorkspaceProvider';
@@ -11,6 +12,8 @@ import { buildCalendarDay, filterRecordsByDates } from './buildCalendarDay';
 import type { CalendarDay } from './calendarDay';
 import { useHolidays } from './useHolidays';
 
+const NO_RECORDS = { events: [], tasks: [], reminders: [] };
+
 export function useCalendarDays(firstDate: string, dayCount: number): CalendarDay[] {
   const { t } = useTranslation();
   const formatters = useFormatters();
@@ -18,11 +21,19 @@ export function useCalendarDays(firstDate: string, dayCount: number): CalendarDa
   const lastDate = addDaysToDate(firstDate, dayCount - 1);
   const holidays = useHolidays(firstDate, lastDate);
   const bookedEventIds = useSelector(selectBookedEventIds);
-  const records = useSelector(state => ({
-    events: selectEvents(state),
-    tasks: selectOpenTasks(state),
-    reminders: selectReminders(state, today),
-  }));
+  // The tab stays mounted while another one is shown, and must not be rebuilt for each edit there.
+  const isTabSelected = useNavigationState(
+    ({ routes, index }) => routes[index]?.name === 'Calendar',
+  );
+  const records = useSelector(state =>
+    isTabSelected
+      ? {
+          events: selectEvents(state),
+          tasks: selectOpenTasks(state),
+          reminders: selectReminders(state, today),
+        }
+      : NO_RECORDS,
+  );
 
   return useMemo(() => {
     // Years of records are scanned once, not once for each day.
