@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { useTestServer } from './support/test-server.js';
-import { buildMutation } from './support/test-user.js';
+import { useTestServer } from '../support/test-server.js';
+import { buildMutation } from '../support/test-user.js';
 
 const server = useTestServer();
 let user, task;
