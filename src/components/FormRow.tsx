@@ -10,15 +10,17 @@ export interface FormRowLayoutProps extends PropsWithChildren {
   icon?: IconName;
   iconTint?: string;
   description?: string;
+  value?: string;
   isDestructive?: boolean;
 }
 
-/** An icon and a label, followed by controls. */
+/** An icon, a label and a value, followed by controls. */
 export function FormRowLayout({
   label,
   icon,
   iconTint,
   description,
+  value,
   isDestructive,
   children,
 }: FormRowLayoutProps): ReactNode {
@@ -32,7 +34,7 @@ export function FormRowLayout({
           tint={iconTint}
         />
       )}
-      <View style={styles.labels}>
+      <View style={[styles.labels, Boolean(value) && styles.labelsBesideValue]}>
         <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
         {description ? (
           <Text variant="subtitle" color="mutedText">
@@ -40,13 +42,17 @@ export function FormRowLayout({
           </Text>
         ) : null}
       </View>
+      {value ? (
+        <Text variant="control" color="mutedText" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
       {children}
     </View>
   );
 }
 
 interface FormRowProps extends Omit<FormRowLayoutProps, 'children'> {
-  value?: string;
   /** Without it the row is read-only. */
   onPress?: () => void;
 }
@@ -54,12 +60,7 @@ interface FormRowProps extends Omit<FormRowLayoutProps, 'children'> {
 /** A row that shows a value and opens its picker or screen. */
 export function FormRow({ value, onPress, ...layoutProps }: FormRowProps): ReactNode {
   const content = (
-    <FormRowLayout {...layoutProps}>
-      {value ? (
-        <Text variant="control" color="mutedText" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+    <FormRowLayout {...layoutProps} value={value}>
       {onPress && !layoutProps.isDestructive && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" color="mutedText" />
@@ -84,6 +85,8 @@ export function FormRow({ value, onPress, ...layoutProps }: FormRowProps): React
 const styles = StyleSheet.create({
   row: { minHeight: SIZES.formRow, flexDirection: 'row', alignItems: 'center', gap: 12 },
   labels: { flexGrow: 1, flexShrink: 1, paddingVertical: 10, gap: 1 },
-  value: { maxWidth: '50%' },
+  // A long value is truncated, so it never forces a break inside a word of the label.
+  labelsBesideValue: { flexGrow: 0, maxWidth: '55%' },
+  value: { flex: 1, textAlign: 'right' },
   chevron: { marginLeft: -8, marginRight: -4 },
 });

@@ -53,7 +53,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
               <Icon name={icon} size={22} color={color} />
-              <Text variant="tab" color={color} numberOfLines={1} allowFontScaling={false}>
+              <Text
+                variant="tab"
+                color={color}
+                align="center"
+                numberOfLines={1}
+                allowFontScaling={false}
+                style={styles.label}
+              >
                 {t(labelKey)}
               </Text>
             </Touchable>
@@ -88,11 +95,14 @@ const useStyles = createStyles(palette => ({
     boxShadow: SHADOWS.floating,
   },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 1,
     borderRadius: RADII.capsule,
   },
+  // Short labels get tabs of equal width, and a longer label widens its tab.
+  label: { minWidth: SIZES.touchTarget },
   selectedTab: { backgroundColor: palette.selectedFill },
 }));

@@ -112,7 +112,7 @@ export const agents = {
     taskCount_many: '{{count}} задач',
     taskCount_other: '{{count}} задачи',
     noTasksTitle: 'Задач пока нет',
-    noTasksMessage: 'Поручите задачу и следите за работой здесь.',
+    noTasksMessage: 'Поручите агенту задачу и следите здесь за его работой.',
     assignTask: 'Поручить задачу',
     noOpenTasks: 'Нет открытых задач, которые можно поручить.',
     assignee: 'Исполнитель',
@@ -121,7 +121,7 @@ export const agents = {
       'Пока агент работает, Daykeel отправляет эти данные в модель ИИ, подключённую к вашему серверу.',
     consentItems: {
       tasks: 'Эта задача, ваши инструкции и ответы',
-      knowledge: 'Фрагменты из прикреплённых баз',
+      knowledge: 'Фрагменты из прикреплённых\u00a0баз',
       notes: 'Заметки в этих базах',
       audio: 'Аудио и видео в этих базах',
     },
@@ -211,7 +211,7 @@ export const agents = {
     consentMessage:
       'Mientras el agente trabaja, Daykeel envía lo siguiente al modelo de IA configurado en tu servidor.',
     consentItems: {
-      tasks: 'Esta tarea, tus instrucciones y respuestas',
+      tasks: 'La tarea, tus instrucciones y tus respuestas',
       knowledge: 'Fragmentos de las bases adjuntas',
       notes: 'Notas de esas bases',
       audio: 'Audio y vídeo de esas bases',
@@ -225,7 +225,7 @@ export const agents = {
     },
     waiting: 'Esperando para empezar…',
     working: 'Trabajando…',
-    paused: 'En pausa hasta que respondas',
+    paused: 'Espera tu respuesta',
     startsOnline: 'Se necesita conexión. Empezará cuando vuelvas a tenerla.',
     offlineProgress: 'Se necesita conexión para ver el progreso.',
     offlineReply: 'Se necesita conexión para enviar tu respuesta.',

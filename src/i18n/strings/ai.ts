@@ -31,7 +31,7 @@ export const ai = {
     consentTitle: 'Отправить данные в ИИ?',
     consentFootnote:
       'Без вашего разрешения ничего не отправляется. Изменить выбор можно в настройках.',
-    allow: 'Дать доступ к {{categories}}',
+    allow: 'Разрешить: {{categories}}',
     allowSeveral: 'Разрешить',
     notNow: 'Не сейчас',
     categories: {
@@ -42,10 +42,10 @@ export const ai = {
       audio: 'Аудио',
     },
     categoryObjects: {
-      tasks: 'задачам и проектам',
-      calendar: 'календарю',
-      notes: 'заметкам',
-      knowledge: 'базам знаний',
+      tasks: 'задачи и проекты',
+      calendar: 'календарь',
+      notes: 'заметки',
+      knowledge: 'базы знаний',
       audio: 'аудио',
     },
     categoryDescriptions: {

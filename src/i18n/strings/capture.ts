@@ -104,7 +104,7 @@ export const capture = {
     input: '¿Qué tienes en mente?',
     types: { task: 'Tarea', event: 'Evento', note: 'Nota' },
     added: { task: 'Tarea añadida', event: 'Evento añadido', note: 'Nota añadida' },
-    start: 'Empieza',
+    start: 'Inicio',
     duration: 'Duración',
     recordMeeting: 'Grabar una reunión',
     smartCapture: 'Anotar con IA',

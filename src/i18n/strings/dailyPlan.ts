@@ -150,7 +150,7 @@ export const dailyPlan = {
     noMatches: 'Sin resultados',
     noTasksLeft: 'No hay más tareas pendientes.',
     full: 'Un plan admite hasta {{limit}} tareas.',
-    start: 'Empieza',
+    start: 'Inicio',
     duration: 'Duración',
     addToPlan: 'Añadir al plan',
     openTask: 'Abrir tarea',

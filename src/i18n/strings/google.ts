@@ -24,7 +24,7 @@ export const google = {
     calendar: 'Google Календарь',
     connectHint: 'Обмен событиями в\u00a0обе\u00a0стороны',
     connecting: 'Подключаем…',
-    notConfigured: 'На этом сервере не настроено подключение к Google.',
+    notConfigured: 'Сервер не настроен для работы с Google.',
     notSupported: 'В этой версии приложения нет входа через Google.',
     lastSync: 'Обновлён',
     firstSync: 'Загружаем события…',
@@ -33,7 +33,7 @@ export const google = {
     reconnectMessage:
       'У Daykeel больше нет доступа к вашему Google Календарю. Изменения сохранены и отправятся после подключения.',
     disconnect: 'Отключить',
-    disconnectTitle: 'Отключить Google Календарь?',
+    disconnectTitle: 'Отключить Google\u00a0Календарь?',
     disconnectMessage:
       'События из Google исчезнут из Daykeel. Созданные здесь события останутся, а в Google ничего не удалится.',
   },
@@ -43,7 +43,7 @@ export const google = {
     calendar: 'Google Calendar',
     connectHint: 'Sincroniza tus eventos en ambos sentidos',
     connecting: 'Conectando…',
-    notConfigured: 'Este servidor no tiene configurada la conexión con Google.',
+    notConfigured: 'Google no está configurado en este servidor.',
     notSupported: 'Esta versión de la app no puede iniciar sesión en Google.',
     lastSync: 'Actualizado',
     firstSync: 'Cargando tus eventos…',
@@ -52,7 +52,7 @@ export const google = {
     reconnectMessage:
       'Daykeel ya no tiene acceso a tu Google Calendar. Tus cambios están guardados y se enviarán cuando vuelvas a conectarlo.',
     disconnect: 'Desconectar',
-    disconnectTitle: '¿Desconectar Google Calendar?',
+    disconnectTitle: '¿Desconectar Google\u00a0Calendar?',
     disconnectMessage:
       'Los eventos que vienen de Google se quitarán de Daykeel. Los que creaste aquí se quedan, y en Google no se borra nada.',
   },

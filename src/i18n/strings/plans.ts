@@ -43,7 +43,7 @@ export const plans = {
   ru: {
     title: 'Тарифы',
     current: 'Ваш тариф',
-    tiers: { free: 'Бесплатный', starter: 'Starter', pro: 'Pro', max: 'Max' },
+    tiers: { free: 'Free', starter: 'Starter', pro: 'Pro', max: 'Max' },
     summary: '{{requests, number}} запросов к ИИ · {{minutes, number}} мин · {{storage}}',
     limitTitles: {
       aiRequests: 'Вы использовали все {{limit}} запросов к ИИ за месяц',
@@ -64,7 +64,7 @@ export const plans = {
     },
     usedMinutes: '{{part}} из {{total}}\u00a0мин',
     freeSpace: 'Освободить место',
-    expiry: '{{tier}} действует до {{date}}, затем — тариф «{{nextTier}}». Все данные сохранятся.',
+    expiry: '{{tier}} действует до {{date}}, затем — тариф {{nextTier}}. Все данные сохранятся.',
     enterCode: 'Ввести код',
     code: 'Код подписки',
     codeHint: 'Код сразу включает тариф. Уже оплаченное время не пропадёт.',
@@ -90,7 +90,7 @@ export const plans = {
     limitTitles: {
       aiRequests: 'Has usado las {{limit}} consultas de IA de este mes',
       transcriptionMinutes: 'Has usado los {{limit}} minutos de transcripción de este mes',
-      storageMb: 'Tu espacio de {{limit}} está lleno',
+      storageMb: 'Tu espacio de {{limit}} está\u00a0lleno',
     },
     resetMessage:
       'Se renuevan el {{date}}. Todo lo demás sigue funcionando y no se ha enviado nada.',

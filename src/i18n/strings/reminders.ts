@@ -24,7 +24,7 @@ export const reminders = {
     none: 'Нет',
     needsDate: 'Нужна дата',
     onTime: 'В то же время',
-    onTheDay: 'В тот же день',
+    onTheDay: 'В тот день',
     before: 'За {{duration}}',
     daysBefore_one: 'За {{count}} день',
     daysBefore_few: 'За {{count}} дня',
@@ -40,7 +40,7 @@ export const reminders = {
   es: {
     title: 'Recordatorios',
     reminder: 'Recordatorio',
-    row: 'Recordatorio',
+    row: 'Recordar',
     none: 'Ninguno',
     needsDate: 'Falta la fecha',
     onTime: 'A la hora',

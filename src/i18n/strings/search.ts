@@ -95,7 +95,7 @@ export const search = {
     archived: 'Archivado',
     filters: {
       all: 'Todo',
-      knowledgeItem: 'Conocimiento',
+      knowledgeItem: 'Bases',
       note: 'Notas',
       task: 'Tareas',
       project: 'Proyectos',

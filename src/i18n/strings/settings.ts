@@ -142,7 +142,7 @@ export const settings = {
       data: 'Se borrarán tus proyectos, tareas, notas, eventos y archivos.',
       sharing: 'Lo que compartes, tus enlaces de reserva y tus tokens MCP dejarán de funcionar.',
       google: 'Los eventos de Google Calendar seguirán allí.',
-      plan: 'Perderás el tiempo que le quede a tu plan.',
+      plan: 'Perderás lo que quede de tu plan.',
       acknowledge: 'Entiendo que no se puede deshacer',
       confirm: 'Eliminar mi cuenta',
     },

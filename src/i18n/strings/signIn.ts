@@ -19,7 +19,7 @@ export const signIn = {
   },
   ru: {
     title: 'Добро пожаловать в\u00a0Daykeel',
-    tagline: 'Проекты, задачи и заметки, с которыми день идёт по плану.',
+    tagline: 'Проекты, задачи и заметки, с\u00a0которыми день идёт по плану.',
     email: 'Эл. почта',
     emailPlaceholder: 'you@example.com',
     invalidEmail: 'Введите адрес вида you@example.com.',
@@ -43,7 +43,7 @@ export const signIn = {
     invalidEmail: 'Escribe una dirección como tu@example.com.',
     sendCode: 'Continuar con el correo',
     codeTitle: 'Revisa tu correo',
-    codeSentTo: 'Hemos enviado un código de seis dígitos a',
+    codeSentTo: 'Enviamos un código de seis dígitos a',
     code: 'Código de seis dígitos',
     resendIn: 'Podrás pedir otro código en {{time}}',
     resend: 'Enviar otro código',

@@ -36,7 +36,7 @@ export const taskSteps = {
     review: 'Revisar los pasos sugeridos',
     sheetTitle: 'Pasos para empezar',
     loading: 'Dividiendo la tarea en pasos pequeños…',
-    hint: 'Elige los pasos que quieras. Toca uno para editarlo.',
+    hint: 'Elige los pasos. Toca uno para editarlo.',
     step: 'Paso {{number}}',
     include: 'Conservar: {{title}}',
     add_one: 'Añadir {{count}} subtarea',
