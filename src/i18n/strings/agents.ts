@@ -11,7 +11,7 @@ export const agents = {
       'An agent researches a task in your files, asks when it’s unsure and names its sources.',
     aiOff: 'AI is off, so agents can’t take tasks.',
     name: 'Name',
-    namePlaceholder: 'Researcher',
+    namePlaceholder: 'For example, Researcher',
     nameRequired: 'Give the agent a name.',
     instructions: 'Instructions',
     instructionsPlaceholder:

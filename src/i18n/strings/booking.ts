@@ -28,7 +28,7 @@ export const booking = {
     timeZone: 'Time zone',
     useCurrentZone: 'Use current',
     weekdays: 'Days of the week',
-    minNoticeMin: 'Notice',
+    minNoticeMin: 'Minimum notice',
     noticeHint: 'No bookings sooner than this',
     bufferMin: 'Buffer',
     bufferHint: 'Free time around other events',

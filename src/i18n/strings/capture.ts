@@ -10,7 +10,7 @@ export const capture = {
     smartCapture: 'Smart Capture',
     drafting: 'Making drafts…',
     consentMessage:
-      'To split your text into tasks, events and notes, this is sent to the AI model.',
+      'To split your text into tasks, events and notes, Daykeel sends the following to the AI model.',
     consentText: 'The text you entered',
     consentProjects: 'The names of your projects',
     voice: {
@@ -29,7 +29,7 @@ export const capture = {
       microphoneBusy: 'The microphone isn’t available. End any call and try again.',
       meetingInProgress: 'A meeting is being recorded. Stop the recording to dictate.',
       consentMessage:
-        'To turn your speech into text, this is sent to the AI model. Daykeel doesn’t store it.',
+        'To turn your speech into text, Daykeel sends the following to the AI model and doesn’t store it.',
       consentAudio: 'What you just said',
     },
     review: {

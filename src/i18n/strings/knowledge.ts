@@ -73,7 +73,7 @@ export const knowledge = {
     textOffline: 'Needs connection. The text will load when you’re back online.',
     allowTranscription: 'Transcribe',
     consentMessage:
-      'To make speech searchable, this is sent to the AI model for transcription. It uses your plan’s minutes.',
+      'To make speech searchable, Daykeel sends the following to the AI model for transcription. It uses your plan’s minutes.',
     consentItem: 'All audio and video in your knowledge bases',
     reasons: indexReasons.en,
   },

@@ -18,7 +18,7 @@ export const mcp = {
     consentHint: 'Your AI settings in Daykeel don’t limit a token. It works until you revoke it.',
     newToken: 'New token',
     label: 'Label',
-    labelPlaceholder: 'Cursor on my laptop',
+    labelPlaceholder: 'For example, Cursor on my laptop',
     labelRequired: 'Add a label, so you can tell your tokens apart.',
     create: 'Create token',
     tooManyTokens: 'You can have up to {{limit}} tokens. Revoke one you no longer use.',

@@ -30,7 +30,7 @@ export const projects = {
     stalled_one: 'Stalled {{count}} day',
     stalled_other: 'Stalled {{count}} days',
     emptyTitle: 'No projects yet',
-    emptyMessage: 'A project gathers the tasks that lead to one goal.',
+    emptyMessage: 'A project gathers the tasks for one goal.',
     startHere: 'Start here',
     reorder: 'Reorder tasks',
     archive: 'Archive project',

@@ -34,7 +34,7 @@ export const recordings = {
     },
     consent: {
       message:
-        'To write a transcript and a summary, this is sent to the AI model. If you decline, the audio is kept as it is.',
+        'To write a transcript and a summary, Daykeel sends the following to the AI model. If you decline, the audio is kept as it is.',
       audio: 'The audio of the recording',
       transcript: 'Its transcript',
     },
