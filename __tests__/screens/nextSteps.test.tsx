@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildAgent } from '../../test-support/agentFactories';
 import { buildEvent } from '../../test-support/eventFactories';
 import { buildProject, buildTask, buildUsage } from '../../test-support/factories';
 import { pressButton, pressControl, renderApp } from '../../test-support/renderApp';
@@ -16,6 +17,14 @@ describe('the card', () => {
 
     expect(screen.getByText('19 min free')).toBeOnTheScreen();
     expect(listSuggestions()[0]).toHaveTextContent('Pay rentOverdue · 15 min');
+  });
+
+  it('suggests a task whose agent was deleted', async () => {
+    const agent = buildAgent({ deletedAt: '2027-01-11T12:00:00.000Z' });
+
+    await renderTasks({ agent: [agent], task: [{ ...SHORT_TASK, assigneeAgentId: agent.id }] });
+
+    expect(listSuggestions()[0]).toHaveTextContent(/Pay rent/);
   });
 
   it('follows the chosen free time', async () => {

@@ -46,7 +46,7 @@ export class RunProcessor {
     }
   }
 
-  /** graphile-worker keeps the job of a killed worker locked for four hours, so the step gets a new job. */
+  /** Gives a step a new job when its own stays locked, as after a lost response to the worker's fetch. */
   @OnSchedule('resume_stalled_agent_runs', '* * * * *')
   resumeStalledRuns(): Promise<void> {
     const cutoff = new Date(Date.now() - STALL_TIMEOUT_MS);

@@ -17,10 +17,11 @@ export function rankTasks(
   openTasks: Task[],
   stalledDayCountsByProjectId: ReadonlyMap<string | null, number | null>,
   now: Date,
+  deletedAgentIds: string[] = [],
 ): Suggestion[] {
   const today = toDateString(now);
   return openTasks
-    .filter(task => task.assigneeAgentId === null)
+    .filter(task => task.assigneeAgentId === null || deletedAgentIds.includes(task.assigneeAgentId))
     .filter(
       task =>
         task.repeatRule === null ||

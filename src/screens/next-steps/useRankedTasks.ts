@@ -10,6 +10,9 @@ export function useRankedTasks(): Suggestion[] {
   const now = useNow();
   const openTasks = useSelector(selectOpenTasks);
   const projects = useSelector(selectWritableProjects);
+  const deletedAgentIds = useSelector(state =>
+    [...state.records.agent.values()].filter(agent => agent.deletedAt).map(agent => agent.id),
+  );
   const stalledDayCounts = useSelector(state =>
     projects.map(({ id }) => selectProjectProgress(state, id, now).stalledDayCount),
   );
@@ -22,6 +25,6 @@ export function useRankedTasks(): Suggestion[] {
     const editableTasks = openTasks.filter(
       task => task.projectId === null || writableProjectIds.has(task.projectId),
     );
-    return rankTasks(editableTasks, stalledDayCountsById, now);
-  }, [openTasks, projects, stalledDayCounts, now]);
+    return rankTasks(editableTasks, stalledDayCountsById, now, deletedAgentIds);
+  }, [openTasks, projects, stalledDayCounts, now, deletedAgentIds]);
 }
