@@ -45,7 +45,7 @@ test('Search in a base', async ({ device, createAccount, t, translateText, saveS
   await device.pressButton(
     translateText(['Venues and catering', 'Площадки и кейтеринг', 'Locales y catering']),
   );
-  await device.pressButton(t('knowledge.searchBase'));
+  await device.pressButton(t('search.baseField'));
   await saveScreenshot('search-base-start');
 
   await device.getField(t('search.baseField')).fill(query);

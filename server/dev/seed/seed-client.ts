@@ -14,7 +14,7 @@ export const COLLABORATOR_EMAIL = 'studio@daykeel.test';
 /** The same text in English, Russian and Spanish. */
 export type SeedText = [en: string, ru: string, es: string];
 
-export interface SeedTarget {
+interface SeedTarget {
   app: INestApplicationContext;
   url: string;
 }

@@ -37,7 +37,9 @@ async function loadPicker(url) {
   }
   getPicker().ariaBusy = 'false';
   notice.textContent = html === null ? notice.dataset.offline : '';
-  const picker = getPicker(new DOMParser().parseFromString(html ?? '', 'text/html'));
+  // The head's style has another nonce, so parsing it would violate this page's policy.
+  const body = html?.slice(html.indexOf('<body')) ?? '';
+  const picker = getPicker(new DOMParser().parseFromString(body, 'text/html'));
   if (picker) {
     replacePicker(picker);
     history.replaceState(null, '', url);
