@@ -1,22 +1,12 @@
-import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/common';
-import type { Request } from 'express';
-import { type RateLimit, RateLimiter } from '../common/rate-limiter.js';
-
-const REQUESTS_PER_IP_ADDRESS: RateLimit = {
-  name: 'Sign-in request per IP address',
-  maxHitCount: 60,
-  windowSec: 60,
-};
+import { Injectable } from '@nestjs/common';
+import { IpRateLimitGuard } from '../common/ip-rate-limit.guard.js';
+import type { RateLimit } from '../common/rate-limiter.js';
 
 @Injectable()
-export class SignInRateLimitGuard implements CanActivate {
-  constructor(private readonly rateLimiter: RateLimiter) {}
-
-  async canActivate(context: ExecutionContext): Promise<boolean> {
-    await this.rateLimiter.consumeHit(
-      REQUESTS_PER_IP_ADDRESS,
-      context.switchToHttp().getRequest<Request>().ip ?? '',
-    );
-    return true;
-  }
+export class SignInRateLimitGuard extends IpRateLimitGuard {
+  protected readonly limit: RateLimit = {
+    name: 'Sign-in request per IP address',
+    maxHitCount: 60,
+    windowSec: 60,
+  };
 }

@@ -120,6 +120,16 @@ export class BookingsRepository {
     );
   }
 
+  clearEvents(
+    transaction: Transaction,
+    eventIds: string[],
+  ): Promise<Pick<Booking, 'id' | 'ownerId'>[]> {
+    return transaction.query(
+      'UPDATE bookings SET event_id = NULL WHERE event_id = ANY($1) RETURNING id, owner_id AS "ownerId"',
+      [eventIds],
+    );
+  }
+
   purgeEndedWithoutLink(transaction: Transaction, scope: PurgeScope): Promise<PurgedRecord[]> {
     return transaction.query(
       `DELETE FROM bookings WHERE link_id IS NULL AND end_at < now() AND ($1::uuid IS NULL OR owner_id = $1)

@@ -8,7 +8,7 @@ import { buildPage, type Page, type PageQuery } from '../common/pagination.js';
 import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
 import { resolveEventTime } from '../events/event-times.js';
-import { EventSavedEvent } from '../events/events.events.js';
+import { EventSavedEvent, EventsPurgingEvent } from '../events/events.events.js';
 import { EventsService } from '../events/events.service.js';
 import { buildDeleteWrite } from '../records/record-write.js';
 import { BookingNotifier } from './booking-notifier.js';
@@ -92,6 +92,16 @@ export class BookingsService {
     if (start !== booking.start || end !== booking.end || cancelledAt !== booking.cancelledAt) {
       await this.saveBooking(transaction, { ...booking, start, end, cancelledAt });
       await this.notifier.notifyGuest(transaction, booking, EVENT_CHANGE_DEBOUNCE_SEC);
+    }
+  }
+
+  @OnDomainEvent(EventsPurgingEvent)
+  async detachPurgedEvents(
+    transaction: Transaction,
+    { eventIds }: EventsPurgingEvent,
+  ): Promise<void> {
+    for (const { id, ownerId } of await this.repository.clearEvents(transaction, eventIds)) {
+      transaction.recordChange('booking', id, [ownerId]);
     }
   }
 

@@ -1,4 +1,4 @@
-import { Body, Controller, Get, Param, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Param, Post, Query, UseGuards } from '@nestjs/common';
 import { ApiCreatedResponse, ApiOkResponse } from '@nestjs/swagger';
 import { Public } from '../common/request.decorators.js';
 import { AvailabilityService } from './availability.service.js';
@@ -14,6 +14,7 @@ import {
   type SlotQuery,
   slotQuerySchema,
 } from './bookings.dto.js';
+import { GuestRateLimitGuard } from './guest-rate-limit.guard.js';
 import { CurrentGuest, type Guest } from './guest.decorator.js';
 
 @Public()
@@ -25,6 +26,7 @@ export class GuestApiController {
   ) {}
 
   @Get('slots')
+  @UseGuards(GuestRateLimitGuard)
   @ApiOkResponse({ standardSchema: slotListSchema })
   listSlots(
     @Param('slug', { schema: pathSecretSchema }) slug: string,

@@ -11,3 +11,8 @@ export class EventSavedEvent {
     readonly origin: EventOrigin,
   ) {}
 }
+
+/** Published before the events' rows are deleted, so that handlers can detach their records. */
+export class EventsPurgingEvent {
+  constructor(readonly eventIds: string[]) {}
+}

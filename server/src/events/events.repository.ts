@@ -129,13 +129,17 @@ export class EventsRepository {
   }
 
   /** An owner's purge skips a deletion that Google has not received, or the next pull would undo it. */
-  purgeDeleted(transaction: Transaction, scope: PurgeScope): Promise<PurgedRecord[]> {
+  lockDeleted(transaction: Transaction, scope: PurgeScope): Promise<PurgedRecord[]> {
     return transaction.query(
-      `DELETE FROM events WHERE ${IS_IN_PURGE_SCOPE} AND id NOT IN (
+      `SELECT id, owner_id AS "ownerId" FROM events WHERE ${IS_IN_PURGE_SCOPE} AND id NOT IN (
          SELECT event_id FROM google_event_links JOIN google_connections USING (user_id, subject)
          WHERE user_id = $2 AND jsonb_typeof(remote_fields) = 'object')
-       RETURNING id, owner_id AS "ownerId"`,
+       FOR UPDATE`,
       [scope.deletedBefore, scope.ownerId],
     );
+  }
+
+  async purgeByIds(transaction: Transaction, ids: string[]): Promise<void> {
+    await transaction.query('DELETE FROM events WHERE id = ANY($1)', [ids]);
   }
 }

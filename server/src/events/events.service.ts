@@ -25,7 +25,7 @@ import {
   validateTimes,
 } from './event-times.js';
 import type { Event, EventFields, EventQuery, ImportedEventFields } from './events.dto.js';
-import { type EventOrigin, EventSavedEvent } from './events.events.js';
+import { type EventOrigin, EventSavedEvent, EventsPurgingEvent } from './events.events.js';
 import { EventsRepository } from './events.repository.js';
 
 /** The fields that a connected calendar holds. The others stay editable on a read-only event. */
@@ -99,7 +99,10 @@ export class EventsService {
 
   @OnDomainEvent(PurgeRequestedEvent)
   async purgeEvents(transaction: Transaction, { scope }: PurgeRequestedEvent): Promise<void> {
-    const events = await this.repository.purgeDeleted(transaction, scope);
+    const events = await this.repository.lockDeleted(transaction, scope);
+    const eventIds = events.map(event => event.id);
+    await this.domainEvents.publishEvent(transaction, new EventsPurgingEvent(eventIds));
+    await this.repository.purgeByIds(transaction, eventIds);
     await recordPurge(transaction, 'event', events);
   }
 

@@ -149,6 +149,18 @@ it('sends no mail when the event is renamed', async () => {
   expect(await listSubjects(guestEmail)).toEqual([CONFIRMED]);
 });
 
+it('syncs the cleared eventId when the event is purged', async () => {
+  await deleteEvent();
+  const { cursor } = await owner.pullChanges();
+
+  await owner.http.delete('/account/deleted-records');
+
+  const { changes } = await owner.pullChanges({ since: cursor });
+  expect(changes.find(change => change.entityId === booking.id)).toMatchObject({
+    record: { eventId: null },
+  });
+});
+
 describe('a booking that has ended', () => {
   beforeEach(async () => {
     await owner.updateRecord('/events', event.id, {

@@ -1,24 +1,35 @@
-import { Controller, Get, HttpStatus, Param, Post, Res, UseFilters } from '@nestjs/common';
+import {
+  Controller,
+  Get,
+  HttpStatus,
+  Param,
+  Post,
+  Res,
+  UseFilters,
+  UseGuards,
+} from '@nestjs/common';
 import { ApiExcludeController } from '@nestjs/swagger';
 import type { Response } from 'express';
 import { Public } from '../../common/request.decorators.js';
 import { pathSecretSchema } from '../bookings.dto.js';
+import { GuestRateLimitGuard } from '../guest-rate-limit.guard.js';
 import { CurrentGuest, type Guest } from '../guest.decorator.js';
 import { ICS_CONTENT_TYPE, ICS_FILE_NAME } from '../mail/build-ics-file.js';
 import { BookingPageService } from './booking-page.service.js';
-import { NotFoundPageFilter } from './not-found-page.filter.js';
+import { ErrorPageFilter } from './error-page.filter.js';
 import { sendPage } from './send-page.js';
 
 const TokenParam = (): ParameterDecorator => Param('token', { schema: pathSecretSchema });
 
 @Public()
 @ApiExcludeController()
-@UseFilters(NotFoundPageFilter)
+@UseFilters(ErrorPageFilter)
 @Controller('booking/manage/:token')
 export class BookingPageController {
   constructor(private readonly service: BookingPageService) {}
 
   @Get()
+  @UseGuards(GuestRateLimitGuard)
   async getBookingPage(
     @TokenParam() guestToken: string,
     @CurrentGuest() guest: Guest,
@@ -28,6 +39,7 @@ export class BookingPageController {
   }
 
   @Get('ics')
+  @UseGuards(GuestRateLimitGuard)
   async getIcsFile(@TokenParam() guestToken: string, @Res() response: Response): Promise<void> {
     const content = await this.service.getIcsFile(guestToken);
     response.attachment(ICS_FILE_NAME).type(ICS_CONTENT_TYPE).send(content);

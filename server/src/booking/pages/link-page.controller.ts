@@ -8,12 +8,15 @@ import {
   Query,
   Res,
   UseFilters,
+  UseGuards,
 } from '@nestjs/common';
 import { ApiExcludeEndpoint, ApiOkResponse } from '@nestjs/swagger';
 import type { Response } from 'express';
 import { Public } from '../../common/request.decorators.js';
 import { pathSecretSchema } from '../bookings.dto.js';
+import { GuestRateLimitGuard } from '../guest-rate-limit.guard.js';
 import { CurrentGuest, type Guest } from '../guest.decorator.js';
+import { ErrorPageFilter } from './error-page.filter.js';
 import {
   type BookingForm,
   bookingFormSchema,
@@ -21,16 +24,16 @@ import {
   linkPageQuerySchema,
 } from './link-page.dto.js';
 import { LinkPageService } from './link-page.service.js';
-import { NotFoundPageFilter } from './not-found-page.filter.js';
 import { getUrlPath, sendPage } from './send-page.js';
 
 @Public()
-@UseFilters(NotFoundPageFilter)
+@UseFilters(ErrorPageFilter)
 @Controller('booking/:slug')
 export class LinkPageController {
   constructor(private readonly service: LinkPageService) {}
 
   @Get()
+  @UseGuards(GuestRateLimitGuard)
   @ApiOkResponse({ description: 'The guest page', content: { 'text/html': {} } })
   async getLinkPage(
     @Param('slug', { schema: pathSecretSchema }) slug: string,

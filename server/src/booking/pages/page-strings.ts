@@ -38,6 +38,7 @@ const en = {
       title: 'This link doesn’t work',
       message: 'Check the address, or ask the person who sent it for a new one.',
     },
+    rateLimited: { title: 'Too many requests', message: 'Wait a minute and reload this page.' },
     confirmed: { title: 'You’re booked', message: 'A confirmation is on its way to your inbox.' },
     cancelled: { title: 'Booking cancelled', message: 'This meeting won’t take place.' },
     ended: { title: 'This meeting has ended', message: 'There’s nothing more to do here.' },
@@ -93,6 +94,7 @@ export const PAGE_STRINGS: Record<Locale, typeof en> = {
         title: 'Ссылка не работает',
         message: 'Проверьте адрес или попросите у отправителя новую ссылку.',
       },
+      rateLimited: { title: 'Слишком много запросов', message: 'Обновите страницу через минуту.' },
       confirmed: { title: 'Вы записаны', message: 'Подтверждение придёт вам на почту.' },
       cancelled: { title: 'Запись отменена', message: 'Эта встреча не состоится.' },
       ended: { title: 'Встреча уже прошла', message: 'Больше ничего делать не нужно.' },
@@ -147,6 +149,10 @@ export const PAGE_STRINGS: Record<Locale, typeof en> = {
       notFound: {
         title: 'Este enlace no funciona',
         message: 'Revisa la dirección o pide uno nuevo a quien te lo envió.',
+      },
+      rateLimited: {
+        title: 'Demasiadas solicitudes',
+        message: 'Espera un minuto y vuelve a cargar la página.',
       },
       confirmed: { title: 'Reserva confirmada', message: 'Recibirás la confirmación por correo.' },
       cancelled: { title: 'Reserva cancelada', message: 'Esta reunión ya no tendrá lugar.' },

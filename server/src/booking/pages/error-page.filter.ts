@@ -3,15 +3,21 @@ import { ApiError } from '../../common/api-error.js';
 import { ProblemFilter } from '../../common/problem.filter.js';
 import { sendPage } from './send-page.js';
 
-/** Renders `not_found` as a page, for routes that a guest opens in a browser. */
+const PAGE_STATE_BY_CODE: Partial<Record<ApiError['code'], string>> = {
+  not_found: 'notFound',
+  rate_limited: 'rateLimited',
+};
+
+/** Renders the errors of PAGE_STATE_BY_CODE as pages, for routes that a guest opens in a browser. */
 @Catch(ApiError)
-export class NotFoundPageFilter extends ProblemFilter {
+export class ErrorPageFilter extends ProblemFilter {
   override catch(error: ApiError, host: ArgumentsHost): void {
-    if (error.code === 'not_found') {
+    const state = PAGE_STATE_BY_CODE[error.code];
+    if (state) {
       sendPage(host.switchToHttp().getResponse(), {
         template: 'message',
         status: error.status,
-        data: { state: 'notFound' },
+        data: { state },
       });
     } else {
       super.catch(error, host);
