@@ -7,12 +7,18 @@ import { listenOnLoopback } from './loopback.js';
 export class FakeSmtpServer {
   readonly messages: Email[] = [];
   isRefusing = false;
+  /** The greeting is held back until the returned promise resolves. */
+  beforeGreeting?: () => unknown;
   onMessage?: (message: Email) => void;
 
   private readonly smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onConnect: async (_session, callback) => {
+      await this.beforeGreeting?.();
+      callback();
+    },
     onMailFrom: (_address, _session, callback) =>
       callback(this.isRefusing ? new Error('Mail is refused') : null),
     onData: async (stream, _session, callback) => {

@@ -23,6 +23,8 @@ const WORKSPACE_DOMAIN = 'daykeel.test';
 export class FakeGoogleServer {
   /** Makes the OAuth endpoints answer 503. */
   isOAuthUnavailable = false;
+  /** An OAuth request is held back until the returned promise resolves. */
+  beforeOAuthHandling?: () => unknown;
 
   private readonly accountsByEmail = new Map<string, FakeGoogleAccount>();
   private readonly findAccount: FindAccount = predicate =>
@@ -77,9 +79,10 @@ export class FakeGoogleServer {
   private createApp(): Express {
     const app = express();
     app.use('/calendar/v3/calendars/primary/events', createCalendarRouter(this.findAccount));
-    app.use(express.urlencoded(), (_request, response, next) =>
-      this.isOAuthUnavailable ? response.sendStatus(503) : next(),
-    );
+    app.use(express.urlencoded(), async (_request, response, next) => {
+      await this.beforeOAuthHandling?.();
+      return this.isOAuthUnavailable ? response.sendStatus(503) : next();
+    });
     app.get('/oauth2/v3/certs', async (_request, response) => {
       const { publicKey } = await this.getKeyPair();
       response.json({ keys: [{ ...(await exportJWK(publicKey)), ...KEY_HEADER, use: 'sig' }] });

@@ -68,7 +68,7 @@ export class AiGateway {
   async generatePrepaidResult<Input extends object, Result>(
     request: AiRequest<Input, Result>,
   ): Promise<Result> {
-    const signal = AbortSignal.any([request.signal, AbortSignal.timeout(AI_REQUEST_TIMEOUT_MS)]);
+    const signal = addRequestTimeout(request.signal);
     let correction = '';
     for (let attempt = 1; attempt <= MAX_ATTEMPTS; attempt++) {
       const prompt = await this.buildConsentedPrompt(request);
@@ -109,6 +109,14 @@ export class AiGateway {
     }
   }
 
+  /** For audio that is not stored, so that no job can resume it. It times out and is refunded like an AI request. */
+  transcribeClip(request: Omit<TranscriptionRequest, 'idempotencyKey'>): Promise<Transcript> {
+    const signal = addRequestTimeout(request.signal);
+    return this.chargesService.runWithPendingKey(request.userId, key =>
+      this.transcribeAudio({ ...request, ...key, signal }),
+    );
+  }
+
   private async chargeAndTranscribe(request: TranscriptionRequest): Promise<Transcript> {
     const { userId, files, language, signal } = request;
     const durationsSec = await Promise.all(files.map(readDurationSec));
@@ -135,4 +143,8 @@ export class AiGateway {
     );
     return buildPrompt({ ...request, optionalContext }, user, this.config.AI_CONTEXT_TOKENS);
   }
+}
+
+function addRequestTimeout(signal: AbortSignal): AbortSignal {
+  return AbortSignal.any([signal, AbortSignal.timeout(AI_REQUEST_TIMEOUT_MS)]);
 }

@@ -49,9 +49,8 @@ export class SmartCaptureService {
     { file, language }: DictationRequest,
     signal: AbortSignal,
   ): Promise<Dictation> {
-    const { segments } = await this.aiGateway.transcribeAudio({
+    const { segments } = await this.aiGateway.transcribeClip({
       userId,
-      idempotencyKey: `dictation:${randomUUID()}`,
       files: [file],
       language,
       signal,

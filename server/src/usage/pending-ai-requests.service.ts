@@ -6,7 +6,7 @@ import { PendingAiRequestsRepository } from './pending-ai-requests.repository.js
 import { UsageService } from './usage.service.js';
 
 /** A request that is pending for longer belongs to a process that has died. */
-const MAX_PENDING_SEC = AI_REQUEST_TIMEOUT_MS / 1000 + 60;
+export const MAX_PENDING_SEC = AI_REQUEST_TIMEOUT_MS / 1000 + 60;
 
 @Injectable()
 export class PendingAiRequestsService {

@@ -9,6 +9,9 @@ export interface ChargeKey {
   idempotencyKey: string;
 }
 
+/** Marks the charge of a running request that no job would resume. A partial index has the same prefix. */
+export const PENDING_KEY_PREFIX = 'pending:';
+
 @Injectable()
 export class TranscriptionChargesRepository {
   async lockByKey(transaction: Transaction, key: ChargeKey): Promise<UsageAmount | undefined> {
@@ -20,6 +23,14 @@ export class TranscriptionChargesRepository {
     );
   }
 
+  findPendingOlderThan(database: Queryable, ageSec: number): Promise<ChargeKey[]> {
+    return database.query(
+      `SELECT user_id AS "userId", idempotency_key AS "idempotencyKey" FROM transcription_charges
+       WHERE idempotency_key LIKE '${PENDING_KEY_PREFIX}%' AND created_at < now() - make_interval(secs => $1)`,
+      [ageSec],
+    );
+  }
+
   async insertCharge(transaction: Transaction, key: ChargeKey, usage: UsageAmount): Promise<void> {
     await transaction.query(
       'INSERT INTO transcription_charges (user_id, idempotency_key, period, amount) VALUES ($1, $2, $3, $4)',
@@ -27,8 +38,8 @@ export class TranscriptionChargesRepository {
     );
   }
 
-  async deleteByKey(transaction: Transaction, key: ChargeKey): Promise<void> {
-    await transaction.query(
+  async deleteByKey(database: Queryable, key: ChargeKey): Promise<void> {
+    await database.query(
       'DELETE FROM transcription_charges WHERE user_id = $1 AND idempotency_key = $2',
       [key.userId, key.idempotencyKey],
     );

@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { subDays } from 'date-fns/subDays';
 import { Database } from '../database/database.js';
 import { OnSchedule } from '../jobs/job.js';
+import { MAX_PENDING_SEC } from './pending-ai-requests.service.js';
 import {
   type ChargeKey,
+  PENDING_KEY_PREFIX,
   TranscriptionChargesRepository,
 } from './transcription-charges.repository.js';
 import { UsageService } from './usage.service.js';
@@ -40,6 +43,25 @@ export class TranscriptionChargesService {
         await this.repository.insertCharge(transaction, key, charge);
       }
     });
+  }
+
+  /** Gives `work` a key whose charge is refunded if the process dies before `work` resolves. */
+  async runWithPendingKey<Result>(
+    userId: string,
+    work: (key: ChargeKey) => Promise<Result>,
+  ): Promise<Result> {
+    const key = { userId, idempotencyKey: PENDING_KEY_PREFIX + randomUUID() };
+    const result = await work(key);
+    // The minutes stay in usage_counters, and without the row nothing can refund them.
+    await this.repository.deleteByKey(this.database, key);
+    return result;
+  }
+
+  @OnSchedule('refund_abandoned_transcriptions', '* * * * *')
+  async refundAbandonedCharges(): Promise<void> {
+    for (const key of await this.repository.findPendingOlderThan(this.database, MAX_PENDING_SEC)) {
+      await this.setCharge(key, 0);
+    }
   }
 
   @OnSchedule('purge_transcription_charges', '50 3 * * *')

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { buildWav } from '../../dev/sample-files/build-wav.js';
 import {
   acquireLock,
   PENDING_PROMISE,
@@ -14,6 +15,8 @@ const { startApi } = useServerProcesses(server);
 
 const buildTaskCreate = title => buildMutation('task', randomUUID(), { title });
 const getUsedRequestCount = async user => (await user.http.get('/account/usage')).body.aiRequests;
+const getUsedMinuteCount = async user =>
+  (await user.http.get('/account/usage')).body.transcriptionMinutes;
 
 async function listSyncedTitles(user, query) {
   const { changes } = await user.pullChanges(query);
@@ -40,7 +43,7 @@ describe('an API process that is killed', () => {
   let push, aiUser;
   beforeAll(async () => {
     const api = await startApi();
-    aiUser = await server.createUser({ aiConsentCategories: ['tasks'] });
+    aiUser = await server.createUser({ aiConsentCategories: ['tasks', 'audio'] });
     const requestPlan = () =>
       api.createClient(aiUser).http.post('/ai/project-plan').send({ goal: 'Run a workshop' });
     await requestPlan().expect(200);
@@ -48,8 +51,18 @@ describe('an API process that is killed', () => {
     const interruptedRequest = requestPlan().catch(error => error);
     await waitUntil(() => server.fakes.ai.chatRequests.length === 2);
 
+    const sendDictation = () =>
+      api
+        .createClient(aiUser)
+        .http.post('/ai/transcription')
+        .attach('file', buildWav(3), 'audio.wav');
+    await sendDictation().expect(200);
+    server.fakes.ai.scriptedTranscriptionReplies.push({ waitUntil: PENDING_PROMISE });
+    const interruptedDictation = sendDictation().catch(error => error);
+    await waitUntil(() => server.fakes.ai.transcriptionRequests.length === 2);
+
     push = await interruptPush(api, () => api.kill());
-    await interruptedRequest;
+    await Promise.all([interruptedRequest, interruptedDictation]);
   });
 
   it('keeps the acknowledged push and no part of the interrupted one', async () => {
@@ -78,6 +91,24 @@ describe('an API process that is killed', () => {
     await server.runScheduledJob('refund_abandoned_ai_requests');
 
     expect(await getUsedRequestCount(aiUser)).toBe(1);
+  });
+
+  it('keeps a dictation charged for as long as it could be running', async () => {
+    await server.database.query('UPDATE transcription_charges SET created_at = now()');
+
+    await server.runScheduledJob('refund_abandoned_transcriptions');
+
+    expect(await getUsedMinuteCount(aiUser)).toBe(2);
+  });
+
+  it('refunds only the interrupted dictation after three minutes', async () => {
+    await server.database.query(
+      `UPDATE transcription_charges SET created_at = now() - interval '3 minutes'`,
+    );
+
+    await server.runScheduledJob('refund_abandoned_transcriptions');
+
+    expect(await getUsedMinuteCount(aiUser)).toBe(1);
   });
 });
 

@@ -5,6 +5,7 @@ import { ExtractionPool } from '../../src/indexing/extraction-pool.js';
 import {
   buildBlankPdf,
   buildDocx,
+  buildPaddedDocx,
   buildPptx,
   buildTextImage,
   buildXlsx,
@@ -121,6 +122,7 @@ describe('files without searchable content', () => {
       async () => (await buildTextImage('Text')).subarray(0, 200),
     ],
     ['2001-pages.pdf', 'failed', 'too_large', () => buildBlankPdf(2001)],
+    ['over-500-mb-unpacked.docx', 'failed', 'too_large', () => buildPaddedDocx(500)],
     ['long.txt', 'failed', 'too_large', () => 'a'.repeat(10_000_001)],
     ['nested.html', 'failed', 'too_large', () => '<div>'.repeat(20_000)],
     ['blank.pdf', 'ready', 'no_text', () => buildBlankPdf(1)],

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import archiver from 'archiver';
 import { PDFDocument, PDFHexString } from 'pdf-lib';
@@ -42,10 +43,17 @@ function buildZip(contentByName) {
 }
 
 /** `bodyXml` is WordprocessingML. */
-export function buildDocx(bodyXml) {
+export function buildDocx(bodyXml, extraContentByName = {}) {
   return buildZip({
     'word/document.xml': `<w:document xmlns:w="${SCHEMAS}/wordprocessingml/2006/main"><w:body>${bodyXml}</w:body></w:document>`,
+    ...extraContentByName,
   });
+}
+
+/** An empty document with an additional entry that inflates to `paddingMb` of zeros. */
+export function buildPaddedDocx(paddingMb) {
+  const chunks = Array(paddingMb).fill(Buffer.alloc(1024 * 1024));
+  return buildDocx('', { 'word/media/padding.bin': Readable.from(chunks) });
 }
 
 export function buildPptx(slideTexts) {
