@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildProject } from '../../test-support/factories';
+import { buildShare } from '../../test-support/buildShare';
+import { buildProject, OTHER_USER_ID } from '../../test-support/factories';
 import {
   advanceTime,
   enterText,
@@ -156,4 +157,37 @@ it('does not apply the picked values of a saved draft to the next one', async ()
   await submitText(INPUT_LABEL, 'Call the bank');
 
   expect(api.listRecords('task')).toMatchObject([{ title: 'Call the bank' }]);
+});
+
+describe('a shared project', () => {
+  const project = buildProject({ ownerId: OTHER_USER_ID });
+  const share = buildShare({
+    itemId: project.id,
+    ownerId: OTHER_USER_ID,
+    email: 'ada@example.test',
+  });
+  const records = { project: [project], share: [share] };
+
+  it.each([
+    ['Note', 1],
+    ['Event', 0],
+  ])('in the picker of the type %s has a row count of %i', async (typeLabel, expectedCount) => {
+    await typeInCapture('Review', { records });
+    await pressControl('radio', typeLabel);
+
+    await pressButton('Project: No project');
+
+    expect(screen.queryAllByRole('radio', { name: 'Website' })).toHaveLength(expectedCount);
+  });
+
+  it('is dropped when the task becomes an event', async () => {
+    const { api } = await typeInCapture('Review', { records });
+    await pressButton('Project: Inbox');
+    await pressControl('radio', 'Website');
+
+    await pressControl('radio', 'Event');
+    await pressButton('Save');
+
+    expect(api.listRecords('event')).toMatchObject([{ projectId: null }]);
+  });
 });

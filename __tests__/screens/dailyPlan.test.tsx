@@ -113,6 +113,14 @@ describe('by hand', () => {
     ]);
   });
 
+  it('says when the task picker omits tasks', async () => {
+    await renderToday({ task: Array.from({ length: 31 }, () => buildTask()) });
+
+    await pressButton('Add a time block');
+
+    expect(screen.getByText(/^Showing 30 of 31/)).toBeOnTheScreen();
+  });
+
   it('moves a block and records its time as a constraint', async () => {
     const { api } = await renderToday({ dailyPlan: [PLAN] });
     await pressButton(BLOCK_NAME);

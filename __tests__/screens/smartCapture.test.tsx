@@ -108,6 +108,16 @@ it('creates each record once when a capture is saved twice', async () => {
   expect([api.listRecords('task').length, api.listRecords('note').length]).toEqual([1, 1]);
 });
 
+it.each(['task', 'event', 'note'])('stamps a saved %s with the time of its capture', async type => {
+  const { api } = await requestDrafts([{ ...TASK_DRAFT, type }]);
+
+  await pressButton('Save all');
+
+  const mutations = api.listRequests('POST /sync').flatMap(({ body }) => body.mutations);
+  const findCreate = entityType => mutations.find(mutation => mutation.entityType === entityType);
+  expect(findCreate(type).updatedAt).toBe(findCreate('capture').updatedAt);
+});
+
 it('says so when another device has saved the drafts', async () => {
   const { api } = await requestDrafts([TASK_DRAFT]);
 

@@ -134,3 +134,45 @@ it('names the limit instead of transcribing when no minutes are left', async () 
 
   expect(await screen.findByRole('heading', { name: /30 .*minutes/ })).toBeOnTheScreen();
 });
+
+describe('after the app is killed', () => {
+  /** Drops the writes that unmounting makes, since a killed process runs no cleanup. */
+  async function killAndRelaunch(app) {
+    await advanceTime();
+    jest.spyOn(app.services.fileStore, 'saveFile').mockReturnValue(new Promise(() => {}));
+    await screen.unmount();
+    await renderApp(app);
+    await advanceTime();
+  }
+
+  it('saves an untranscribed clip as a recording and uploads its audio', async () => {
+    const app = await openCapture({ aiEnabled: false });
+    await dictateClip(app.services);
+
+    await killAndRelaunch(app);
+
+    expect(app.api.listRecords('recording')).toMatchObject([
+      { audioSegments: [{ durationSec: 4 }] },
+    ]);
+    expect(app.services.fileTransfer.uploads).toHaveLength(1);
+  });
+
+  it('does not save a transcribed clip', async () => {
+    const app = await openCapture();
+    await dictateClip(app.services);
+
+    await killAndRelaunch(app);
+
+    expect(app.api.listRecords('recording')).toEqual([]);
+  });
+
+  it('does not save a kept clip again', async () => {
+    const app = await openCapture({ aiEnabled: false });
+    await dictateClip(app.services);
+    await pressButton('Keep as recording');
+
+    await killAndRelaunch(app);
+
+    expect(app.api.listRecords('recording')).toHaveLength(1);
+  });
+});

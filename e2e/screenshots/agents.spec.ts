@@ -1,3 +1,4 @@
+import { createShare } from '../support/createShare';
 import { test } from '../support/fixtures';
 
 const RESEARCHER = ['Researcher', 'Исследователь', 'Investigador'];
@@ -113,4 +114,30 @@ test('A first agent', async ({ device, createAccount, t, translateText, saveScre
   await openAgents(device, t, account);
   await device.getText(t('agents.aiOff')).waitFor();
   await saveScreenshot('agents-ai-off');
+});
+
+test('The agent of another member', async ({
+  device,
+  createAccount,
+  t,
+  translateText,
+  saveScreenshot,
+}) => {
+  const owner = await createAccount({ name: 'Maya Chen', aiConsentCategories: ['tasks'] });
+  const member = await createAccount();
+  const project = await owner.createRecord('/projects', {
+    title: translateText(['Offsite', 'Выезд', 'Retiro']),
+  });
+  const agent = await owner.createRecord('/agents', { name: translateText(RESEARCHER) });
+  const task = await owner.createRecord('/tasks', {
+    title: translateText(NEW_TASK),
+    projectId: project.id,
+    assigneeAgentId: agent.id,
+  });
+  await createShare(owner, 'project', project, member, 'editor');
+  await device.openApp(member);
+  await device.openTab(t('projects.title'));
+  await device.pressButton(project.title);
+  await device.pressButton(task.title);
+  await saveScreenshot('agent-other-member');
 });

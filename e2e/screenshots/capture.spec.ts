@@ -1,4 +1,4 @@
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 function holdRequest(device, path) {
   return new Promise(resolve => device.page.route(`**${path}`, resolve, { times: 1 }));
@@ -44,7 +44,8 @@ test('capture', async ({ device, createAccount, t, translateText, saveScreenshot
 });
 
 test('Smart Capture', async ({ device, createAccount, t, translateText, saveScreenshot }) => {
-  await device.openApp(await createAccount({ aiConsentCategories: [] }));
+  const account = await createAccount({ aiConsentCategories: [] });
+  await device.openApp(account);
   await device.pressButton(t('capture.title'));
   await device
     .getField(t('capture.input'))
@@ -68,6 +69,14 @@ test('Smart Capture', async ({ device, createAccount, t, translateText, saveScre
   await device.getButton(t('capture.review.saveAll')).waitFor();
   await saveScreenshot('capture-review');
 
+  await expect.poll(() => account.listRecords('/captures')).toHaveLength(1);
+  const [capture] = await account.listRecords('/captures');
+  await account.sendRequest('PATCH', `/captures/${capture.id}`, { state: 'saved' });
+  await device.getText(t('capture.review.finishedTitle')).waitFor();
+  await saveScreenshot('capture-nothing-to-review');
+
+  await account.sendRequest('PATCH', `/captures/${capture.id}`, { state: 'draft' });
+  await device.getButton(t('capture.review.saveAll')).waitFor();
   await device.pressButton(t('common.close'));
   await saveScreenshot('capture-unsaved-drafts');
 });
@@ -97,4 +106,27 @@ test('voice with AI off', async ({ device, createAccount, t, saveScreenshot }) =
   await device.pressButton(t('common.done'));
   await device.getButton(t('capture.voice.keep')).waitFor();
   await saveScreenshot('capture-ai-off');
+});
+
+test('voice without speech', async ({ device, createAccount, t, saveScreenshot }) => {
+  await device.page.route('**/ai/transcription', route => route.fulfill({ json: { text: '' } }));
+  await device.openApp(await createAccount({ aiConsentCategories: ['audio'] }));
+  await device.pressButton(t('capture.title'));
+  await startDictation(device, t);
+  await device.pressButton(t('common.done'));
+  await device.getText(t('capture.voice.noSpeech')).waitFor();
+  await saveScreenshot('capture-no-speech');
+});
+
+test('voice during a meeting', async ({ device, createAccount, t, saveScreenshot }) => {
+  await device.page.context().grantPermissions(['microphone']);
+  await device.openApp(await createAccount());
+  await device.pressButton(t('capture.title'));
+  await device.pressButton(t('capture.recordMeeting'));
+  await device.pressButton(t('recordings.record'));
+  await device.pressButton(t('recordings.minimize'));
+  await device.pressButton(t('capture.title'));
+  await device.pressButton(t('capture.voice.start'));
+  await device.getText(t('capture.voice.meetingInProgress')).waitFor();
+  await saveScreenshot('capture-meeting-in-progress');
 });

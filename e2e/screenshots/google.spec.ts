@@ -18,7 +18,14 @@ test('Google Calendar', async ({ device, createAccount, t, saveScreenshot }) => 
   await device.pressButton(t('settings.title'));
   await saveScreenshot('google-off');
 
+  const heldRoute = new Promise(resolve =>
+    device.page.route('**/google/connection', resolve, { times: 1 }),
+  );
   await toggle.click();
+  await device.getText(t('google.connecting')).waitFor();
+  await saveScreenshot('google-connecting');
+
+  await (await heldRoute).continue();
   await device.getText(google.email).waitFor();
   await expect(device.getText(t('google.firstSync'))).toBeHidden();
   await saveScreenshot('google-connected');

@@ -111,3 +111,23 @@ test('a day without room', async ({ device, createAccount, t, translateText, sav
   await device.getText(t('dailyPlan.empty.day_over.title')).waitFor();
   await saveScreenshot('daily-plan-day-over');
 });
+
+test('nothing to plan', async ({ device, createAccount, t, saveScreenshot }) => {
+  const account = await createAccount({ aiConsentCategories: ['tasks'] });
+  const task = await account.createRecord('/tasks', { title: 'Write the brief' });
+  const event = await createTodayEvent(account, 'Workshop', '08:00', '20:00');
+  await device.openApp(account);
+  await device.pressButton(t('dailyPlan.build'));
+  await device.getText(t('dailyPlan.empty.no_free_time.title')).waitFor();
+  await saveScreenshot('daily-plan-no-free-time');
+  await device.pressButton(t('common.cancel'));
+
+  // Today offers no plan without tasks, so the last task is deleted during the request.
+  const heldRoute = holdNextRequest(device, '/ai/daily-plan');
+  await device.pressButton(t('dailyPlan.build'));
+  await account.sendRequest('DELETE', `/events/${event.id}`);
+  await account.sendRequest('DELETE', `/tasks/${task.id}`);
+  await (await heldRoute).continue();
+  await device.getText(t('dailyPlan.empty.no_tasks.title')).waitFor();
+  await saveScreenshot('daily-plan-no-tasks');
+});

@@ -57,15 +57,22 @@ export function buildUpdate<Type extends WritableType>(
   return { entityType, entityId, fields, isUpdate: true, ...options };
 }
 
-/** The only way to edit records: applies `changes` as one state update and queues them for the server. */
-export function enqueueChanges(store: WorkspaceStore, changes: RecordChange[]): void {
+/**
+ * The only way to edit records: applies `changes` as one state update and queues them for the server.
+ * `updatedAt` backdates the changes, so that every edit made after it wins over them.
+ */
+export function enqueueChanges(
+  store: WorkspaceStore,
+  changes: RecordChange[],
+  updatedAt?: string,
+): void {
   const { records, pendingMutations, userId } = store.getState();
   const draft = new TablesDraft(records);
   const queue = [...pendingMutations];
   for (const change of changes) {
     const last = queue.at(-1);
     const pending: PendingMutation = {
-      mutation: buildMutation(change, draft.tables),
+      mutation: buildMutation(change, draft.tables, updatedAt),
       queueIndex: (last?.queueIndex ?? 0) + 1,
       localFields: change.localFields,
       isCollapsible: change.isAutosave ?? false,
@@ -83,6 +90,7 @@ export function enqueueChanges(store: WorkspaceStore, changes: RecordChange[]): 
 function buildMutation(
   { entityType, entityId, fields, isUpdate }: RecordChange,
   tables: Tables,
+  updatedAt?: string,
 ): Mutation {
   const record = tables[entityType].get(entityId);
   const groupedNames = Object.keys(fields).flatMap(name =>
@@ -98,7 +106,7 @@ function buildMutation(
     entityType,
     entityId,
     fields: { ...Object.fromEntries(groupedFields), ...fields },
-    updatedAt: new Date(updatedAtMs).toISOString(),
+    updatedAt: updatedAt ?? new Date(updatedAtMs).toISOString(),
     isUpdate,
   };
 }

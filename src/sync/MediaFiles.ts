@@ -39,9 +39,10 @@ export class MediaFiles {
     Promise.allSettled([this.removeUnusedFiles(), fileStore.clearCache()]);
   }
 
-  async addFile(mediaId: string, file: LocalFile): Promise<void> {
+  /** Moves `file` into the app's storage and returns its new URI. */
+  addFile(mediaId: string, file: LocalFile): Promise<string> {
     this.addedMediaIds.add(mediaId);
-    await this.fileStore.saveFile(this.getKey(mediaId), file);
+    return this.fileStore.saveFile(this.getKey(mediaId), file);
   }
 
   async findLocalUri(mediaId: string): Promise<string | null> {

@@ -4,6 +4,7 @@ import { FileClient } from '../api/FileClient';
 import type { Session } from '../api/types';
 import type { Services } from '../services/Services';
 import { applyPendingMutations } from '../store/applyMutation';
+import { recoverPendingClip } from '../store/captures/pendingClip';
 import { TablesDraft } from '../store/records';
 import { createWorkspaceStore, type WorkspaceStore } from '../store/workspaceStore';
 import { loadPersistedState } from './loadPersistedState';
@@ -52,6 +53,9 @@ export async function openWorkspace(
     confirmedRecords: draft.tables,
     records: applyPendingMutations(draft.tables, persistedState.pendingMutations, user.id),
   });
+
+  // Must precede MediaFiles, which removes the files that nothing references.
+  recoverPendingClip(store);
 
   const handleUnauthorized = (error: ApiError): void => {
     if (error.problem?.isAccountDeleted) {

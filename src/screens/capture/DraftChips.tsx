@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DEFAULT_EVENT_DURATION_MIN } from '../../../server/src/domain/event-defaults';
 import { Chip, ChipRow } from '../../components/Chip';
+import { useSelector } from '../../context/WorkspaceProvider';
 import {
   DRAFT_TYPES,
   type DraftFields,
   type DraftType,
   FIELD_NAMES_BY_TYPE,
 } from '../../domain/capture/drafts';
+import { selectDraftProjectId } from '../../store/captures/captureSelectors';
 import { useToday } from '../../utils/useNow';
 import { TaskFieldChips, type TaskFieldChipsProps } from '../tasks/pickers/TaskFieldChips';
 
@@ -46,6 +48,7 @@ export function DraftTypeChips({
 export function DraftFieldChips({ draft, ...chipProps }: DraftFieldChipsProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const projectId = useSelector(state => selectDraftProjectId(state, draft));
   const isEvent = draft.type === 'event';
   const defaultDurationMin = draft.dueTime === null ? null : DEFAULT_EVENT_DURATION_MIN;
   const fields = isEvent
@@ -58,12 +61,22 @@ export function DraftFieldChips({ draft, ...chipProps }: DraftFieldChipsProps): 
   const names = FIELD_NAMES_BY_TYPE[draft.type]
     .filter(name => name !== 'repeat' || fields.repeatRule !== null)
     .filter(name => name !== 'estimate' || fields.estimateMin !== null);
+  const labels = {
+    task: {},
+    event: {
+      due: t('capture.start'),
+      estimate: t('capture.duration'),
+      noProject: t('events.noProject'),
+    },
+    note: { noProject: t('notes.noProject') },
+  }[draft.type];
   return (
     <TaskFieldChips
       {...chipProps}
       names={names}
-      fields={fields}
-      labels={isEvent ? { due: t('capture.start'), estimate: t('capture.duration') } : undefined}
+      fields={{ ...fields, projectId }}
+      labels={labels}
+      isOwnProjectOnly={isEvent}
     />
   );
 }

@@ -43,7 +43,6 @@ export function useCaptureForm(defaults: CaptureDefaults): CaptureForm {
   const { store } = useWorkspace();
   const { locale, country } = useFormatters();
   const now = useNow();
-  const projects = useSelector(selectWritableProjects);
   const [text, setText] = useLocalValue(CAPTURE_TEXT);
   const [pickedFields, setPickedFields] = useState(() =>
     text === '' ? null : selectLocalValue(store.getState(), PICKED_FIELDS),
@@ -51,6 +50,11 @@ export function useCaptureForm(defaults: CaptureDefaults): CaptureForm {
   useEffect(() => setLocalValue(store, PICKED_FIELDS, pickedFields), [store, pickedFields]);
   const picked = { ...defaults, ...pickedFields };
   const type = picked.type ?? 'task';
+  const projects = useSelector(state =>
+    selectWritableProjects(state).filter(
+      ({ ownerId }) => type !== 'event' || ownerId === state.userId,
+    ),
+  );
   const [ignoredPhrases, setIgnoredPhrases] = useState<string[]>([]);
   const defaultDate = picked.dueDate;
   const parsed = useMemo(

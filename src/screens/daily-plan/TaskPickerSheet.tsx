@@ -75,6 +75,14 @@ export function TaskPickerSheet({
           </Touchable>
         ))}
       </RowCard>
+      {matches.length > MAX_VISIBLE_TASK_COUNT && (
+        <Text variant="subtitle" color="mutedText" align="center">
+          {t('dailyPlan.moreTasks', {
+            visibleCount: MAX_VISIBLE_TASK_COUNT,
+            totalCount: matches.length,
+          })}
+        </Text>
+      )}
     </>
   );
 }

@@ -10,10 +10,9 @@ import { toDateString } from '../../domain/dates';
 import { createEvent } from '../events/eventActions';
 import { buildCreate, buildUpdate, enqueueChanges } from '../mutations';
 import { createNoteFromText } from '../notes/noteActions';
-import { selectWritableProjectId } from '../projects/projectSelectors';
 import { createTasks, type Undo } from '../tasks/taskActions';
 import type { WorkspaceStore } from '../workspaceStore';
-import { selectCapture } from './captureSelectors';
+import { selectCapture, selectDraftProjectId } from './captureSelectors';
 
 /** Returns the new capture's id. */
 export function createCapture(
@@ -63,9 +62,11 @@ export function discardCapture(store: WorkspaceStore, captureId: string): Undo {
 /** Creates a record from each draft that has text, and returns their count. */
 export function saveCapture(store: WorkspaceStore, captureId: string): number {
   const drafts = getDrafts(store, captureId).filter(draft => !isDraftBlank(draft));
+  // With the capture's timestamp, a late save from another device loses to edits of the records.
+  const createdAt = selectCapture(store.getState(), captureId)?.createdAt;
   for (const { id, ...fields } of drafts) {
     // A derived id makes two devices that save the same draft write one record.
-    createRecordFromDraft(store, fields, createNameUuid(fields.type, id));
+    createRecordFromDraft(store, fields, createNameUuid(fields.type, id), createdAt);
   }
   setCaptureState(store, captureId, 'saved');
   return drafts.length;
@@ -76,20 +77,35 @@ export function createRecordFromDraft(
   store: WorkspaceStore,
   draft: DraftFields,
   recordId = createUuid(),
+  createdAt?: string,
 ): string {
   const { type, notes, ...taskFields } = draft;
   const title = draft.title.trim();
-  const projectId = selectWritableProjectId(store.getState(), draft.projectId);
+  const projectId = selectDraftProjectId(store.getState(), draft);
   switch (type) {
     case 'task':
-      createTasks(store, [{ ...taskFields, id: recordId, title, notes: notes || null, projectId }]);
+      createTasks(
+        store,
+        [{ ...taskFields, id: recordId, title, notes: notes || null, projectId }],
+        createdAt,
+      );
       return recordId;
     case 'event': {
       const times = getDraftEventTimes(draft, toDateString(new Date()));
-      return createEvent(store, { ...times, title, notes: notes || null, projectId }, recordId);
+      return createEvent(
+        store,
+        { ...times, title, notes: notes || null, projectId },
+        recordId,
+        createdAt,
+      );
     }
     case 'note':
-      return createNoteFromText(store, { title, text: notes ?? '', projectId }, recordId);
+      return createNoteFromText(
+        store,
+        { title, text: notes ?? '', projectId },
+        recordId,
+        createdAt,
+      );
   }
 }
 

@@ -1,6 +1,7 @@
-import type { Capture } from '../../domain/capture/drafts';
+import type { Capture, DraftFields } from '../../domain/capture/drafts';
 import { compareStrings } from '../../domain/collections';
 import { memoizeLatest } from '../memoizeLatest';
+import { selectOwnProjectId, selectWritableProjectId } from '../projects/projectSelectors';
 import type { Tables } from '../records';
 import type { WorkspaceState } from '../workspaceStore';
 
@@ -20,4 +21,14 @@ export function selectUnsavedCaptures(state: WorkspaceState): Capture[] {
 
 export function selectCapture(state: WorkspaceState, captureId: string): Capture | undefined {
   return state.records.capture.get(captureId);
+}
+
+/** Null if the draft's project cannot contain a new record of its type. */
+export function selectDraftProjectId(
+  state: WorkspaceState,
+  { type, projectId }: DraftFields,
+): string | null {
+  return type === 'event'
+    ? selectOwnProjectId(state, projectId)
+    : selectWritableProjectId(state, projectId);
 }

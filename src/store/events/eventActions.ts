@@ -15,11 +15,14 @@ export function createEvent(
   store: WorkspaceStore,
   fields: EventTimes & Omit<Fields<'event'>, 'deletedAt'>,
   eventId = createUuid(),
+  createdAt?: string,
 ): string {
   const { source, externalId, isReadOnly, ...defaults } = EVENT_DEFAULTS;
-  enqueueChanges(store, [
-    buildCreate('event', eventId, { ...defaults, ...fields }, { source, externalId, isReadOnly }),
-  ]);
+  enqueueChanges(
+    store,
+    [buildCreate('event', eventId, { ...defaults, ...fields }, { source, externalId, isReadOnly })],
+    createdAt,
+  );
   return eventId;
 }
 

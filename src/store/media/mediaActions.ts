@@ -21,7 +21,7 @@ function updateUploads(
 export function reserveMedia(
   store: WorkspaceStore,
   mediaId: string,
-  { name, mime, bytes }: PickedFile,
+  { name, mime, bytes }: Omit<PickedFile, 'uri'>,
 ): ReservedMedia {
   const fields = { fileName: name.slice(-MAX_TITLE_LENGTH), kind: getMediaKind(mime), bytes };
   enqueueChanges(store, [buildCreate('media', mediaId, fields, { mime: null, uploadedAt: null })]);

@@ -13,15 +13,20 @@ export function createNote(
   store: WorkspaceStore,
   noteId: string,
   fields: Pick<Note, 'title' | 'blocks' | 'projectId'>,
+  createdAt?: string,
 ): void {
-  enqueueChanges(store, [
-    buildCreate(
-      'note',
-      noteId,
-      { ...fields, ...buildBlockFields(fields.blocks, null) },
-      { ownerId: getOwnerId(store, fields.projectId) },
-    ),
-  ]);
+  enqueueChanges(
+    store,
+    [
+      buildCreate(
+        'note',
+        noteId,
+        { ...fields, ...buildBlockFields(fields.blocks, null) },
+        { ownerId: getOwnerId(store, fields.projectId) },
+      ),
+    ],
+    createdAt,
+  );
 }
 
 /** Each line of `text` becomes a block; `# ` and `[] ` prefixes are read. Returns the note's id. */
@@ -29,11 +34,12 @@ export function createNoteFromText(
   store: WorkspaceStore,
   { title, text, projectId = null }: { title: string; text: string; projectId?: string | null },
   noteId = createUuid(),
+  createdAt?: string,
 ): string {
   const lineBlocks = parseNoteText(text).map(buildBlock);
   const blocks =
     lineBlocks.length > MAX_NOTE_BLOCK_COUNT ? [buildTextBlock('paragraph', text)] : lineBlocks;
-  createNote(store, noteId, { title, blocks, projectId });
+  createNote(store, noteId, { title, blocks, projectId }, createdAt);
   return noteId;
 }
 

@@ -40,6 +40,12 @@ export function selectWritableProjectId(
   return selectWritableProjects(state).some(({ id }) => id === projectId) ? projectId : null;
 }
 
+/** Also null for another user's project, because a share never covers events or recordings. */
+export function selectOwnProjectId(state: WorkspaceState, projectId: string | null): string | null {
+  const isOwner = selectProject(state, projectId)?.ownerId === state.userId;
+  return isOwner ? selectWritableProjectId(state, projectId) : null;
+}
+
 export function selectNextProjectColor(state: WorkspaceState): Project['color'] {
   return PROJECT_COLORS[selectProjects(state).length % PROJECT_COLORS.length] ?? 'blue';
 }

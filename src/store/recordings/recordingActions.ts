@@ -13,7 +13,7 @@ import {
   type Fields,
   type UpdateOptions,
 } from '../mutations';
-import { selectWritableProjectId } from '../projects/projectSelectors';
+import { selectOwnProjectId, selectWritableProjectId } from '../projects/projectSelectors';
 import { createTasks } from '../tasks/taskActions';
 import type { WorkspaceStore } from '../workspaceStore';
 import {
@@ -85,7 +85,7 @@ export function saveAudioAsRecording(
 ): string {
   const recordingId = createRecording(store, {
     ...selectDefaultOptions(store.getState()),
-    projectId,
+    projectId: selectOwnProjectId(store.getState(), projectId),
   });
   appendAudioSegment(store, recordingId, segment);
   endRecording(store, recordingId);

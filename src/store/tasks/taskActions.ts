@@ -33,8 +33,8 @@ export function buildTaskCreates(tasks: NewTask[]): RecordChange[] {
   ]);
 }
 
-export function createTasks(store: WorkspaceStore, tasks: NewTask[]): void {
-  enqueueChanges(store, buildTaskCreates(tasks));
+export function createTasks(store: WorkspaceStore, tasks: NewTask[], createdAt?: string): void {
+  enqueueChanges(store, buildTaskCreates(tasks), createdAt);
 }
 
 /** Returns the new task's id. */

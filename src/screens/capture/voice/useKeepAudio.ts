@@ -3,6 +3,7 @@ import { useShowToast } from '../../../components/ToastProvider';
 import { useWorkspace } from '../../../context/WorkspaceProvider';
 import { useWorkspaceNavigation } from '../../../navigation/routes';
 import type { RecordedAudio } from '../../../services/AudioRecorder';
+import { setPendingClip } from '../../../store/captures/pendingClip';
 import { saveAudioAsRecording } from '../../../store/recordings/recordingActions';
 
 /** Returns a function that saves a clip as a recording, reports the outcome and resolves to whether it is saved. */
@@ -20,6 +21,7 @@ export function useKeepAudio(projectId: string | null): (audio: RecordedAudio) =
         { mediaId, durationSec: audio.durationSec },
         projectId,
       );
+      setPendingClip(store, null);
       showToast({
         message: t('capture.voice.kept'),
         actions: [

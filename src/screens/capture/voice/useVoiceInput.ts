@@ -1,11 +1,13 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
 import type { Schemas } from '../../../api/types';
 import { useSelector, useWorkspace } from '../../../context/WorkspaceProvider';
 import { type AiDisclosure, useAiAccess } from '../../../hooks/useAiAccess';
 import { type AsyncAction, useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFormatters } from '../../../i18n/LocaleProvider';
 import type { RecordedAudio } from '../../../services/AudioRecorder';
+import { setPendingClip } from '../../../store/captures/pendingClip';
 import { selectCanTranscribe } from '../../../store/recordings/recordingSelectors';
 import { useKeepAudio } from './useKeepAudio';
 import { useVoiceRecorder, type VoiceRecorder } from './useVoiceRecorder';
@@ -22,14 +24,14 @@ export interface VoiceInput {
   discardAudio: () => void;
 }
 
-/** Turns speech into text. Audio that is left when the sheet closes is kept as a recording. */
+/** Turns speech into text. Audio that is left when the sheet closes or the app is killed is kept as a recording. */
 export function useVoiceInput(
   projectId: string | null,
   onTranscript: (text: string) => void,
 ): VoiceInput {
   const { t } = useTranslation();
   const { locale } = useFormatters();
-  const { fileClient, syncEngine } = useWorkspace();
+  const { store, fileClient, mediaFiles, syncEngine } = useWorkspace();
   const canTranscribe = useSelector(selectCanTranscribe);
   const requestAiAccess = useAiAccess();
   const saveRecording = useKeepAudio(projectId);
@@ -44,6 +46,7 @@ export function useVoiceInput(
       fields: { language: locale },
       signal,
     });
+    setPendingClip(store, null);
     setIsSilent(text === '');
     if (text !== '') {
       onTranscript(text);
@@ -62,7 +65,17 @@ export function useVoiceInput(
     }
   };
 
-  const recorder = useVoiceRecorder(clip => {
+  const persistClip = async (clip: RecordedAudio): Promise<RecordedAudio> => {
+    const mediaId = createUuid();
+    const uri = await mediaFiles.addFile(mediaId, clip);
+    const { name, mime, bytes, durationSec } = clip;
+    setPendingClip(store, { mediaId, projectId, name, mime, bytes, durationSec });
+    return { ...clip, uri };
+  };
+
+  const recorder = useVoiceRecorder(async temporaryClip => {
+    // If the device is full, the temporary file can still be transcribed.
+    const clip = await persistClip(temporaryClip).catch(() => temporaryClip);
     if (!isMounted.current) {
       saveRecording(clip);
       return;
@@ -99,6 +112,9 @@ export function useVoiceInput(
     canTranscribe,
     transcription: { ...request, run: transcribeWithAccess },
     keepAudio,
-    discardAudio: () => setAudio(null),
+    discardAudio: () => {
+      setPendingClip(store, null);
+      setAudio(null);
+    },
   };
 }

@@ -24,6 +24,7 @@ interface FieldChip {
 export interface TaskFieldChipsProps {
   names: FieldName[];
   labels?: FieldLabels;
+  isOwnProjectOnly?: boolean;
   /** These chips have a cross that calls `onRemove`. */
   removableNames?: FieldName[];
   onRemove?: (name: FieldName) => void;
@@ -36,6 +37,7 @@ export interface TaskFieldChipsProps {
 export function TaskFieldChips({
   names,
   labels,
+  isOwnProjectOnly,
   removableNames = [],
   onRemove,
   fields,
@@ -45,7 +47,7 @@ export function TaskFieldChips({
   const { t } = useTranslation();
   const { formatDue, formatDuration, formatRepeatRule } = useFormatters();
   const project = useSelector(state => selectProject(state, fields.projectId));
-  const pickers = useTaskPickers(fields, onChange, labels);
+  const pickers = useTaskPickers(fields, onChange, labels, isOwnProjectOnly);
   const priority = useDescribePriority()(fields.priority ?? 0);
 
   const chips: Record<FieldName, FieldChip> = {
@@ -61,7 +63,7 @@ export function TaskFieldChips({
     },
     project: {
       icon: project ? 'folder-outline' : 'inbox-outline',
-      value: project?.title ?? t('projects.inbox'),
+      value: project?.title ?? labels?.noProject ?? t('projects.inbox'),
       openPicker: pickers.pickProject,
     },
     priority: {

@@ -15,8 +15,8 @@ export type PickedFields = Partial<
 
 export type FieldName = 'due' | 'repeat' | 'project' | 'priority' | 'estimate';
 
-/** Replaces a field's name, for a draft that is not a task. */
-export type FieldLabels = Partial<Record<FieldName, string>>;
+/** Replaces a field's name, or "Inbox" as `noProject`, for a draft that is not a task. */
+export type FieldLabels = Partial<Record<FieldName | 'noProject', string>>;
 
 type TaskPickers = Record<
   'pickSchedule' | 'pickRepeat' | 'pickPriority' | 'pickEstimate' | 'pickProject',
@@ -31,6 +31,7 @@ export function useTaskPickers(
   fields: PickedFields,
   onChange: (fields: PickedFields) => void,
   labels: FieldLabels = {},
+  isOwnProjectOnly = false,
 ): TaskPickers {
   const {
     dueDate = null,
@@ -100,7 +101,8 @@ export function useTaskPickers(
       openSheet(
         <ProjectPickerSheet
           projectId={projectId}
-          noProjectLabel={t('projects.inbox')}
+          noProjectLabel={labels.noProject ?? t('projects.inbox')}
+          isOwnOnly={isOwnProjectOnly}
           onSelect={value => onChange({ projectId: value })}
         />,
       ),
