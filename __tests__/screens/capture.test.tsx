@@ -190,4 +190,13 @@ describe('a shared project', () => {
 
     expect(api.listRecords('event')).toMatchObject([{ projectId: null }]);
   });
+
+  it('is not passed to a meeting recording', async () => {
+    const { api } = await typeInCapture('Review #Website', { records });
+
+    await pressButton('Record a meeting');
+    await pressButton('Start recording');
+
+    expect(api.listRecords('recording')).toMatchObject([{ projectId: null }]);
+  });
 });

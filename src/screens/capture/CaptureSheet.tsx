@@ -4,7 +4,9 @@ import { type TextInputInstance, View } from 'react-native';
 import { ChipScrollView } from '../../components/ChipScrollView';
 import { Notice } from '../../components/Notice';
 import { useCloseSheet } from '../../components/sheet/sheetContexts';
+import { useSelector } from '../../context/WorkspaceProvider';
 import { useWorkspaceNavigation } from '../../navigation/routes';
+import { selectOwnProjectId } from '../../store/projects/projectSelectors';
 import { GUTTERS } from '../../theme/tokens';
 import { CaptureInput } from './CaptureInput';
 import { CaptureToolbar, PendingBar } from './CaptureToolbar';
@@ -24,6 +26,7 @@ export function CaptureSheet({ defaults }: { defaults: CaptureDefaults }): React
   const input = useRef<TextInputInstance>(null);
   const { draft, phrases, ...form } = useCaptureForm(defaults);
   const text = form.text.trim();
+  const meetingProjectId = useSelector(state => selectOwnProjectId(state, draft.projectId));
   const voice = useVoiceInput(draft.projectId, form.appendText);
   const smartCapture = useSmartCapture(draft.projectId, captureId => {
     form.setText('');
@@ -66,7 +69,7 @@ export function CaptureSheet({ defaults }: { defaults: CaptureDefaults }): React
         canDictate={!voice.audio}
         onDictate={voice.recorder.start}
         onRecordMeeting={() =>
-          navigation.navigate('Recorder', { projectId: draft.projectId ?? undefined })
+          navigation.navigate('Recorder', { projectId: meetingProjectId ?? undefined })
         }
         onSmartCapture={requestDrafts}
         onSave={submitDraft}
