@@ -84,9 +84,10 @@ export class JobRunner implements OnModuleDestroy {
       `SELECT 1 FROM graphile_worker.jobs AS job
        WHERE locked_at >= $1 OR (
          locked_at IS NULL AND run_at <= now() AND attempts < max_attempts
+         AND task_identifier = ANY($2)
          AND NOT EXISTS (SELECT FROM graphile_worker.jobs WHERE queue_name = job.queue_name AND locked_at < $1))
        LIMIT 1`,
-      [startedAt],
+      [startedAt, this.findHandlers().map(handler => handler.metadata.name)],
     );
     return jobs.length > 0;
   }

@@ -73,7 +73,7 @@ describe.each([
   it('has its shares purged with it', async () => {
     await owner.updateRecord(`/${itemType}s`, getItem().id, EXPIRED_DELETION);
 
-    await server.runScheduledJob(`purge_${itemType}s`);
+    await server.runScheduledJob('purge_deleted_records');
 
     expect(await pullRecords(owner, 'share')).toEqual([]);
   });
