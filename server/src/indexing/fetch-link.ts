@@ -34,13 +34,18 @@ async function downloadPage(url: string): Promise<SourceFile | { reason: IndexRe
   });
   const chunks: Buffer[] = [];
   let byteCount = 0;
-  // Counted after decompression, since Content-Length can be absent or describe compressed data.
-  for await (const chunk of stream) {
-    byteCount += chunk.length;
-    if (byteCount > MAX_PAGE_BYTES) {
-      return { reason: 'too_large' };
+  try {
+    // Counted after decompression, since Content-Length can be absent or describe compressed data.
+    for await (const chunk of stream) {
+      byteCount += chunk.length;
+      if (byteCount > MAX_PAGE_BYTES) {
+        return { reason: 'too_large' };
+      }
+      chunks.push(chunk);
     }
-    chunks.push(chunk);
+  } finally {
+    // got leaves a finished stream open, and the timeout would then raise an uncaught error on it.
+    stream.destroy();
   }
   return buildSourceFile(Buffer.concat(chunks), stream.response?.headers['content-type']);
 }

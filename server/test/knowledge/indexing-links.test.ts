@@ -1,3 +1,4 @@
+import { getEventListeners } from 'node:events';
 import { createServer } from 'node:http';
 import { createConnection } from 'node:net';
 import { gzipSync } from 'node:zlib';
@@ -112,6 +113,16 @@ describe('a public link', () => {
     serveResponse(response => response.write('<p>', () => timeout.abort()));
 
     expect((await base.indexLink(siteUrl)).indexReason).toBe('link_unreachable');
+  });
+
+  it('stops listening for the timeout once the page is read', async () => {
+    const timeout = new AbortController();
+    vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(timeout.signal);
+    serveResponse(response => response.send('<p>Opening hours</p>'));
+
+    await base.indexLink(siteUrl);
+
+    expect(getEventListeners(timeout.signal, 'abort')).toEqual([]);
   });
 
   it('does not index an error page', async () => {
