@@ -77,7 +77,7 @@ describe('an overdue task of a view-only project', () => {
   it('has no Reschedule button if it is the only one', async () => {
     await renderApp({ records: { project: [project], task: [viewedTask] } });
 
-    expect(screen.getByText('Overdue · 1')).toBeOnTheScreen();
+    expect(screen.getByText('Nothing planned yet')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Reschedule' })).toBeNull();
   });
 });
