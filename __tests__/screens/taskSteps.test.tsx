@@ -67,20 +67,23 @@ it('offers Retry after a failure', async () => {
   expect(screen.getByText('Add 3 subtasks')).toBeOnTheScreen();
 });
 
-const PARENT = buildTask({ title: 'Shop' });
-const VIEWED_PROJECT = buildProject({ ownerId: OTHER_USER_ID });
+it('is hidden on a subtask', async () => {
+  const parent = buildTask({ title: 'Shop' });
 
-it.each([
-  ['on a subtask', { task: [PARENT, { ...TASK, parentTaskId: PARENT.id }] }],
-  [
-    'for a viewer',
-    {
-      project: [VIEWED_PROJECT],
-      task: [{ ...TASK, ownerId: OTHER_USER_ID, projectId: VIEWED_PROJECT.id }],
-    },
-  ],
-])('is hidden %s', async (_name, records) => {
-  await openTask(records);
+  await openTask({ task: [parent, { ...TASK, parentTaskId: parent.id }] });
+
+  expect(screen.getByLabelText('Title')).toBeOnTheScreen();
+  expect(screen.queryByText('Help me start')).toBeNull();
+});
+
+it('is hidden for a viewer', async () => {
+  const project = buildProject({ ownerId: OTHER_USER_ID });
+  const task = { ...TASK, ownerId: OTHER_USER_ID, projectId: project.id };
+  await renderApp({ records: { project: [project], task: [task] } });
+  await pressControl('tab', 'Projects');
+  await pressButton('Website');
+
+  await pressButton('Buy milk');
 
   expect(screen.getByLabelText('Title')).toBeOnTheScreen();
   expect(screen.queryByText('Help me start')).toBeNull();
