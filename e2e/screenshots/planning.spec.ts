@@ -26,7 +26,7 @@ test('Next steps', async ({ device, createAccount, t, translateText, saveScreens
   await saveScreenshot('next-steps-card');
   await device.pressButton(t('nextSteps.title'));
   await device.pressButton(t('nextSteps.askAi'));
-  await device.getButton(t('nextSteps.choosing')).waitFor({ state: 'hidden' });
+  await device.getText(t('nextSteps.choosing')).waitFor({ state: 'hidden' });
   await saveScreenshot('next-steps-ai-choice');
   await device.dismissSheet();
 

@@ -1,34 +1,43 @@
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextInputInstance, View } from 'react-native';
+import { StyleSheet, type TextInputInstance } from 'react-native';
 import { MAX_SEARCH_QUERY_LENGTH } from '../../server/src/domain/search';
+import { usePalette } from '../theme/ThemeProvider';
+import { SIZES } from '../theme/tokens';
+import { Capsule, type CapsuleProps, getHintColor } from './Capsule';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
-import { createStyles } from '../theme/createStyles';
-import { RADII, SHADOWS, SIZES } from '../theme/tokens';
 
-interface SearchFieldProps {
+interface SearchFieldProps extends Partial<CapsuleProps> {
   label: string;
   text: string;
   onChangeText: (text: string) => void;
   autoFocus?: boolean;
 }
 
-export function SearchField({ label, text, onChangeText, autoFocus }: SearchFieldProps): ReactNode {
+export function SearchField({
+  variant = 'floating',
+  label,
+  text,
+  onChangeText,
+  autoFocus,
+}: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const palette = usePalette();
+  const hintColor = getHintColor(variant);
   const input = useRef<TextInputInstance>(null);
   const clearText = (): void => {
     onChangeText('');
     input.current?.focus();
   };
   return (
-    <View style={styles.capsule}>
-      <Icon name="magnify" color="mutedText" />
+    <Capsule variant={variant}>
+      <Icon name="magnify" color={hintColor} />
       <TextField
         ref={input}
         label={label}
+        placeholderTextColor={palette[hintColor]}
         value={text}
         onChangeText={onChangeText}
         autoFocus={autoFocus}
@@ -42,19 +51,8 @@ export function SearchField({ label, text, onChangeText, autoFocus }: SearchFiel
       {text !== '' && (
         <IconButton icon="close-circle" label={t('search.clear')} onPress={clearText} />
       )}
-    </View>
+    </Capsule>
   );
 }
 
-const useStyles = createStyles(palette => ({
-  capsule: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: 17,
-    paddingRight: 4,
-    borderRadius: RADII.capsule,
-    backgroundColor: palette.surface,
-    boxShadow: SHADOWS.floating,
-  },
-  input: { flex: 1, minWidth: 0, minHeight: SIZES.button, marginLeft: 8 },
-}));
+const styles = StyleSheet.create({ input: { flex: 1, minWidth: 0, minHeight: SIZES.button } });

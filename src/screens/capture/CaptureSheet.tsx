@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { type TextInputInstance, View } from 'react-native';
 import { ChipScrollView } from '../../components/ChipScrollView';
 import { Notice } from '../../components/Notice';
+import { ProgressRow } from '../../components/ProgressRow';
 import { useCloseSheet } from '../../components/sheet/sheetContexts';
 import { useSelector } from '../../context/WorkspaceProvider';
 import { useWorkspaceNavigation } from '../../navigation/routes';
 import { selectOwnProjectId } from '../../store/projects/projectSelectors';
 import { GUTTERS } from '../../theme/tokens';
 import { CaptureInput } from './CaptureInput';
-import { CaptureToolbar, PendingBar } from './CaptureToolbar';
+import { CaptureToolbar, ToolbarRow } from './CaptureToolbar';
 import { DraftFieldChips, DraftTypeChips } from './DraftChips';
 import { type CaptureDefaults, useCaptureForm } from './useCaptureForm';
 import { useSaveDraft } from './useSaveDraft';
@@ -52,16 +53,16 @@ export function CaptureSheet({ defaults }: { defaults: CaptureDefaults }): React
         />
       );
     }
-    if (voice.transcription.isRunning) {
-      return (
-        <PendingBar
-          message={t('capture.voice.transcribing')}
-          onCancel={voice.transcription.cancel}
-        />
+    const request = [voice.transcription, smartCapture].find(({ isRunning }) => isRunning);
+    if (request) {
+      const message = t(
+        request === smartCapture ? 'capture.drafting' : 'capture.voice.transcribing',
       );
-    }
-    if (smartCapture.isRunning) {
-      return <PendingBar message={t('capture.drafting')} onCancel={smartCapture.cancel} />;
+      return (
+        <ToolbarRow>
+          <ProgressRow variant="plain" message={message} onCancel={request.cancel} />
+        </ToolbarRow>
+      );
     }
     return (
       <CaptureToolbar

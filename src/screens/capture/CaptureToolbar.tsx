@@ -1,14 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
 import { useSelector } from '../../context/WorkspaceProvider';
 import { selectIsAiAvailable } from '../../store/account';
 import { createStyles } from '../../theme/createStyles';
-import { usePalette } from '../../theme/ThemeProvider';
-import { useAnnouncement } from '../../utils/useAnnouncement';
 
 interface CaptureToolbarProps {
   hasText: boolean;
@@ -68,31 +65,6 @@ export function CaptureToolbar({
   );
 }
 
-/** Replaces the toolbar during a request. */
-export function PendingBar({
-  message,
-  onCancel,
-}: {
-  message: string;
-  onCancel: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const palette = usePalette();
-  useAnnouncement(message);
-  return (
-    <ToolbarRow>
-      <ActivityIndicator aria-hidden color={palette.mutedText} style={styles.spinner} />
-      <View style={styles.middle}>
-        <Text variant="control" color="secondaryText">
-          {message}
-        </Text>
-      </View>
-      <Button label={t('common.cancel')} size="small" variant="secondary" onPress={onCancel} />
-    </ToolbarRow>
-  );
-}
-
 export function ToolbarRow({ children }: PropsWithChildren): ReactNode {
   return <View style={useStyles().row}>{children}</View>;
 }
@@ -108,5 +80,4 @@ const useStyles = createStyles(palette => ({
     borderTopColor: palette.border,
   },
   middle: { flex: 1, alignItems: 'flex-start', paddingHorizontal: 3 },
-  spinner: { marginHorizontal: 6 },
 }));

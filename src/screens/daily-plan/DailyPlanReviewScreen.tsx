@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Button } from '../../components/Button';
-import { Caption } from '../../components/Card';
 import { Notice } from '../../components/Notice';
+import { ProgressRow } from '../../components/ProgressRow';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { SkeletonRows } from '../../components/SkeletonRows';
@@ -62,15 +62,20 @@ export function DailyPlanReviewScreen({
         title={t('dailyPlan.reviewTitle')}
         leading="close"
         footer={
-          <Button label={t('common.cancel')} variant="secondary" isWide onPress={cancelRequest} />
+          request.errorMessage === null ? (
+            <ProgressRow
+              variant="floating"
+              message={t('dailyPlan.building')}
+              onCancel={cancelRequest}
+            />
+          ) : (
+            <Button label={t('common.cancel')} variant="secondary" isWide onPress={cancelRequest} />
+          )
         }
       >
         <ScreenScrollView>
           {request.errorMessage === null ? (
-            <>
-              <Caption>{t('dailyPlan.building')}</Caption>
-              <SkeletonRows isFlush />
-            </>
+            <SkeletonRows isFlush />
           ) : (
             <Notice
               message={request.errorMessage}

@@ -2,8 +2,8 @@ import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { Button } from '../../components/Button';
-import { ChipRow } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
+import { ProgressRow } from '../../components/ProgressRow';
 import { useSelector } from '../../context/WorkspaceProvider';
 import type { Suggestion } from '../../domain/planning/nextSteps';
 import { useAiAccess } from '../../hooks/useAiAccess';
@@ -30,6 +30,7 @@ export function SuggestionList({ suggestions, freeMin }: SuggestionListProps): R
   const orderedSuggestions = [...suggestions].sort(
     (left, right) => Number(isChosen(right)) - Number(isChosen(left)),
   );
+  const canAskAi = isAiAvailable && suggestions.length > 1 && !suggestions.some(isChosen);
 
   const request = useAsyncAction(async cancelSignal => {
     const body = { taskIds: suggestions.map(({ task }) => task.id), freeMin };
@@ -62,20 +63,16 @@ export function SuggestionList({ suggestions, freeMin }: SuggestionListProps): R
         </Fragment>
       ))}
       {request.errorMessage !== null && <Notice message={request.errorMessage} />}
-      {isAiAvailable && suggestions.length > 1 && !suggestions.some(isChosen) && (
-        <ChipRow>
-          <Button
-            icon="creation-outline"
-            label={t(request.isRunning ? 'nextSteps.choosing' : 'nextSteps.askAi')}
-            variant="secondary"
-            isWide
-            isLoading={request.isRunning}
-            onPress={requestChoice}
-          />
-          {request.isRunning && (
-            <Button label={t('common.cancel')} variant="secondary" onPress={request.cancel} />
-          )}
-        </ChipRow>
+      {request.isRunning && (
+        <ProgressRow variant="muted" message={t('nextSteps.choosing')} onCancel={request.cancel} />
+      )}
+      {canAskAi && !request.isRunning && (
+        <Button
+          icon="creation-outline"
+          label={t('nextSteps.askAi')}
+          variant="secondary"
+          onPress={requestChoice}
+        />
       )}
     </>
   );

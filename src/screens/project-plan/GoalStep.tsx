@@ -5,6 +5,7 @@ import { MAX_TEXT_LENGTH } from '../../../server/src/domain/limits';
 import { Button } from '../../components/Button';
 import { Caption, Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
+import { ProgressRow } from '../../components/ProgressRow';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { SkeletonRows } from '../../components/SkeletonRows';
@@ -22,7 +23,7 @@ interface GoalStepProps {
 export function GoalStep({ goal, request, onChangeGoal, onSubmit }: GoalStepProps): ReactNode {
   const { t } = useTranslation();
   const footer = request.isRunning ? (
-    <Button label={t('common.cancel')} variant="secondary" isWide onPress={request.cancel} />
+    <ProgressRow variant="floating" message={t('projectPlan.drafting')} onCancel={request.cancel} />
   ) : (
     <Button
       icon="creation-outline"
@@ -51,8 +52,7 @@ export function GoalStep({ goal, request, onChangeGoal, onSubmit }: GoalStepProp
           />
         </Card>
         {request.errorMessage !== null && <Notice message={request.errorMessage} />}
-        <Caption>{t(request.isRunning ? 'projectPlan.drafting' : 'projectPlan.hint')}</Caption>
-        {request.isRunning && <SkeletonRows isFlush />}
+        {request.isRunning ? <SkeletonRows isFlush /> : <Caption>{t('projectPlan.hint')}</Caption>}
       </ScreenScrollView>
     </Screen>
   );

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { BYTES_PER_MB } from '../../../server/src/domain/limits';
 import { Button } from '../../components/Button';
 import { FormRow } from '../../components/FormRow';
 import { Notice } from '../../components/Notice';
-import { ProgressBar } from '../../components/ProgressBar';
+import { ProgressRow } from '../../components/ProgressRow';
 import { useCloseSheet } from '../../components/sheet/sheetContexts';
 import { SheetHeader } from '../../components/sheet/SheetHeader';
 import { Text } from '../../components/Text';
@@ -58,20 +58,16 @@ export function ExportSheet(): ReactNode {
       </View>
       {exportData.errorMessage !== null && <Notice message={exportData.errorMessage} />}
       {exportData.isRunning ? (
-        <>
-          <View style={styles.progress}>
-            <Text variant="subtitle" color="secondaryText">
-              {receivedMb > 0
-                ? t('settings.export.received', { size: formatStorage(receivedMb) })
-                : t('settings.export.preparing')}
-            </Text>
-            <ProgressBar
-              label={t('settings.export.title')}
-              fraction={receivedMb / (storageMb + ESTIMATED_RECORDS_MB)}
-            />
-          </View>
-          <Button label={t('common.cancel')} variant="secondary" onPress={exportData.cancel} />
-        </>
+        <ProgressRow
+          variant="muted"
+          message={
+            receivedMb > 0
+              ? t('settings.export.received', { size: formatStorage(receivedMb) })
+              : t('settings.export.preparing')
+          }
+          fraction={receivedMb / (storageMb + ESTIMATED_RECORDS_MB)}
+          onCancel={exportData.cancel}
+        />
       ) : (
         <Button
           label={t(exportData.errorCode ? 'common.retry' : 'settings.export.start')}
@@ -81,5 +77,3 @@ export function ExportSheet(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ progress: { gap: 8, padding: 4 } });

@@ -4,6 +4,7 @@ import type { Task } from '../../api/types';
 import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
 import { Notice } from '../../components/Notice';
+import { ProgressRow } from '../../components/ProgressRow';
 import { useCloseSheet } from '../../components/sheet/sheetContexts';
 import { SheetHeader } from '../../components/sheet/SheetHeader';
 import { SkeletonRows } from '../../components/SkeletonRows';
@@ -58,19 +59,23 @@ export function TaskStepsSheet({ task }: { task: Task }): ReactNode {
   return (
     <>
       <SheetHeader title={t('taskSteps.sheetTitle')} />
-      {request.errorMessage === null ? (
-        <Text variant="control" color="mutedText">
-          {t(drafts ? 'taskSteps.hint' : 'taskSteps.loading')}
-        </Text>
-      ) : (
+      {request.errorMessage !== null && (
         <Notice
           message={request.errorMessage}
           action={{ label: t('common.retry'), onPress: request.run }}
         />
       )}
-      {request.isRunning && <SkeletonRows isFlush />}
+      {request.isRunning && (
+        <>
+          <SkeletonRows isFlush />
+          <ProgressRow variant="muted" message={t('taskSteps.loading')} onCancel={discardDrafts} />
+        </>
+      )}
       {drafts && (
         <>
+          <Text variant="control" color="mutedText">
+            {t('taskSteps.hint')}
+          </Text>
           <RowCard isMuted>
             {drafts.map((draft, index) => (
               <StepDraftRow
@@ -88,13 +93,9 @@ export function TaskStepsSheet({ task }: { task: Task }): ReactNode {
             isDisabled={selectedTitles.length === 0}
             onPress={saveSteps}
           />
+          <Button label={t('common.discard')} variant="secondary" onPress={discardDrafts} />
         </>
       )}
-      <Button
-        label={t(drafts ? 'common.discard' : 'common.cancel')}
-        variant="secondary"
-        onPress={discardDrafts}
-      />
     </>
   );
 }

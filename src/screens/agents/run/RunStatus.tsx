@@ -1,14 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Task } from '../../../api/types';
 import { Button } from '../../../components/Button';
+import { ProgressRow } from '../../../components/ProgressRow';
 import { Text } from '../../../components/Text';
 import { useSelector } from '../../../context/WorkspaceProvider';
 import { selectRole } from '../../../store/access';
 import { selectIsAiAvailable } from '../../../store/account';
 import type { AgentRun } from '../../../store/agents/assignmentSelectors';
-import { usePalette } from '../../../theme/ThemeProvider';
 import { RetryButton } from './RetryButton';
 import { useRunCommands } from './useRunCommands';
 
@@ -21,11 +21,10 @@ export function RunStatus({ run, task }: { run: AgentRun | undefined; task: Task
   );
 
   if (!run) {
-    return (
-      <StatusLine
-        isBusy={isOnline}
-        message={t(isOnline ? 'agents.waiting' : 'agents.startsOnline')}
-      />
+    return isOnline ? (
+      <ProgressRow variant="plain" message={t('agents.waiting')} />
+    ) : (
+      <StatusLine message={t('agents.startsOnline')} />
     );
   }
   if (run.failureReason) {
@@ -39,41 +38,40 @@ export function RunStatus({ run, task }: { run: AgentRun | undefined; task: Task
   if (!isOnline) {
     return <StatusLine message={t(isPaused ? 'agents.offlineReply' : 'agents.offlineProgress')} />;
   }
-  return (
-    <StatusLine isBusy={!isPaused} message={t(isPaused ? 'agents.paused' : 'agents.working')}>
-      <CancelButton run={run} task={task} />
+  return <ActiveRunStatus run={run} task={task} />;
+}
+
+function ActiveRunStatus({ run, task }: { run: AgentRun; task: Task }): ReactNode {
+  const { t } = useTranslation();
+  const { isSending, cancelRun } = useRunCommands(run, task);
+  return run.state === 'needs_input' ? (
+    <StatusLine message={t('agents.paused')}>
+      <Button
+        label={t('common.cancel')}
+        size="small"
+        variant="secondary"
+        isLoading={isSending}
+        onPress={cancelRun}
+      />
     </StatusLine>
+  ) : (
+    <ProgressRow
+      variant="plain"
+      message={t('agents.working')}
+      isCancelling={isSending}
+      onCancel={cancelRun}
+    />
   );
 }
 
-function StatusLine({
-  message,
-  isBusy,
-  children,
-}: PropsWithChildren<{ message: string; isBusy?: boolean }>): ReactNode {
-  const palette = usePalette();
+function StatusLine({ message, children }: PropsWithChildren<{ message: string }>): ReactNode {
   return (
     <View style={styles.line}>
-      {isBusy && <ActivityIndicator aria-hidden color={palette.hues.violet.accent} />}
       <Text variant="chip" color="secondaryText" style={styles.message}>
         {message}
       </Text>
       {children}
     </View>
-  );
-}
-
-function CancelButton({ run, task }: { run: AgentRun; task: Task }): ReactNode {
-  const { t } = useTranslation();
-  const { isSending, cancelRun } = useRunCommands(run, task);
-  return (
-    <Button
-      label={t('agents.cancel')}
-      size="small"
-      variant="secondary"
-      isLoading={isSending}
-      onPress={cancelRun}
-    />
   );
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { KnowledgeItem } from '../../../api/types';
 import { Notice } from '../../../components/Notice';
+import { ProgressRow } from '../../../components/ProgressRow';
 import { useSelector, useWorkspace } from '../../../context/WorkspaceProvider';
 import type { AsyncAction } from '../../../hooks/useAsyncAction';
 import { deleteRecord } from '../../../store/deletion';
@@ -44,11 +45,10 @@ export function ItemOverview({ item, sharing }: ItemOverviewProps): ReactNode {
       <LinkedItemChips item={item} />
       <View style={styles.notices}>
         {sharing.isRunning && (
-          <Notice
-            hue="gray"
-            icon="cloud-download-outline"
+          <ProgressRow
+            variant="floating"
             message={t('knowledge.downloading')}
-            action={{ label: t('common.cancel'), onPress: sharing.cancel }}
+            onCancel={sharing.cancel}
           />
         )}
         {sharing.errorMessage !== null && <Notice message={sharing.errorMessage} />}
