@@ -5,7 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ScreenErrorBoundary } from './src/components/ScreenErrorBoundary';
 import { ToastProvider } from './src/components/ToastProvider';
 import { PreferencesProvider } from './src/context/PreferencesProvider';
-import { ServicesContext } from './src/context/ServicesContext';
+import { ServicesContext, useServices } from './src/context/ServicesContext';
 import { SessionProvider, useSession } from './src/context/SessionProvider';
 import { WorkspaceProvider } from './src/context/WorkspaceProvider';
 import { SignInNavigator } from './src/navigation/SignInNavigator';
@@ -20,11 +20,9 @@ export function App({ services }: { services: Services }): ReactNode {
           <ServicesContext value={services}>
             <PreferencesProvider>
               <ScreenErrorBoundary>
-                <ToastProvider deviceSettings={services.deviceSettings}>
-                  <SessionProvider>
-                    <SessionBranch />
-                  </SessionProvider>
-                </ToastProvider>
+                <SessionProvider>
+                  <SessionBranch />
+                </SessionProvider>
               </ScreenErrorBoundary>
             </PreferencesProvider>
           </ServicesContext>
@@ -35,13 +33,16 @@ export function App({ services }: { services: Services }): ReactNode {
 }
 
 function SessionBranch(): ReactNode {
+  const { deviceSettings } = useServices();
   const { session } = useSession();
   if (!session) {
     return <SignInNavigator />;
   }
   return (
     <WorkspaceProvider key={session.token} session={session}>
-      <WorkspaceNavigator />
+      <ToastProvider deviceSettings={deviceSettings}>
+        <WorkspaceNavigator />
+      </ToastProvider>
     </WorkspaceProvider>
   );
 }

@@ -117,14 +117,39 @@ describe('a session', () => {
 
     expect(api.listRecords('user')).toMatchObject([{ tz: 'Europe/Madrid' }]);
   });
+});
 
-  it('returns to sign-in on 401', async () => {
+describe('after a 401', () => {
+  async function refuseSession(problemExtensions) {
     const { api } = await renderApp();
-    api.scriptReply('GET /sync', () => buildProblemResponse(401, 'unauthorized'));
-
+    api.scriptReply('GET /sync', () =>
+      buildProblemResponse(401, 'unauthorized', problemExtensions),
+    );
     api.setRecord('user', api.user);
     await advanceTime();
+  }
+
+  it('returns to sign-in', async () => {
+    await refuseSession();
 
     expect(screen.getByText('Welcome to Daykeel')).toBeOnTheScreen();
+  });
+
+  it('says that the session has ended', async () => {
+    await refuseSession();
+
+    expect(screen.getByText(/^Your session has ended/)).toBeOnTheScreen();
+  });
+
+  it("fills in the session's address", async () => {
+    await refuseSession();
+
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('ada@example.test');
+  });
+
+  it('says that the account was deleted', async () => {
+    await refuseSession({ isAccountDeleted: true });
+
+    expect(screen.getByText('Your account has been deleted.')).toBeOnTheScreen();
   });
 });

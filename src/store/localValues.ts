@@ -1,8 +1,9 @@
+import type { LocalKey } from './localKeys';
 import type { WorkspaceState, WorkspaceStore } from './workspaceStore';
 
 /** A JSON value that is stored with the workspace on this device and never synced. */
 export interface LocalValue<Value> {
-  key: string;
+  key: LocalKey;
   defaultValue: Value;
 }
 

@@ -38,7 +38,7 @@ export async function openWorkspace(
     'storage' | 'connectivity' | 'fileStore' | 'fileTransfer' | 'audioRecorder'
   >,
   session: Session,
-  onUnauthorized: () => void,
+  onUnauthorized: (reason: 'sessionExpired' | 'accountDeleted') => void,
 ): Promise<Workspace> {
   const { user, serverUrl, token } = session;
   const storage = new WorkspaceStorage(services.storage, session);
@@ -60,8 +60,10 @@ export async function openWorkspace(
   const handleUnauthorized = (error: ApiError): void => {
     if (error.problem?.isAccountDeleted) {
       eraseData();
+      onUnauthorized('accountDeleted');
+    } else {
+      onUnauthorized('sessionExpired');
     }
-    onUnauthorized();
   };
   const api = new ApiClient(serverUrl, { token, onUnauthorized: handleUnauthorized });
   const syncEngine = new SyncEngine(store, api, services.connectivity);

@@ -13,10 +13,17 @@ export const settings = {
       'Only what you allow here goes to the AI model set up for your server. Everything in Daykeel also works without AI.',
     signOut: 'Sign out',
     signOutTitle: 'Sign out and lose changes?',
-    signOutMessage_one:
-      '{{count}} change hasn’t reached the server. Signing out removes it from this phone.',
-    signOutMessage_other:
-      '{{count}} changes haven’t reached the server. Signing out removes them from this phone.',
+    signOutMessage: 'The following is only on this phone, and signing out removes it.',
+    syncing: 'Syncing…',
+    unsavedWork: {
+      recording: 'A recording in progress',
+      changes_one: '{{count}} unsynced change',
+      changes_other: '{{count}} unsynced changes',
+      files_one: '{{count}} file waiting to upload',
+      files_other: '{{count}} files waiting to upload',
+      drafts_one: '{{count}} draft',
+      drafts_other: '{{count}} drafts',
+    },
     export: {
       title: 'Export my data',
       message:
@@ -62,14 +69,23 @@ export const settings = {
       'Модель ИИ, подключённая к вашему серверу, получает только то, что вы разрешите. Daykeel работает и без ИИ.',
     signOut: 'Выйти',
     signOutTitle: 'Выйти и потерять изменения?',
-    signOutMessage_one:
-      'На сервер не попало {{count}} изменение. После выхода эти данные пропадут.',
-    signOutMessage_few:
-      'На сервер не попали {{count}} изменения. После выхода эти данные пропадут.',
-    signOutMessage_many:
-      'На сервер не попало {{count}} изменений. После выхода эти данные пропадут.',
-    signOutMessage_other:
-      'На сервер не попало {{count}} изменения. После выхода эти данные пропадут.',
+    signOutMessage: 'Эти данные есть только на этом телефоне. После выхода они пропадут.',
+    syncing: 'Синхронизация…',
+    unsavedWork: {
+      recording: 'Незавершённая запись',
+      changes_one: '{{count}} неотправленное изменение',
+      changes_few: '{{count}} неотправленных изменения',
+      changes_many: '{{count}} неотправленных изменений',
+      changes_other: '{{count}} неотправленного изменения',
+      files_one: '{{count}} незагруженный файл',
+      files_few: '{{count}} незагруженных файла',
+      files_many: '{{count}} незагруженных файлов',
+      files_other: '{{count}} незагруженного файла',
+      drafts_one: '{{count}} черновик',
+      drafts_few: '{{count}} черновика',
+      drafts_many: '{{count}} черновиков',
+      drafts_other: '{{count}} черновика',
+    },
     export: {
       title: 'Экспорт данных',
       message:
@@ -116,12 +132,20 @@ export const settings = {
       'Solo lo que permitas aquí llega al modelo de IA configurado en tu servidor. Daykeel también funciona sin IA.',
     signOut: 'Cerrar sesión',
     signOutTitle: '¿Cerrar sesión y perder cambios?',
-    signOutMessage_one:
-      '{{count}} cambio no ha llegado al servidor. Al cerrar sesión se borrará del teléfono.',
-    signOutMessage_many:
-      '{{count}} cambios no han llegado al servidor. Al cerrar sesión se borrarán del teléfono.',
-    signOutMessage_other:
-      '{{count}} cambios no han llegado al servidor. Al cerrar sesión se borrarán del teléfono.',
+    signOutMessage: 'Esto solo está en este teléfono y se borrará al cerrar sesión.',
+    syncing: 'Sincronizando…',
+    unsavedWork: {
+      recording: 'Una grabación en curso',
+      changes_one: '{{count}} cambio sin sincronizar',
+      changes_many: '{{count}} cambios sin sincronizar',
+      changes_other: '{{count}} cambios sin sincronizar',
+      files_one: '{{count}} archivo sin subir',
+      files_many: '{{count}} archivos sin subir',
+      files_other: '{{count}} archivos sin subir',
+      drafts_one: '{{count}} borrador',
+      drafts_many: '{{count}} borradores',
+      drafts_other: '{{count}} borradores',
+    },
     export: {
       title: 'Exportar mis datos',
       message:

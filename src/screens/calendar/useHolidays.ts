@@ -6,6 +6,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLocalValue } from '../../hooks/useLocalValue';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { selectUser } from '../../store/account';
+import type { LocalKey } from '../../store/localKeys';
 
 const NO_ITEMS: never[] = [];
 
@@ -17,7 +18,7 @@ interface CachedList<Item> {
 
 /** Shows the stored list, and refreshes it on mount, on reconnect and in a new language. A null `request` loads nothing. */
 function useCachedList<Item>(
-  key: string,
+  key: LocalKey,
   request: ApiRequest<{ items: Item[] }> | null,
 ): CachedList<Item> {
   const { api } = useWorkspace();

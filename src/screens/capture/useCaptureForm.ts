@@ -31,7 +31,7 @@ interface CaptureForm {
 }
 
 /** Kept on the device, so that dismissing the sheet loses nothing. */
-const CAPTURE_TEXT = { key: 'captureText', defaultValue: '' };
+const CAPTURE_TEXT: LocalValue<string> = { key: 'captureText', defaultValue: '' };
 /** What the user picked for CAPTURE_TEXT. */
 const PICKED_FIELDS: LocalValue<Partial<DraftFields> | null> = {
   key: 'capturePickedFields',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
 import { FormRow } from '../../components/FormRow';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
+import { useSelector } from '../../context/WorkspaceProvider';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { ExportSheet } from './ExportSheet';
 import { useSignOut } from './useSignOut';
@@ -11,6 +12,9 @@ export function AccountCard(): ReactNode {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const signOut = useSignOut();
+  const isPushing = useSelector(
+    state => state.connection === 'online' && state.pendingMutations.length > 0,
+  );
   return (
     <RowCard>
       <FormRow
@@ -18,7 +22,12 @@ export function AccountCard(): ReactNode {
         label={t('settings.export.title')}
         onPress={() => openSheet(<ExportSheet />)}
       />
-      <FormRow icon="logout" label={t('settings.signOut')} onPress={signOut} />
+      <FormRow
+        icon="logout"
+        label={t('settings.signOut')}
+        value={signOut.isRunning && isPushing ? t('settings.syncing') : undefined}
+        onPress={signOut.run}
+      />
       <FormRow
         icon="trash-can-outline"
         label={t('settings.deletion.action')}

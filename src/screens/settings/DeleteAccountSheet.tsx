@@ -29,7 +29,7 @@ export function DeleteAccountSheet(): ReactNode {
   // It ignores the action's signal: the device must be cleared even if this sheet closes before the response.
   const deleteAccount = useAsyncAction(async () => {
     await api.sendRequest((client, signal) => client.DELETE('/account', { signal }));
-    await Promise.allSettled([eraseData(), endSession()]);
+    await Promise.allSettled([eraseData(), endSession('accountDeleted')]);
   });
 
   return (

@@ -11,11 +11,13 @@ import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
 import { TextButton } from '../../components/TextButton';
 import { usePreferences } from '../../context/PreferencesProvider';
+import { useSession } from '../../context/SessionProvider';
 import { isEmailAddress } from '../../domain/email';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { SignInRoutes } from '../../navigation/routes';
 import { GoogleSignInButton } from './GoogleSignInButton';
 import { ServerAddressSheet } from './ServerAddressSheet';
+import { SessionEndNotice } from './SessionEndNotice';
 import { SignInHeading } from './SignInHeading';
 import { useSignInApi } from './useSignInApi';
 
@@ -26,7 +28,10 @@ export function EmailScreen({
   const { serverUrl } = usePreferences();
   const openSheet = useOpenSheet();
   const { requestCode } = useSignInApi();
-  const { control, handleSubmit } = useForm({ defaultValues: { email: '' } });
+  const { endedSession } = useSession();
+  const { control, handleSubmit } = useForm({
+    defaultValues: { email: endedSession?.reason === 'sessionExpired' ? endedSession.email : '' },
+  });
 
   const codeRequest = useAsyncAction(async (signal, email: string) => {
     try {
@@ -48,6 +53,7 @@ export function EmailScreen({
     <Screen leading="none">
       <ScreenScrollView>
         <SignInHeading title={t('signIn.title')}>{t('signIn.tagline')}</SignInHeading>
+        <SessionEndNotice />
         <FormField
           control={control}
           name="email"

@@ -6,10 +6,11 @@ import { useCloseSheet } from '../../../components/sheet/sheetContexts';
 import { SheetHeader } from '../../../components/sheet/SheetHeader';
 import type { TextFieldProps } from '../../../components/TextField';
 import { useLocalValue } from '../../../hooks/useLocalValue';
+import type { LocalKey } from '../../../store/localKeys';
 
 interface SingleFieldSheetProps {
   /** Names the local value that keeps the text if the sheet is dismissed. */
-  draftKey: string;
+  draftKey: LocalKey;
   title: string;
   field: TextFieldProps;
   /** Returns the value to submit, or null if `text` is invalid. */
