@@ -9,11 +9,9 @@ export interface FieldChanges<Fields> {
 }
 
 /** The later `updatedAt` wins, field by field. On a tie, `changes` wins because it arrived later. */
-export function mergeFields<Entity extends Stored<{ updatedAt: string }>>(
-  record: Entity,
-  changes: FieldChanges<NoInfer<Entity>>,
-  fieldGroups: FieldGroups = [],
-): Entity {
+export function mergeFields<
+  Entity extends Stored<{ updatedAt: string; deletedAt?: string | null }>,
+>(record: Entity, changes: FieldChanges<NoInfer<Entity>>, fieldGroups: FieldGroups = []): Entity {
   const winningEntries = Object.entries(changes.fields).filter(
     ([fieldName, value]) =>
       value !== undefined &&
@@ -22,12 +20,14 @@ export function mergeFields<Entity extends Stored<{ updatedAt: string }>>(
       ),
   );
   const winningStamps = winningEntries.map(([fieldName]) => [fieldName, changes.updatedAt]);
-  return {
+  const merged: Entity = {
     ...record,
     ...Object.fromEntries(winningEntries),
     updatedAt: changes.updatedAt > record.updatedAt ? changes.updatedAt : record.updatedAt,
     fieldUpdatedAt: { ...record.fieldUpdatedAt, ...Object.fromEntries(winningStamps) },
   };
+  // A repeated deletion keeps the first deletedAt, which makes it idempotent.
+  return record.deletedAt && merged.deletedAt ? { ...merged, deletedAt: record.deletedAt } : merged;
 }
 
 export function omitFieldStamps<Entity extends Stored<object>>(

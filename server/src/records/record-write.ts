@@ -16,11 +16,13 @@ export function buildWrite<Fields extends object>(
   { isUpdate = false } = {},
 ): RecordWrite<Omit<Fields, 'updatedAt'>> {
   const now = new Date().toISOString();
-  // Clamp updatedAt to server time so that clock skew cannot override later edits.
+  const isDeletion = 'deletedAt' in fields && typeof fields.deletedAt === 'string';
   return {
     id,
-    fields,
+    // The retention period starts on receipt, so clock skew or a long-queued deletion cannot shorten it.
+    fields: isDeletion ? { ...fields, deletedAt: now } : fields,
     isUpdate,
+    // Clamp updatedAt to server time so that clock skew cannot override later edits.
     updatedAt: updatedAt !== undefined && updatedAt < now ? updatedAt : now,
   };
 }

@@ -4,8 +4,6 @@ import { pullRecords } from '../support/shares.js';
 import { createTestAgent } from '../support/test-agent.js';
 import { useTestServer } from '../support/test-server.js';
 
-const EXPIRED_DELETION = { deletedAt: '2020-01-01T00:00:00.000Z' };
-
 const server = useTestServer();
 let agent;
 let user;
@@ -74,7 +72,7 @@ describe('another user', () => {
 describe('purging', () => {
   it("removes an agent's runs, attachments and assignments from devices", async () => {
     await agent.runTask();
-    await user.updateRecord('/agents', agent.id, EXPIRED_DELETION);
+    await server.deleteAndExpireRecord(user, '/agents', agent.id);
     const { cursor } = await user.pullChanges();
 
     await server.runScheduledJob('purge_deleted_records');
@@ -93,7 +91,7 @@ describe('purging', () => {
   it('removes only the runs of a purged task', async () => {
     const keptRun = await agent.runTask();
     const { taskId } = await agent.runTask();
-    await user.updateRecord('/tasks', taskId, EXPIRED_DELETION);
+    await server.deleteAndExpireRecord(user, '/tasks', taskId);
 
     await server.runScheduledJob('purge_deleted_records');
 

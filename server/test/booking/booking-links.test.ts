@@ -136,7 +136,7 @@ describe('purging a link', () => {
   let booking;
   beforeEach(async () => {
     booking = await createBooking(server, link);
-    await owner.updateRecord('/booking-links', link.id, { deletedAt: '2026-01-01T00:00:00Z' });
+    await server.deleteAndExpireRecord(owner, '/booking-links', link.id);
   });
 
   it('removes it from devices', async () => {

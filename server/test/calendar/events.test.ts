@@ -6,7 +6,6 @@ import { useTestServer } from '../support/test-server.js';
 import { buildMutation } from '../support/test-user.js';
 
 const TIMES = { start: '2027-03-01T10:00:00.000Z', end: '2027-03-01T11:00:00.000Z' };
-const EXPIRED_DELETION = { deletedAt: '2026-01-01T00:00:00Z' };
 
 const server = useTestServer();
 let user;
@@ -121,14 +120,15 @@ describe('a read-only event', () => {
     event = await importEvent(randomUUID(), { ...TIMES, source: 'google', isReadOnly: true });
   });
 
-  it.each([{ title: 'Renamed' }, { end: '2027-03-01T12:00:00Z' }, EXPIRED_DELETION])(
-    'rejects %o',
-    async fields => {
-      const results = await user.pushMutations(buildMutation('event', event.id, fields));
+  it.each([
+    { title: 'Renamed' },
+    { end: '2027-03-01T12:00:00Z' },
+    { deletedAt: '2027-01-01T00:00:00Z' },
+  ])('rejects %o', async fields => {
+    const results = await user.pushMutations(buildMutation('event', event.id, fields));
 
-      expect(results).toMatchObject([{ status: 'rejected', code: 'forbidden' }]);
-    },
-  );
+    expect(results).toMatchObject([{ status: 'rejected', code: 'forbidden' }]);
+  });
 
   it('accepts a reminder', async () => {
     const updatedEvent = await user.updateRecord('/events', event.id, { reminderMin: 10 });
@@ -167,7 +167,7 @@ describe('an event in a project', () => {
   it('loses only its projectId when the project is purged', async () => {
     const project = await user.createRecord('/projects');
     const event = await user.createRecord('/events', { projectId: project.id });
-    await user.updateRecord('/projects', project.id, EXPIRED_DELETION);
+    await server.deleteAndExpireRecord(user, '/projects', project.id);
     const { cursor } = await user.pullChanges();
 
     await server.runScheduledJob('purge_deleted_records');
@@ -195,7 +195,8 @@ describe("another user's event", () => {
 });
 
 it('purges an expired event from devices', async () => {
-  const event = await user.createRecord('/events', EXPIRED_DELETION);
+  const event = await user.createRecord('/events');
+  await server.deleteAndExpireRecord(user, '/events', event.id);
 
   await server.runScheduledJob('purge_deleted_records');
 

@@ -5,8 +5,6 @@ import { KnowledgeAttachmentsRepository } from '../../src/knowledge/knowledge-at
 import { createTestBase } from '../support/test-base.js';
 import { useTestServer } from '../support/test-server.js';
 
-const EXPIRED = { deletedAt: '2020-01-01T00:00:00.000Z' };
-
 const server = useTestServer();
 let base, user;
 beforeEach(async () => {
@@ -67,7 +65,7 @@ describe.each([
   });
 
   it('can be added again after it is purged', async () => {
-    await user.updateRecord(path, record.id, EXPIRED);
+    await server.deleteAndExpireRecord(user, path, record.id);
     await server.runScheduledJob('purge_deleted_records');
     expect(await user.pullRecord(entityType, record.id)).toBeNull();
 
@@ -77,7 +75,7 @@ describe.each([
   });
 
   it('is removed from devices when the base is purged', async () => {
-    await user.updateRecord('/knowledge-bases', base.id, EXPIRED);
+    await server.deleteAndExpireRecord(user, '/knowledge-bases', base.id);
 
     await server.runScheduledJob('purge_deleted_records');
 
@@ -165,7 +163,7 @@ describe('attachments', () => {
 
   it('removes the attachment when its project is purged', async () => {
     const attachment = await createAttachment();
-    await user.updateRecord('/projects', attachment.targetId, EXPIRED);
+    await server.deleteAndExpireRecord(user, '/projects', attachment.targetId);
 
     await server.runScheduledJob('purge_deleted_records');
 

@@ -2,8 +2,6 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestBase } from '../support/test-base.js';
 import { useTestServer } from '../support/test-server.js';
 
-const EXPIRED = { deletedAt: '2020-01-01T00:00:00.000Z' };
-
 const server = useTestServer();
 let base, user, item;
 beforeEach(async () => {
@@ -140,7 +138,7 @@ describe('purging', () => {
     ['/knowledge-bases', 'baseId'],
     ['/notes', 'noteId'],
   ])('removes the item with its expired record in %s', async (collectionPath, idField) => {
-    await user.updateRecord(collectionPath, item[idField], EXPIRED);
+    await server.deleteAndExpireRecord(user, collectionPath, item[idField]);
 
     await server.runScheduledJob('purge_deleted_records');
 
@@ -159,7 +157,7 @@ describe('purging', () => {
     "deletes a purged item's rows in %s",
     async tableName => {
       const { id } = await base.indexFile('menu.txt', 'Soup');
-      await user.updateRecord('/knowledge-items', id, EXPIRED);
+      await server.deleteAndExpireRecord(user, '/knowledge-items', id);
 
       await server.runScheduledJob('purge_deleted_records');
 

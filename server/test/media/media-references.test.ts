@@ -134,7 +134,7 @@ describe('the purge', () => {
   });
 
   it('removes the image of a purged note', async () => {
-    await owner.updateRecord('/notes', note.id, { deletedAt: '2026-01-01T00:00:00Z' });
+    await server.deleteAndExpireRecord(owner, '/notes', note.id);
     await server.runScheduledJob('purge_deleted_records');
 
     await runPurgeAfterDays(8);

@@ -56,7 +56,7 @@ it('keeps an image that only an overridden version contains', async () => {
 });
 
 it('releases the images of a purged note', async () => {
-  await owner.updateRecord('/notes', note.id, { deletedAt: '2026-01-01T00:00:00Z' });
+  await server.deleteAndExpireRecord(owner, '/notes', note.id);
 
   await server.runScheduledJob('purge_deleted_records');
 

@@ -2,8 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { useTestServer } from '../support/test-server.js';
 
-const EXPIRED_DELETION = { deletedAt: '2026-01-01T00:00:00Z' };
-
 const server = useTestServer();
 let user;
 beforeEach(async () => {
@@ -99,7 +97,7 @@ describe('deletion', () => {
   });
 
   it('purges an expired note from devices', async () => {
-    await user.updateRecord('/notes', note.id, EXPIRED_DELETION);
+    await server.deleteAndExpireRecord(user, '/notes', note.id);
 
     await server.runScheduledJob('purge_deleted_records');
 
@@ -107,7 +105,7 @@ describe('deletion', () => {
   });
 
   it('purges the notes of an expired project from devices', async () => {
-    await user.updateRecord('/projects', project.id, EXPIRED_DELETION);
+    await server.deleteAndExpireRecord(user, '/projects', project.id);
 
     await server.runScheduledJob('purge_deleted_records');
 

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
 import { useTestServer } from '../support/test-server.js';
-
-const EXPIRED_DELETION = { deletedAt: '2026-01-01T00:00:00Z' };
+import { buildMutation } from '../support/test-user.js';
 
 const server = useTestServer();
 let user, project, task;
@@ -50,8 +49,49 @@ it('keeps a task that was deleted less than 30 days ago', async () => {
   expect(await user.pullRecord('task', task.id)).toMatchObject({ id: task.id });
 });
 
+it.each([
+  ['project', '/projects'],
+  ['task', '/tasks'],
+  ['note', '/notes'],
+  ['event', '/events'],
+  ['knowledgeBase', '/knowledge-bases'],
+  ['bookingLink', '/booking-links'],
+  ['recording', '/recordings'],
+  ['agent', '/agents'],
+])(
+  'keeps the %s whose deletion was queued for over 30 days',
+  async (entityType, collectionPath) => {
+    const { id } = await user.createRecord(collectionPath);
+    const deletedAt = '2020-01-01T00:00:00.000Z';
+    await user.pushMutations(
+      buildMutation(entityType, id, { deletedAt }, { updatedAt: deletedAt }),
+    );
+
+    await server.runScheduledJob('purge_deleted_records');
+
+    expect(await user.pullRecord(entityType, id)).toMatchObject({ deletedAt: expect.any(String) });
+  },
+);
+
+it('replaces a future deletedAt with server time', async () => {
+  const { deletedAt, updatedAt } = await user.updateRecord('/tasks', task.id, {
+    deletedAt: '2099-01-01T00:00:00.000Z',
+  });
+
+  expect(deletedAt).toBe(updatedAt);
+});
+
+it('keeps the first deletedAt when a deletion is repeated', async () => {
+  await user.deleteRecord('/tasks', task.id);
+  const { deletedAt } = await user.pullRecord('task', task.id);
+
+  await user.deleteRecord('/tasks', task.id);
+
+  expect(await user.pullRecord('task', task.id)).toMatchObject({ deletedAt });
+});
+
 it('purges the tasks of an expired project from devices', async () => {
-  await user.updateRecord('/projects', project.id, EXPIRED_DELETION);
+  await server.deleteAndExpireRecord(user, '/projects', project.id);
 
   await server.runScheduledJob('purge_deleted_records');
 
@@ -60,7 +100,7 @@ it('purges the tasks of an expired project from devices', async () => {
 
 it('purges the subtasks of an expired task from devices', async () => {
   const subtask = await user.createRecord('/tasks', { parentTaskId: task.id });
-  await user.updateRecord('/tasks', task.id, EXPIRED_DELETION);
+  await server.deleteAndExpireRecord(user, '/tasks', task.id);
 
   await server.runScheduledJob('purge_deleted_records');
 
@@ -68,7 +108,7 @@ it('purges the subtasks of an expired task from devices', async () => {
 });
 
 it('does not recreate a purged task', async () => {
-  await user.updateRecord('/tasks', task.id, EXPIRED_DELETION);
+  await server.deleteAndExpireRecord(user, '/tasks', task.id);
   await server.runScheduledJob('purge_deleted_records');
 
   const response = await user.http.patch(`/tasks/${task.id}`).send({ title: 'Stale edit' });

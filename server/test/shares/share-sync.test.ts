@@ -3,7 +3,6 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createShare, pullRecords } from '../support/shares.js';
 import { useTestServer } from '../support/test-server.js';
 
-const EXPIRED_DELETION = { deletedAt: '2026-01-01T00:00:00Z' };
 const PROJECT_CONTENT = ['note', 'noteVersion', 'project', 'share', 'task', 'task'];
 const NOTE_CONTENT = ['note', 'noteVersion', 'share'];
 
@@ -71,7 +70,7 @@ describe.each([
   });
 
   it('has its shares purged with it', async () => {
-    await owner.updateRecord(`/${itemType}s`, getItem().id, EXPIRED_DELETION);
+    await server.deleteAndExpireRecord(owner, `/${itemType}s`, getItem().id);
 
     await server.runScheduledJob('purge_deleted_records');
 
@@ -163,7 +162,7 @@ describe('content that was deleted before sharing', () => {
 describe('a directly shared note in a deleted project', () => {
   beforeEach(async () => {
     await createShare(owner, 'note', note, member);
-    await owner.updateRecord('/projects', project.id, EXPIRED_DELETION);
+    await server.deleteAndExpireRecord(owner, '/projects', project.id);
   });
 
   it('leaves the device', async () => {

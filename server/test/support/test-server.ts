@@ -36,6 +36,16 @@ class TestServer {
     return user;
   }
 
+  /** Deletes a record and backdates the deletion, so that the next scheduled purge removes it. */
+  async deleteAndExpireRecord(user, collectionPath, id) {
+    const tableName = collectionPath.slice(1).replaceAll('-', '_');
+    await user.deleteRecord(collectionPath, id);
+    await this.database.query(
+      `UPDATE ${tableName} SET deleted_at = now() - interval '31 days' WHERE id = $1`,
+      [id],
+    );
+  }
+
   /** No worker runs in tests, so jobs run only here. */
   runDueJobs() {
     return this.app.get(JobRunner).runDueJobs();
