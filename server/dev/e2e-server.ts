@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createServer } from 'node:http';
 import express from 'express';
+import { sendPage } from '../src/booking/pages/send-page.js';
 import { startWorker } from '../src/bootstrap.js';
 import { Database } from '../src/database/database.js';
 import { SubscriptionsService } from '../src/subscriptions/subscriptions.service.js';
@@ -54,6 +55,11 @@ control.post('/usage', async (request, response) => {
 control.post('/subscription-codes', async (request, response) => {
   response.json(await server.app.get(SubscriptionsService).createCode(request.body));
 });
+
+// All tests share one IP address, so none of them can exhaust the real rate limit.
+control.get('/guest-messages/:state', (request, response) =>
+  sendPage(response, { template: 'message', data: request.params }),
+);
 
 control.use('/google', createGoogleControlRouter(server.fakes.google));
 

@@ -7,6 +7,8 @@ import { listenOnLoopback } from './loopback.js';
 export class FakeSmtpServer {
   readonly messages: Email[] = [];
   isRefusing = false;
+  /** Keeps each message but answers with an error, so that the sender repeats it. */
+  isFailingAfterDelivery = false;
   /** The greeting is held back until the returned promise resolves. */
   beforeGreeting?: () => unknown;
   onMessage?: (message: Email) => void;
@@ -25,7 +27,7 @@ export class FakeSmtpServer {
       const message = await PostalMime.parse(await buffer(stream));
       this.messages.push(message);
       this.onMessage?.(message);
-      callback();
+      callback(this.isFailingAfterDelivery ? new Error('Delivery is unconfirmed') : null);
     },
   });
 

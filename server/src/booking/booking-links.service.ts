@@ -56,6 +56,12 @@ export class BookingLinksService {
     return link;
   }
 
+  /** Returns undefined for a paused, deleted or purged link. */
+  async findActiveLinkUrl(linkId: string | null): Promise<string | undefined> {
+    const [link] = await this.repository.findByIds(this.database, linkId ? [linkId] : []);
+    return link?.active && link.deletedAt === null ? link.url : undefined;
+  }
+
   async upsertBookingLink(
     transaction: Transaction,
     userId: string,

@@ -7,6 +7,7 @@ import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
 import { Job, OnJob } from '../jobs/job.js';
 import { MailService } from '../mail/mail.service.js';
+import { BookingLinksService } from './booking-links.service.js';
 import { parseGuestEmail } from './booking-text.js';
 import { BookingsRepository, type StoredBooking } from './bookings.repository.js';
 import { buildGuestMail, buildOwnerMail } from './mail/booking-mail.js';
@@ -19,6 +20,7 @@ export class BookingNotifier {
     @Inject(CONFIG) private readonly config: Config,
     private readonly database: Database,
     private readonly repository: BookingsRepository,
+    private readonly linksService: BookingLinksService,
     private readonly accountRepository: AccountRepository,
     private readonly mailService: MailService,
   ) {}
@@ -36,7 +38,8 @@ export class BookingNotifier {
       { bookingId: booking.id },
       {
         jobKey: `${notifyGuestJob.name}:${booking.id}`,
-        queueName: `${notifyGuestJob.name}:${booking.ownerId}`,
+        // One booking's mails are sent in order. Bookings share 256 queues, because each queue name slows job selection.
+        queueName: `${notifyGuestJob.name}:${booking.id.slice(0, 2)}`,
         runAt: addSeconds(new Date(), delaySec),
       },
     );
@@ -58,8 +61,12 @@ export class BookingNotifier {
     const isUpcoming = [times.end, booking.notifiedEnd].some(end => end !== null && isFuture(end));
     if (hasChanged && isUpcoming) {
       const owner = await this.accountRepository.getById(this.database, booking.ownerId);
-      const message = buildGuestMail(booking, owner.name, this.config.PUBLIC_URL);
-      await this.mailService.sendMail({ ...message, to: email });
+      const linkUrl = await this.linksService.findActiveLinkUrl(booking.linkId);
+      await this.mailService.sendMail({
+        ...buildGuestMail(booking, owner.name, this.config.PUBLIC_URL, linkUrl),
+        to: email,
+        idempotencyKey: `${booking.id}.${booking.revision}`,
+      });
       await this.repository.recordNotification(this.database, booking.id, times);
     }
   }

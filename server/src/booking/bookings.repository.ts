@@ -13,7 +13,8 @@ export interface StoredBooking extends Booking {
   guestToken: string;
   notifiedStart: string | null;
   notifiedEnd: string | null;
-  notificationCount: number;
+  /** Increases with every change. */
+  revision: number;
 }
 
 type NewBooking = Omit<Booking, 'id' | 'cancelledAt' | 'createdAt' | 'updatedAt'> &
@@ -26,8 +27,7 @@ const BOOKING_COLUMNS = `
 
 const STORED_COLUMNS = `${BOOKING_COLUMNS},
   guest_language_tag AS "guestLanguageTag", guest_tz AS "guestTz", guest_token AS "guestToken",
-  notified_start_at AS "notifiedStart", notified_end_at AS "notifiedEnd",
-  notification_count AS "notificationCount"`;
+  notified_start_at AS "notifiedStart", notified_end_at AS "notifiedEnd", revision`;
 
 @Injectable()
 export class BookingsRepository {
@@ -92,7 +92,8 @@ export class BookingsRepository {
 
   updateBooking(transaction: Transaction, booking: Booking): Promise<Booking> {
     return transaction.queryOne(
-      `UPDATE bookings SET event_id = $2, start_at = $3, end_at = $4, cancelled_at = $5, updated_at = now()
+      `UPDATE bookings SET
+         event_id = $2, start_at = $3, end_at = $4, cancelled_at = $5, revision = revision + 1, updated_at = now()
        WHERE id = $1 RETURNING ${BOOKING_COLUMNS}`,
       [booking.id, booking.eventId, booking.start, booking.end, booking.cancelledAt],
     );
@@ -104,8 +105,7 @@ export class BookingsRepository {
     { start, end }: { start: string | null; end: string | null },
   ): Promise<void> {
     await database.query(
-      `UPDATE bookings SET notified_start_at = $2, notified_end_at = $3, notification_count = notification_count + 1
-       WHERE id = $1`,
+      'UPDATE bookings SET notified_start_at = $2, notified_end_at = $3 WHERE id = $1',
       [id, start, end],
     );
   }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Inject, Injectable, Logger } from '@nestjs/common';
 import { createTransport, type Transporter } from 'nodemailer';
 import { ApiError } from '../common/api-error.js';
@@ -11,6 +12,8 @@ export interface MailMessage {
   subject: string;
   text: string;
   attachments?: { filename: string; contentType: string; content: string }[];
+  /** Becomes the Message-ID, by which mail systems drop the copy that a repeated job sends. */
+  idempotencyKey?: string;
 }
 
 const SMTP_TIMEOUT_MS = 10_000;
@@ -20,6 +23,7 @@ const sendMailJob = new Job<MailMessage>('send_mail', 12);
 export class MailService {
   private readonly logger = new Logger(MailService.name);
   private readonly transport: Transporter;
+  private readonly messageIdDomain: string;
 
   constructor(@Inject(CONFIG) config: Config) {
     // Nodemailer ignores an options object beside a URL, and reads the options from its query instead.
@@ -28,12 +32,14 @@ export class MailService {
       smtpUrl.searchParams.set(option, String(SMTP_TIMEOUT_MS));
     }
     this.transport = createTransport(smtpUrl.href, { from: config.MAIL_FROM });
+    this.messageIdDomain = new URL(config.PUBLIC_URL).hostname;
   }
 
   @OnJob(sendMailJob)
-  async sendMail(message: MailMessage): Promise<void> {
+  async sendMail({ idempotencyKey, ...message }: MailMessage): Promise<void> {
+    const messageId = idempotencyKey && `<${idempotencyKey}@${this.messageIdDomain}>`;
     try {
-      await this.transport.sendMail(message);
+      await this.transport.sendMail({ ...message, messageId });
     } catch (error) {
       this.logger.warn(`SMTP delivery failed with code ${(error as NodeJS.ErrnoException).code}`);
       throw new ApiError('mail_unavailable', 'The SMTP server did not accept the message');
@@ -42,6 +48,6 @@ export class MailService {
 
   /** Sends `message` from the worker after `transaction` commits, with retries. */
   enqueueMail(transaction: Transaction, message: MailMessage): Promise<void> {
-    return sendMailJob.enqueue(transaction, message);
+    return sendMailJob.enqueue(transaction, { ...message, idempotencyKey: randomUUID() });
   }
 }

@@ -68,6 +68,22 @@ it('mails the owner when the guest cancels', async () => {
   expect(await listSubjects(owner.email)).toContain('Booking cancelled: Intro call · Ada');
 });
 
+it("offers the booking link in the guest's cancellation mail", async () => {
+  await cancelAsOwner();
+
+  const [, message] = await receiveMail(server, guestEmail);
+  expect(message.text).toContain(link.url);
+});
+
+it("leaves a paused link out of the guest's cancellation mail", async () => {
+  await owner.updateRecord('/booking-links', link.id, { active: false });
+
+  await cancelAsOwner();
+
+  const [, message] = await receiveMail(server, guestEmail);
+  expect(message.text).not.toContain(link.url);
+});
+
 it.each(['', '/cancel'])(
   'does not cancel on GET of the cancellation link with suffix "%s"',
   async suffix => {
@@ -130,6 +146,10 @@ it("attaches a calendar file that replaces the guest's copy after a move", async
   expect(getIcsLines(message)).toEqual(
     expect.arrayContaining([`UID:${booking.id}`, 'SEQUENCE:1', 'DTSTART:20990302T140000Z']),
   );
+});
+
+it('keeps SEQUENCE at 0 on the booking page after the confirmation mail', async () => {
+  expect((await server.http.get(`${booking.pagePath}/ics`)).text).toContain('SEQUENCE:0');
 });
 
 it('drops a mail that became outdated while the SMTP server refused it', async () => {

@@ -41,6 +41,10 @@ describe('a new booking', () => {
     expect(guestMessage.text).toMatch(/Понедельник, 2 марта 2099\sг\.\n13:00 – 14:00/);
   });
 
+  it("names the guest's zone", () => {
+    expect(guestMessage.text).toContain('14:00, Москва (GMT+3)');
+  });
+
   it('gives the guest a cancellation link', () => {
     expect(guestMessage.text).toContain(cancellationUrl);
   });

@@ -1,16 +1,17 @@
-import { parseHTML } from 'linkedom';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { AvailabilityService } from '../../src/booking/availability.service.js';
 import {
   BOOKING_DATE,
   createBooking,
   createLink,
   getInstant,
 } from '../support/booking-fixtures.js';
+import { findElements, getLinkPage, listTexts } from '../support/guest-pages.js';
 import { useTestServer } from '../support/test-server.js';
 
 const MARKUP = '"><mark>Ada</mark> & Co';
 
-const server = useTestServer();
+const server = useTestServer({ LOG_LEVEL: 'silent' });
 let owner, link;
 beforeEach(async () => {
   owner = await server.createUser({ name: 'Sam' });
@@ -18,20 +19,10 @@ beforeEach(async () => {
 });
 
 const updateLink = fields => owner.updateRecord('/booking-links', link.id, fields);
-const findElements = (response, selector) => [
-  ...parseHTML(response.text).document.querySelectorAll(selector),
-];
-const listTexts = (response, selector) =>
-  findElements(response, selector).map(element => element.textContent.trim());
 const listFieldValues = response =>
   findElements(response, '.field input').map(input => input.value);
 
-function getPage(query = {}, acceptLanguage = 'en-GB') {
-  return server.http
-    .get(`/booking/${link.slug}`)
-    .query(query)
-    .set('Accept-Language', acceptLanguage);
-}
+const getPage = (query, acceptLanguage) => getLinkPage(server, link, query, acceptLanguage);
 
 function submitForm(fields = {}) {
   return server.http
@@ -80,11 +71,19 @@ describe('the link page', () => {
     expect((await getPage()).text).not.toMatch(/https?:|["(]\/\//);
   });
 
-  it('stays under 50 kB with the most slots that a day can have', async () => {
-    await updateLink({ durationMin: 5, dayStart: '00:00', dayEnd: '23:59', toDate: '2099-12-31' });
+  it.each(['en-US', 'ru', 'es-MX'])(
+    'stays under 50 kB in %s with the most slots that a day can have',
+    async acceptLanguage => {
+      await updateLink({
+        durationMin: 5,
+        dayStart: '00:00',
+        dayEnd: '23:59',
+        toDate: '2099-12-31',
+      });
 
-    expect(Buffer.byteLength((await getPage({}, 'en-US')).text)).toBeLessThan(50_000);
-  });
+      expect(Buffer.byteLength((await getPage({}, acceptLanguage)).text)).toBeLessThan(50_000);
+    },
+  );
 
   it.each([
     ['Booking is paused', { active: false }],
@@ -100,6 +99,14 @@ describe('the link page', () => {
     const response = await server.http.get(`/booking/${path}`).expect(404);
 
     expect(listTexts(response, 'h1')).toEqual(['This link doesn’t work']);
+  });
+
+  it('is an error page when the server fails', async () => {
+    vi.spyOn(server.app.get(AvailabilityService), 'findFirstSlot').mockRejectedValueOnce(
+      new Error('Connection terminated'),
+    );
+
+    expect(listTexts(await getPage().expect(500), 'h1')).toEqual(['Something went wrong']);
   });
 });
 
@@ -141,6 +148,15 @@ describe('the form', () => {
     const response = await submitForm({ guestName: '  ' }).expect(400);
 
     expect(listTexts(response, '.field-error')).toEqual(['Enter your name.', '']);
+  });
+
+  it.each([
+    ['ada@example', 400],
+    ['ada@example.test, eve@example.test', 400],
+    ['ada@example.test', 200],
+    ['Telegram @ada', 200],
+  ])('answers guestContact "%s" with status %i', async (guestContact, expectedStatus) => {
+    expect((await submitForm({ guestContact })).status).toBe(expectedStatus);
   });
 });
 

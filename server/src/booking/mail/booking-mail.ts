@@ -24,6 +24,7 @@ export function buildGuestMail(
   booking: StoredBooking,
   ownerName: string,
   publicUrl: string,
+  activeLinkUrl: string | undefined,
 ): Omit<MailMessage, 'to'> {
   const strings = MAIL_STRINGS[getLocale(booking.guestLanguageTag)];
   const { subject, summary } = strings.toGuest[getChangeKind(booking)];
@@ -36,6 +37,8 @@ export function buildGuestMail(
     paragraphs.push(
       `${strings.cancellationLink}\n${getCancellationUrl(publicUrl, booking.guestToken)}`,
     );
+  } else if (activeLinkUrl) {
+    paragraphs.push(`${strings.bookingLink}\n${activeLinkUrl}`);
   }
   const content = buildIcsFile(booking, ownerName, publicUrl);
   return {
@@ -53,5 +56,5 @@ function getChangeKind(booking: StoredBooking): 'confirmed' | 'moved' | 'cancell
 }
 
 function describeMeeting(title: string, { date, timeRange, zoneName }: MeetingTime): string {
-  return `${title}\n${date}\n${timeRange} (${zoneName})`;
+  return `${title}\n${date}\n${timeRange}, ${zoneName}`;
 }

@@ -16,7 +16,7 @@ export function buildIcsFile(booking: StoredBooking, ownerName: string, publicUr
     productId: '-//Daykeel//Booking//EN',
     // A calendar replaces its copy when the UID is the same and SEQUENCE is higher.
     uid: booking.id,
-    sequence: booking.notificationCount,
+    sequence: booking.revision,
     status: booking.cancelledAt === null ? 'CONFIRMED' : 'CANCELLED',
     start: Date.parse(booking.start),
     end: Date.parse(booking.end),

@@ -4,6 +4,7 @@ const en = {
   meeting: 'Meeting',
   guest: 'Guest',
   cancellationLink: 'To cancel, open this link:',
+  bookingLink: 'To book another time, open this link:',
   toGuest: {
     confirmed: {
       subject: 'Confirmed',
@@ -33,6 +34,7 @@ export const MAIL_STRINGS: Record<Locale, typeof en> = {
     meeting: 'Встреча',
     guest: 'Гость',
     cancellationLink: 'Отменить запись можно по ссылке:',
+    bookingLink: 'Выбрать другое время можно по ссылке:',
     toGuest: {
       confirmed: {
         subject: 'Вы записаны',
@@ -59,6 +61,7 @@ export const MAIL_STRINGS: Record<Locale, typeof en> = {
     meeting: 'Reunión',
     guest: 'Invitado',
     cancellationLink: 'Para cancelar, abre este enlace:',
+    bookingLink: 'Para reservar otra hora, abre este enlace:',
     toGuest: {
       confirmed: {
         subject: 'Reserva confirmada',

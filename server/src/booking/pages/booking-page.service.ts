@@ -2,8 +2,7 @@ import { Inject, Injectable } from '@nestjs/common';
 import { isPast } from 'date-fns/isPast';
 import { AccountService } from '../../account/account.service.js';
 import { CONFIG, type Config } from '../../config/config.js';
-import { Database } from '../../database/database.js';
-import { BookingLinksRepository } from '../booking-links.repository.js';
+import { BookingLinksService } from '../booking-links.service.js';
 import { parseGuestEmail } from '../booking-text.js';
 import { getCancellationUrl } from '../booking-urls.js';
 import type { Booking } from '../bookings.dto.js';
@@ -17,15 +16,15 @@ import { getUrlPath, type GuestPage } from './send-page.js';
 export class BookingPageService {
   constructor(
     @Inject(CONFIG) private readonly config: Config,
-    private readonly database: Database,
     private readonly bookingsService: BookingsService,
-    private readonly linksRepository: BookingLinksRepository,
+    private readonly linksService: BookingLinksService,
     private readonly accountService: AccountService,
   ) {}
 
   async buildPage(guestToken: string, languageTag: string): Promise<GuestPage> {
     const booking = await this.bookingsService.getBookingByGuestToken(guestToken);
     const owner = await this.accountService.getUser(booking.ownerId);
+    const linkUrl = await this.linksService.findActiveLinkUrl(booking.linkId);
     return {
       template: 'booking',
       data: {
@@ -37,7 +36,7 @@ export class BookingPageService {
         guestContact: booking.guestContact,
         hasEmail: parseGuestEmail(booking.guestContact) !== undefined,
         path: this.getPagePath(guestToken),
-        linkPath: await this.findActiveLinkPath(booking),
+        linkPath: linkUrl && getUrlPath(linkUrl),
       },
     };
   }
@@ -58,11 +57,6 @@ export class BookingPageService {
 
   getPagePath(guestToken: string): string {
     return getUrlPath(getCancellationUrl(this.config.PUBLIC_URL, guestToken));
-  }
-
-  private async findActiveLinkPath({ linkId }: Booking): Promise<string | null> {
-    const [link] = await this.linksRepository.findByIds(this.database, linkId ? [linkId] : []);
-    return link?.active && link.deletedAt === null ? getUrlPath(link.url) : null;
   }
 }
 

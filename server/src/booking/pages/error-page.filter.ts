@@ -1,26 +1,32 @@
-import { type ArgumentsHost, Catch } from '@nestjs/common';
+import {
+  type ArgumentsHost,
+  Catch,
+  type ExceptionFilter,
+  HttpStatus,
+  Logger,
+} from '@nestjs/common';
 import { ApiError } from '../../common/api-error.js';
-import { ProblemFilter } from '../../common/problem.filter.js';
 import { sendPage } from './send-page.js';
 
-const PAGE_STATE_BY_CODE: Partial<Record<ApiError['code'], string>> = {
-  not_found: 'notFound',
-  rate_limited: 'rateLimited',
+const PAGE_STATE_BY_STATUS: Partial<Record<number, string>> = {
+  [HttpStatus.NOT_FOUND]: 'notFound',
+  [HttpStatus.TOO_MANY_REQUESTS]: 'rateLimited',
 };
 
-/** Renders the errors of PAGE_STATE_BY_CODE as pages, for routes that a guest opens in a browser. */
-@Catch(ApiError)
-export class ErrorPageFilter extends ProblemFilter {
-  override catch(error: ApiError, host: ArgumentsHost): void {
-    const state = PAGE_STATE_BY_CODE[error.code];
-    if (state) {
-      sendPage(host.switchToHttp().getResponse(), {
-        template: 'message',
-        status: error.status,
-        data: { state },
-      });
-    } else {
-      super.catch(error, host);
+/** Renders every error as a page, for routes that a guest opens in a browser. */
+@Catch()
+export class ErrorPageFilter implements ExceptionFilter {
+  private readonly logger = new Logger(ErrorPageFilter.name);
+
+  catch(error: unknown, host: ArgumentsHost): void {
+    const status = error instanceof ApiError ? error.status : HttpStatus.INTERNAL_SERVER_ERROR;
+    if (status === HttpStatus.INTERNAL_SERVER_ERROR) {
+      this.logger.error(error);
     }
+    sendPage(host.switchToHttp().getResponse(), {
+      template: 'message',
+      status,
+      data: { state: PAGE_STATE_BY_STATUS[status] ?? 'failed' },
+    });
   }
 }

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { dateSchema, timeZoneSchema } from '../../common/schemas.js';
+import { isMalformedEmail } from '../booking-text.js';
+import { bookingRequestSchema } from '../bookings.dto.js';
 
 /** An invalid value falls back to its default, so that an edited URL still opens the page. */
 export const linkPageQuerySchema = z.object({
@@ -15,3 +17,9 @@ export const bookingFormSchema = linkPageQuerySchema.extend({
   guestContact: z.string().catch(''),
 });
 export type BookingForm = z.infer<typeof bookingFormSchema>;
+
+/** Stricter than the API, because a guest with a mistyped address would get no confirmation. */
+export const formRequestSchema = bookingRequestSchema.refine(
+  ({ guestContact }) => !isMalformedEmail(guestContact),
+  { path: ['guestContact'] },
+);

@@ -6,17 +6,14 @@ import { ApiError, type ErrorCode, STATUS_BY_ERROR_CODE } from '../../common/api
 import { addDaysToDate, getZonedDate, getZonedInstant } from '../../common/zoned-time.js';
 import { Database } from '../../database/database.js';
 import { MAX_NAME_LENGTH } from '../../domain/limits.js';
+import { normalizeTimeZone } from '../../domain/time-zone-cities.js';
 import { AvailabilityService } from '../availability.service.js';
 import type { BookingLink } from '../booking-links.dto.js';
 import { BookingLinksService } from '../booking-links.service.js';
 import { BookingSubmissionService } from '../booking-submission.service.js';
-import {
-  type BookingConfirmation,
-  bookingRequestSchema,
-  MAX_CONTACT_LENGTH,
-} from '../bookings.dto.js';
+import { type BookingConfirmation, MAX_CONTACT_LENGTH } from '../bookings.dto.js';
 import type { Guest } from '../guest.decorator.js';
-import type { BookingForm, LinkPageQuery } from './link-page.dto.js';
+import { type BookingForm, formRequestSchema, type LinkPageQuery } from './link-page.dto.js';
 import { getUrlPath, type GuestPage } from './send-page.js';
 import { buildSlotPicker, selectWeek, type SlotPicker } from './slot-picker.js';
 
@@ -75,7 +72,7 @@ export class LinkPageService {
     guest: Guest,
     form: BookingForm,
   ): Promise<BookingConfirmation | GuestPage> {
-    const request = bookingRequestSchema.safeParse(form);
+    const request = formRequestSchema.safeParse(form);
     if (!request.success) {
       const invalidFieldNames = request.error.issues.flatMap(issue => issue.path);
       return this.buildPage(slug, guest, form, { code: 'validation_failed', invalidFieldNames });
@@ -93,9 +90,10 @@ export class LinkPageService {
   private async buildPicker(
     link: BookingLink,
     firstSlot: Date,
-    { date, tz: timeZone = link.tz }: LinkPageQuery,
+    { date, tz = link.tz }: LinkPageQuery,
     languageTag: string,
   ): Promise<SlotPicker> {
+    const timeZone = normalizeTimeZone(tz);
     const week = selectWeek(
       getZonedDate(firstSlot, timeZone),
       getZonedDate(getLatestStart(link), timeZone),

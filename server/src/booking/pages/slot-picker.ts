@@ -2,7 +2,9 @@ import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import { addDaysToDate, getZonedInstant } from '../../common/zoned-time.js';
-import { capitalizeText } from '../localization.js';
+import { capitalizeText } from '../booking-text.js';
+import { getLocale } from '../localization.js';
+import { listTimeZoneOptions, type TimeZoneOption } from '../time-zone-labels.js';
 
 /** Seven consecutive dates in the guest's zone. */
 interface Week {
@@ -29,15 +31,13 @@ interface SlotOption {
 
 export interface SlotPicker {
   timeZone: string;
-  timeZones: string[];
+  timeZoneOptions: TimeZoneOption[];
   week: Week;
   monthLabel: string;
   days: DayOption[];
   /** Null if the week has no free slot. */
   selectedDay: { date: string; label: string; slots: SlotOption[] } | null;
 }
-
-const TIME_ZONES = [...Intl.supportedValuesOf('timeZone'), 'UTC'];
 
 /** Weeks count from `minDate`, the first date with a free slot, so the page opens on a bookable day. */
 export function selectWeek(minDate: string, maxDate: string, date = minDate): Week {
@@ -72,9 +72,10 @@ export function buildSlotPicker(
   const days = groupSlotsByDay(week, slots, timeZone);
   const openDays = days.filter(day => day.slots.length > 0);
   const selectedDay = openDays.find(day => day.date >= week.requestedDate) ?? openDays.at(-1);
+  const selectedNoon = getZonedInstant(selectedDay?.date ?? week.requestedDate, '12:00', timeZone);
   return {
     timeZone,
-    timeZones: [...new Set([...TIME_ZONES, timeZone])].sort(),
+    timeZoneOptions: listTimeZoneOptions(timeZone, selectedNoon, getLocale(languageTag)),
     week,
     monthLabel: capitalizeText(
       monthFormat.formatRange(new Date(week.firstDate), new Date(week.lastDate)),

@@ -112,6 +112,12 @@ option {
   padding: 40px 12px 28px;
   text-align: center;
 }
+.field {
+  align-items: start;
+}
+.field > .icon {
+  margin-top: 18px;
+}
 .field div {
   position: relative;
   flex: 1;
