@@ -13,6 +13,8 @@ const ports = {
   METRO_PORT: Number(process.env.METRO_PORT || 8081),
   PREVIEW_PORT: Number(process.env.PREVIEW_PORT || 8080),
 };
+// Without --host, Metro listens on every interface and still accepts its debugger from localhost.
+const metroHostOptions = process.env.HOST === '0.0.0.0' ? [] : ['--host', '127.0.0.1'];
 const childProcesses = [];
 
 function exitWithMessage(message) {
@@ -50,7 +52,7 @@ await once(superviseProcess(forkServerScript('dev/main.ts')), 'message');
 superviseProcess(
   fork(
     join(ROOT_DIRECTORY, 'node_modules/react-native/cli.js'),
-    ['start', '--host', '127.0.0.1', '--port', String(ports.METRO_PORT), '--no-interactive'],
+    ['start', ...metroHostOptions, '--port', String(ports.METRO_PORT), '--no-interactive'],
     {
       cwd: ROOT_DIRECTORY,
       execArgv: ['--require', join(ROOT_DIRECTORY, 'dev/node20-polyfill.cjs')],

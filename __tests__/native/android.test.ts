@@ -1,4 +1,5 @@
 import { name as appName } from '../../app.json';
+import { LANGUAGE_NAMES } from '../../src/i18n/locales';
 import { DARK_PALETTE, LIGHT_PALETTE, LOGO_COLORS } from '../../src/theme/palette';
 import { readProjectFile, readXmlFile } from '../../test-support/nativeProjects';
 
@@ -27,6 +28,7 @@ describe('the manifest', () => {
   it('requests the permissions for sync, reminders and recording, and no others', () => {
     expect(listPermissions('merge')).toEqual([
       'INTERNET',
+      'ACCESS_LOCAL_NETWORK',
       'POST_NOTIFICATIONS',
       'USE_EXACT_ALARM',
       'RECORD_AUDIO',
@@ -62,6 +64,18 @@ describe('the manifest', () => {
     });
   });
 
+  it('links the list of languages', () => {
+    expect(application['android:localeConfig']).toBe('@xml/locale_config');
+  });
+
+  it('has the soft input mode that react-native-keyboard-controller requires', () => {
+    expect(application.activity['android:windowSoftInputMode']).toBe('adjustResize');
+  });
+
+  it('keeps the activity when the theme changes', () => {
+    expect(application.activity['android:configChanges'].split('|')).toContain('uiMode');
+  });
+
   it('registers the daykeel URL scheme', () => {
     expect(application.activity['intent-filter']).toContainEqual(
       expect.objectContaining({ data: { 'android:scheme': 'daykeel' } }),
@@ -76,6 +90,14 @@ describe('the activity', () => {
 
   it('installs the fragment factory of react-native-screens before it restores its state', () => {
     expect(mainActivity).toMatch(/RNScreensFragmentFactory\(\)\s+super\.onCreate/);
+  });
+
+  it('moves to the background when Back is pressed on the first screen', () => {
+    expect(mainActivity).toMatch(/invokeDefaultOnBackPressed\(\) \{\s+moveTaskToBack\(true\)/);
+  });
+
+  it('restyles the navigation bar when the theme changes', () => {
+    expect(mainActivity).toMatch(/onConfigurationChanged.*isAppearanceLightNavigationBars/s);
   });
 });
 
@@ -92,6 +114,12 @@ describe('the release build', () => {
 });
 
 describe('the resources', () => {
+  it("list the app's languages", () => {
+    const locales = readResource('xml/locale_config')['locale-config'].locale;
+
+    expect(locales.map(locale => locale['android:name'])).toEqual(Object.keys(LANGUAGE_NAMES));
+  });
+
   it.each([
     ['values', LIGHT_PALETTE],
     ['values-night', DARK_PALETTE],

@@ -4,6 +4,7 @@ import plist from 'plist';
 import xcode from 'xcode';
 import { name as appName, googleIosClientId } from '../../app.json';
 import { version } from '../../package.json';
+import { LANGUAGE_NAMES } from '../../src/i18n/locales';
 import { DARK_PALETTE, LIGHT_PALETTE } from '../../src/theme/palette';
 import { readProjectFile, ROOT_DIRECTORY } from '../../test-support/nativeProjects';
 
@@ -41,6 +42,10 @@ describe('Info.plist', () => {
     const strings = readProjectFile(`ios/Daykeel/${language}.lproj/InfoPlist.strings`);
 
     expect(strings.match(/\w+(?=" = ".+";$)/gm)).toEqual(USAGE_DESCRIPTION_KEYS);
+  });
+
+  it("lists the app's languages", () => {
+    expect(infoPlist.CFBundleLocalizations).toEqual(Object.keys(LANGUAGE_NAMES));
   });
 
   it('allows recording in the background', () => {

@@ -11,4 +11,5 @@ export const browserConnectivity: Connectivity = {
       window.removeEventListener('offline', reportState);
     };
   },
+  requestLocalNetworkAccess: async () => {},
 };

@@ -1,6 +1,7 @@
 import type { Connectivity } from '../../src/services/Connectivity';
 
 export class FakeConnectivity implements Connectivity {
+  hasLocalNetworkAccess = false;
   private readonly listeners = new Set<(isOnline: boolean) => void>();
 
   constructor(private isOnline = true) {}
@@ -9,6 +10,10 @@ export class FakeConnectivity implements Connectivity {
     this.listeners.add(listener);
     listener(this.isOnline);
     return () => this.listeners.delete(listener);
+  }
+
+  async requestLocalNetworkAccess(): Promise<void> {
+    this.hasLocalNetworkAccess = true;
   }
 
   setOnline(isOnline: boolean): void {

@@ -21,6 +21,8 @@ interface Preferences {
   serverUrl: string;
   appearance: AppearancePreference;
   locale: Locale;
+  /** The system's language for this app when it was last read. */
+  systemLanguageCode?: string;
 }
 
 interface PreferencesContextValue extends Preferences {

@@ -14,6 +14,10 @@ export const LANGUAGE_OPTIONS = LOCALES.map(locale => ({
   label: LANGUAGE_NAMES[locale],
 }));
 
+export function isSupportedLocale(languageCode: string): languageCode is Locale {
+  return languageCode in LANGUAGE_NAMES;
+}
+
 export function findSupportedLocale(languageCodes: string[]): Locale {
-  return languageCodes.find((code): code is Locale => code in LANGUAGE_NAMES) ?? 'en';
+  return languageCodes.find(isSupportedLocale) ?? 'en';
 }

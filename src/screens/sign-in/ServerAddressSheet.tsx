@@ -6,16 +6,20 @@ import { FormField } from '../../components/FormField';
 import { useCloseSheet } from '../../components/sheet/sheetContexts';
 import { Text } from '../../components/Text';
 import { usePreferences } from '../../context/PreferencesProvider';
+import { useServices } from '../../context/ServicesContext';
 import { normalizeServerUrl } from '../../domain/serverUrl';
 
 export function ServerAddressSheet(): ReactNode {
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
+  const { connectivity } = useServices();
   const { serverUrl, updatePreferences } = usePreferences();
   const { control, handleSubmit } = useForm({ defaultValues: { address: serverUrl } });
-  const submitForm = handleSubmit(({ address }) => {
+  const submitForm = handleSubmit(async ({ address }) => {
     updatePreferences({ serverUrl: normalizeServerUrl(address) ?? serverUrl });
     closeSheet();
+    // Any host name can resolve to a local address.
+    await connectivity.requestLocalNetworkAccess();
   });
 
   return (

@@ -18,12 +18,14 @@ import { createNativeSecureStorage } from './nativeSecureStorage';
 import { createNativeShareSheet } from './nativeShareSheet';
 import { NativeTimePicker } from './NativeTimePicker';
 import { NativeVideoView } from './NativeVideoView';
+import { refreshTimeZoneOnForeground } from './refreshTimeZoneOnForeground';
 
 // The Android emulator reaches the development machine's loopback interface at 10.0.2.2.
 const DEVELOPMENT_SERVER_URL =
   Platform.OS === 'android' ? 'http://10.0.2.2:3000' : 'http://localhost:3000';
 
 export function createNativeServices(): Services {
+  refreshTimeZoneOnForeground();
   const storage = createAsyncStorage('daykeel');
   return {
     defaultServerUrl: __DEV__ ? DEVELOPMENT_SERVER_URL : releaseServerUrl,
