@@ -35,14 +35,9 @@ export class JobRunner implements OnModuleDestroy {
     const cronItems = this.findHandlers().flatMap(({ metadata }) =>
       metadata.cronExpression ? [{ task: metadata.name, match: metadata.cronExpression }] : [],
     );
-    const events: WorkerEvents = new EventEmitter();
-    events.once('pool:create', ({ workerPool }) =>
-      this.heartbeatsService.startHeartbeats(workerPool.id),
-    );
-    events.once('pool:fatalError', ({ error }) => this.restartProcessing(error));
     this.runner = await run({
       ...this.buildOptions(),
-      events,
+      events: this.createWorkerEvents(),
       concurrency: JOB_CONCURRENCY,
       parsedCronItems: parseCronItems(cronItems),
       // stop() awaits only batched releases. Otherwise the pool closes first, and the job stays locked.
@@ -65,7 +60,26 @@ export class JobRunner implements OnModuleDestroy {
     this.heartbeatsService.stopHeartbeats();
   }
 
-  /** A runner that fails to save a job's outcome takes no more jobs. Without heartbeats, its locks are released. */
+  private createWorkerEvents(): WorkerEvents {
+    const events: WorkerEvents = new EventEmitter();
+    const runningJobIds = new Set<string>();
+    events.on('job:start', ({ job }) => runningJobIds.add(String(job.id)));
+    events.on('job:complete', ({ job }) => runningJobIds.delete(String(job.id)));
+    events.once('pool:create', ({ workerPool }) =>
+      this.heartbeatsService.startHeartbeats({
+        id: workerPool.id,
+        runningJobIds,
+        onOrphanedJob: jobId => this.restartProcessing(`Job ${jobId} is locked but not running`),
+      }),
+    );
+    events.once('pool:fatalError', ({ error }) => this.restartProcessing(error));
+    return events;
+  }
+
+  /**
+   * Replaces a runner that takes no more jobs or holds an orphaned one. graphile-worker can unlock
+   * only all jobs of a runner, which happens once its heartbeats have stopped.
+   */
   private restartProcessing(cause: unknown): void {
     this.logger.error(`Job processing restarts in ${RESTART_DELAY_MS} ms: ${String(cause)}`);
     this.heartbeatsService.stopHeartbeats();

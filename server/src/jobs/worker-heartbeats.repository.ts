@@ -28,6 +28,19 @@ export class WorkerHeartbeatsRepository {
     );
   }
 
+  async findLockedJobIds(
+    database: Queryable,
+    workerId: string,
+    minAgeSec: number,
+  ): Promise<string[]> {
+    const jobs = await database.query<{ id: string }>(
+      `SELECT id::text FROM graphile_worker.jobs
+       WHERE locked_by = $1 AND locked_at < now() - make_interval(secs => $2)`,
+      [workerId, minAgeSec],
+    );
+    return jobs.map(job => job.id);
+  }
+
   /** Unlocks `jobs` and their queues. A job that was on its last attempt gets one more. */
   async releaseJobs(transaction: Transaction, jobs: LockedJob[]): Promise<void> {
     await transaction.query('SELECT graphile_worker.force_unlock_workers($1)', [

@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { buildWav } from '../../dev/sample-files/build-wav.js';
+import { ProcessingScheduler } from '../../src/recordings/processing-scheduler.js';
 import {
   acquireLock,
   PENDING_PROMISE,
@@ -43,6 +44,31 @@ function setAttemptCount(recording, attemptCount) {
      WHERE payload ->> 'recordingId' = $1`,
     [recording.id, attemptCount],
   );
+}
+
+async function getLiveWorkerId() {
+  const { id } = await server.database.queryOne(
+    'SELECT worker_id AS id FROM worker_heartbeats ORDER BY received_at DESC LIMIT 1',
+  );
+  return id;
+}
+
+/** Leaves the job of `recording` and its queue as they are 60 s after a fetch whose response was lost. */
+function enqueueLockedJob({ user, id }, workerId) {
+  return server.database.runTransaction(async transaction => {
+    await server.app
+      .get(ProcessingScheduler)
+      .requestProcessing(transaction, user.id, id, { scope: 'all' });
+    await transaction.query(
+      `WITH job AS (
+         UPDATE graphile_worker._private_jobs
+         SET locked_by = $2, locked_at = now() - interval '60 seconds', attempts = 1
+         WHERE payload ->> 'recordingId' = $1 RETURNING job_queue_id, locked_at)
+       UPDATE graphile_worker._private_job_queues SET locked_by = $2, locked_at = job.locked_at
+       FROM job WHERE id = job.job_queue_id`,
+      [id, workerId],
+    );
+  });
 }
 
 /** Resolves when a live worker has sent two heartbeats, and so has checked for dead workers in between. */
@@ -137,6 +163,22 @@ describe('a live worker', () => {
 
     await expect.poll(() => getState(recording)).toBe('ready');
     expect(server.fakes.ai.transcriptionRequests).toHaveLength(1);
+  });
+
+  it('resumes a job that was locked for it but never reached it', async () => {
+    const recording = await createTestRecording(server, { userSettings: {} });
+    await recording.user.http.patch('/account').send(AUDIO_CONSENT);
+    await waitForRecoveryCheck();
+    const workerId = await getLiveWorkerId();
+
+    await enqueueLockedJob(recording, workerId);
+    await waitUntil(async () => (await getLiveWorkerId()) !== workerId);
+    await server.database.query(
+      `UPDATE worker_heartbeats SET received_at = received_at - interval '60 seconds' WHERE worker_id = $1`,
+      [workerId],
+    );
+
+    await expect.poll(() => getState(recording)).toBe('ready');
   });
 
   it('runs new jobs after losing its connections while it completed one', async () => {
