@@ -3,7 +3,7 @@ import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
 import type { PurgedRecord } from '../records/tombstones.js';
 import type { AgentRun, AgentRunQuery } from './agent-runs.dto.js';
-import { type StoredRun, toAgentRun } from './stored-run.js';
+import { type PendingStep, type StoredRun, toAgentRun } from './stored-run.js';
 
 const SELECT_RUNS = `
   SELECT id, owner_id AS "ownerId", agent_id AS "agentId", task_id AS "taskId", state,
@@ -33,6 +33,7 @@ export class AgentRunsRepository {
     const runs = await database.query<StoredRun>(
       `${SELECT_RUNS}
        WHERE owner_id = $1
+         AND agent_id IN (SELECT id FROM agents WHERE agents.owner_id = $1 AND deleted_at IS NULL)
          AND ($2::uuid IS NULL OR agent_id = $2)
          AND ($3::uuid IS NULL OR task_id = $3)
          AND ($4::uuid IS NULL OR id > $4)
@@ -48,6 +49,14 @@ export class AgentRunsRepository {
       taskId,
       id,
     ]);
+    return rows.length > 0;
+  }
+
+  async isStepPending(database: Queryable, { id, pendingStepId }: PendingStep): Promise<boolean> {
+    const rows = await database.query(
+      'SELECT 1 FROM agent_runs WHERE id = $1 AND pending_step_id = $2',
+      [id, pendingStepId],
+    );
     return rows.length > 0;
   }
 

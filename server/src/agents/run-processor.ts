@@ -4,12 +4,13 @@ import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
 import { AI_REQUEST_TIMEOUT_MS } from '../domain/limits.js';
 import { type JobContext, OnJob, OnSchedule } from '../jobs/job.js';
+import { runCancellable } from '../jobs/run-cancellable.js';
 import type { FailureReason } from './agent-runs.dto.js';
 import { AgentRunsRepository } from './agent-runs.repository.js';
 import { getFailureReason, type RunContext, RunGuard } from './run-guard.js';
-import { runAgentStepJob, RunWriter, type StepPayload } from './run-writer.js';
+import { runAgentStepJob, RunWriter } from './run-writer.js';
 import { StepExecutor } from './step-executor.js';
-import { getRemainingStepCount, type StoredRun } from './stored-run.js';
+import { getRemainingStepCount, type PendingStep, type StoredRun } from './stored-run.js';
 
 const STALL_TIMEOUT_MS = AI_REQUEST_TIMEOUT_MS + 30_000;
 
@@ -25,11 +26,16 @@ export class RunProcessor {
   ) {}
 
   @OnJob(runAgentStepJob)
-  async runStep(payload: StepPayload, { signal, isLastAttempt }: JobContext): Promise<void> {
+  async runStep(step: PendingStep, { signal, isLastAttempt }: JobContext): Promise<void> {
     try {
-      const context = await this.beginStep(payload);
+      const context = await this.beginStep(step);
       if (context) {
-        await this.commitStep(payload, await this.executor.executeStep(context, signal));
+        const nextRun = await runCancellable(
+          signal,
+          async () => !(await this.repository.isStepPending(this.database, step)),
+          stepSignal => this.executor.executeStep(context, stepSignal),
+        );
+        await this.commitStep(step, nextRun);
       }
     } catch (error) {
       // After a shutdown the job runs again, so the step stays pending.
@@ -37,16 +43,16 @@ export class RunProcessor {
         throw error;
       }
       if (error instanceof ApiError) {
-        return this.failStep(payload, getFailureReason(error));
+        return this.failStep(step, getFailureReason(error));
       }
       if (isLastAttempt) {
-        await this.failStep(payload, 'internal_error');
+        await this.failStep(step, 'internal_error');
       }
       throw error;
     }
   }
 
-  /** Gives a step a new job when its own stays locked, as after a lost response to the worker's fetch. */
+  /** Gives a step a new job if its own never finishes, as when a database outage outlasts its attempts. */
   @OnSchedule('resume_stalled_agent_runs', '* * * * *')
   resumeStalledRuns(): Promise<void> {
     const cutoff = new Date(Date.now() - STALL_TIMEOUT_MS);
@@ -57,8 +63,8 @@ export class RunProcessor {
     });
   }
 
-  private beginStep(payload: StepPayload): Promise<RunContext | undefined> {
-    return this.runIfPending(payload, async (transaction, run) =>
+  private beginStep(step: PendingStep): Promise<RunContext | undefined> {
+    return this.runIfPending(step, async (transaction, run) =>
       this.guard.requireRunnable(
         transaction,
         await this.writer.saveRun(transaction, { ...run, state: 'running' }),
@@ -66,8 +72,8 @@ export class RunProcessor {
     );
   }
 
-  private async commitStep(payload: StepPayload, nextRun: StoredRun): Promise<void> {
-    await this.runIfPending(payload, async transaction => {
+  private async commitStep(step: PendingStep, nextRun: StoredRun): Promise<void> {
+    await this.runIfPending(step, async transaction => {
       await this.guard.requireRunnable(transaction, nextRun);
       if (nextRun.state !== 'running') {
         return this.writer.saveIdleRun(transaction, nextRun);
@@ -78,15 +84,15 @@ export class RunProcessor {
     });
   }
 
-  private async failStep(payload: StepPayload, reason: FailureReason): Promise<void> {
-    await this.runIfPending(payload, (transaction, run) =>
+  private async failStep(step: PendingStep, reason: FailureReason): Promise<void> {
+    await this.runIfPending(step, (transaction, run) =>
       this.writer.failRun(transaction, run, reason),
     );
   }
 
   /** Runs `work` on the locked run, unless the run was stopped or another job has written the step. */
   private runIfPending<Result>(
-    { id, pendingStepId }: StepPayload,
+    { id, pendingStepId }: PendingStep,
     work: (transaction: Transaction, run: StoredRun) => Promise<Result>,
   ): Promise<Result | undefined> {
     return this.database.runTransaction(async transaction => {

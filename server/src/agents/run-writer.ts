@@ -7,12 +7,10 @@ import { UsageService } from '../usage/usage.service.js';
 import type { FailureReason } from './agent-runs.dto.js';
 import { AgentRunsRepository } from './agent-runs.repository.js';
 import { getFailureReason, RunGuard } from './run-guard.js';
-import type { StoredRun } from './stored-run.js';
-
-export type StepPayload = Pick<StoredRun, 'id' | 'pendingStepId'>;
+import type { PendingStep, StoredRun } from './stored-run.js';
 
 const MAX_STEP_ATTEMPTS = 3;
-export const runAgentStepJob = new Job<StepPayload>('run_agent_step', MAX_STEP_ATTEMPTS);
+export const runAgentStepJob = new Job<PendingStep>('run_agent_step', MAX_STEP_ATTEMPTS);
 
 /** Changes the state of a locked run, together with its quota and its job. */
 @Injectable()

@@ -42,6 +42,8 @@ export interface StoredRun extends Omit<AgentRun, 'log'> {
   reservation: UsageAmount | null;
 }
 
+export type PendingStep = Pick<StoredRun, 'id' | 'pendingStepId'>;
+
 export function toAgentRun(storedRun: StoredRun): AgentRun {
   const { steps, pendingStepId: _pendingStepId, reservation: _reservation, ...run } = storedRun;
   return { ...run, log: steps.map(({ at, type, text }) => ({ at, type, text })) };

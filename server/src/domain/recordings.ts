@@ -32,7 +32,38 @@ export const RECORDING_RESULT_DEFAULTS = {
   state: 'recording' as const,
   failureReason: null,
   transcript: null,
+  partialTranscriptMediaIds: null,
   summary: null,
   actionItems: [],
   isAudioDeleted: false,
 };
+
+interface AudioSegment {
+  mediaId: string;
+  durationSec: number;
+}
+
+interface TranscribedAudio {
+  audioSegments: AudioSegment[];
+  transcript: object[] | null;
+  partialTranscriptMediaIds: string[] | null;
+}
+
+export function listMediaIds(segments: AudioSegment[]): string[] {
+  return segments.map(segment => segment.mediaId);
+}
+
+export function hasCompleteTranscript(recording: TranscribedAudio): boolean {
+  return recording.transcript !== null && !recording.partialTranscriptMediaIds;
+}
+
+/** The segments that are not in the transcript and do not wait for their upload. */
+export function listTranscribableSegments(
+  recording: TranscribedAudio,
+  pendingMediaIds: string[],
+): AudioSegment[] {
+  const excludedIds = [...pendingMediaIds, ...(recording.partialTranscriptMediaIds ?? [])];
+  return hasCompleteTranscript(recording)
+    ? []
+    : recording.audioSegments.filter(segment => !excludedIds.includes(segment.mediaId));
+}

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Inject, Injectable } from '@nestjs/common';
 import { AccessService } from '../access/access.service.js';
 import { AccountRepository } from '../account/account.repository.js';
@@ -6,13 +7,13 @@ import { ApiError } from '../common/api-error.js';
 import { OnDomainEvent } from '../common/domain-events.js';
 import { CONFIG, type Config } from '../config/config.js';
 import type { Transaction } from '../database/transaction.js';
+import { listTranscribableSegments } from '../domain/recordings.js';
 import { MediaUploadedEvent } from '../media/media.events.js';
-import { MediaRepository } from '../media/media.repository.js';
 import { getCapabilities } from '../status/get-capabilities.js';
 import { processRecordingJob } from './recording-processor.js';
-import { listMediaIds, RecordingWriter } from './recording-writer.js';
-import type { Recording } from './recordings.dto.js';
-import { RecordingsRepository } from './recordings.repository.js';
+import { RecordingWriter } from './recording-writer.js';
+import type { Recording, TranscribeQuery } from './recordings.dto.js';
+import { RecordingsRepository, type StoredRecording } from './recordings.repository.js';
 
 /** Decides when a recording is transcribed and summarized. */
 @Injectable()
@@ -21,27 +22,30 @@ export class ProcessingScheduler {
     @Inject(CONFIG) private readonly config: Config,
     private readonly repository: RecordingsRepository,
     private readonly writer: RecordingWriter,
-    private readonly mediaRepository: MediaRepository,
     private readonly accountRepository: AccountRepository,
     private readonly accessService: AccessService,
     private readonly consentService: AiConsentService,
   ) {}
 
-  /** Returns the state to save. Once an ended recording is fully uploaded, it also enqueues the job. */
-  async advanceState(transaction: Transaction, recording: Recording): Promise<Recording['state']> {
-    if (!recording.hasEnded || !isAwaitingAudio(recording)) {
-      return recording.state;
+  /** Returns the recording to save. The last upload starts its processing, and deletion cancels it. */
+  async advanceState(
+    transaction: Transaction,
+    recording: StoredRecording,
+  ): Promise<StoredRecording> {
+    if (recording.state === 'processing' && recording.deletedAt !== null) {
+      return this.writer.endProcessing(transaction, recording, null);
     }
-    if (await this.hasPendingUpload(transaction, recording)) {
-      return 'uploading';
+    if (!recording.hasEnded || !isAwaitingAudio(recording)) {
+      return recording;
+    }
+    if ((await this.repository.findPendingMediaIds(transaction, recording)).length > 0) {
+      return { ...recording, state: 'uploading' };
     }
     const owner = await this.accountRepository.getById(transaction, recording.ownerId);
     const canTranscribe = getCapabilities(this.config).transcription && hasConsent(owner, 'audio');
-    if (!canTranscribe || recording.deletedAt !== null) {
-      return 'ready';
-    }
-    await this.enqueueJob(transaction, recording);
-    return 'processing';
+    return canTranscribe && recording.deletedAt === null
+      ? this.startProcessing(transaction, recording)
+      : { ...recording, state: 'ready' };
   }
 
   /** Transcribe and Retry. Only the steps that have no result yet run. */
@@ -49,26 +53,36 @@ export class ProcessingScheduler {
     transaction: Transaction,
     userId: string,
     id: string,
+    { scope }: TranscribeQuery,
   ): Promise<Recording> {
-    const recording = this.accessService.requireOwner(
-      userId,
-      await this.repository.lockById(transaction, id),
-    );
-    if (recording.deletedAt !== null || recording.summary !== null) {
-      throw new ApiError('invalid_state', 'deletedAt and summary must be null');
+    const recording = await this.lockOwnRecording(transaction, userId, id);
+    const pendingMediaIds = await this.repository.findPendingMediaIds(transaction, recording);
+    if (recording.deletedAt !== null) {
+      throw new ApiError('invalid_state', 'deletedAt must be null');
     }
-    if (!recording.hasEnded || (await this.hasPendingUpload(transaction, recording))) {
+    if (scope === 'all' && (!recording.hasEnded || pendingMediaIds.length > 0)) {
       throw new ApiError('invalid_state', 'hasEnded must be true and all audioSegments uploaded');
     }
-    await this.consentService.requireConsent(transaction, { userId, categories: ['audio'] });
-    if (recording.state !== 'processing') {
-      await this.enqueueJob(transaction, recording);
+    const needsSummary = recording.transcript !== null && recording.summary === null;
+    if (!needsSummary && listTranscribableSegments(recording, pendingMediaIds).length === 0) {
+      throw new ApiError('invalid_state', 'audioSegments has no uploaded, untranscribed segment');
     }
-    return this.writer.saveRecording(
-      transaction,
-      { ...recording, state: 'processing', failureReason: null },
-      recording,
-    );
+    await this.consentService.requireConsent(transaction, { userId, categories: ['audio'] });
+    const nextRecording =
+      recording.state === 'processing'
+        ? recording
+        : await this.startProcessing(transaction, recording);
+    return this.writer.saveRecording(transaction, nextRecording, recording);
+  }
+
+  /** Changes nothing if the processing has already ended. */
+  async cancelProcessing(transaction: Transaction, userId: string, id: string): Promise<Recording> {
+    const recording = await this.lockOwnRecording(transaction, userId, id);
+    const nextRecording =
+      recording.state === 'processing'
+        ? await this.writer.endProcessing(transaction, recording, null)
+        : recording;
+    return this.writer.saveRecording(transaction, nextRecording, recording);
   }
 
   @OnDomainEvent(MediaUploadedEvent)
@@ -78,22 +92,29 @@ export class ProcessingScheduler {
   ): Promise<void> {
     // Locked in any state, so that a concurrent write of hasEnded either is seen here or sees this upload.
     for (const recording of await this.repository.lockByMediaId(transaction, media.id)) {
-      const state = await this.advanceState(transaction, recording);
-      if (state !== recording.state) {
-        await this.writer.saveRecording(transaction, { ...recording, state }, recording);
+      const nextRecording = await this.advanceState(transaction, recording);
+      if (nextRecording.state !== recording.state) {
+        await this.writer.saveRecording(transaction, nextRecording, recording);
       }
     }
   }
 
-  private async hasPendingUpload(transaction: Transaction, recording: Recording): Promise<boolean> {
-    const media = await this.mediaRepository.findByIds(transaction, listMediaIds(recording));
-    return media.some(({ uploadedAt, deletedAt }) => uploadedAt === null && deletedAt === null);
+  private async lockOwnRecording(
+    transaction: Transaction,
+    userId: string,
+    id: string,
+  ): Promise<StoredRecording> {
+    return this.accessService.requireOwner(userId, await this.repository.lockById(transaction, id));
   }
 
-  /** One user's recordings run one at a time, which leaves capacity for other jobs. */
-  private enqueueJob(transaction: Transaction, { id, ownerId }: Recording): Promise<void> {
-    const queueName = `recording:${ownerId.slice(0, 2)}`;
-    return processRecordingJob.enqueue(transaction, { recordingId: id }, { queueName });
+  private async startProcessing(
+    transaction: Transaction,
+    recording: StoredRecording,
+  ): Promise<StoredRecording> {
+    // One user's recordings run one at a time, which leaves capacity for other jobs.
+    const queueName = `recording:${recording.ownerId.slice(0, 2)}`;
+    await processRecordingJob.enqueue(transaction, { recordingId: recording.id }, { queueName });
+    return { ...recording, state: 'processing', failureReason: null, processingId: randomUUID() };
   }
 }
 

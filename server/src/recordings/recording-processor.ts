@@ -4,14 +4,18 @@ import { ApiError } from '../common/api-error.js';
 import { CONFIG, type Config } from '../config/config.js';
 import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
-import type { RecordingFailureReason } from '../domain/recordings.js';
+import {
+  listMediaIds,
+  listTranscribableSegments,
+  type RecordingFailureReason,
+} from '../domain/recordings.js';
 import { Job, type JobContext, OnJob } from '../jobs/job.js';
+import { runCancellable } from '../jobs/run-cancellable.js';
 import { getCapabilities } from '../status/get-capabilities.js';
 import { UsageService } from '../usage/usage.service.js';
 import { MeetingSummarizer } from './meeting-summarizer.js';
 import { RecordingTranscriber } from './recording-transcriber.js';
 import { RecordingWriter } from './recording-writer.js';
-import type { Recording } from './recordings.dto.js';
 import { RecordingsRepository, type StoredRecording } from './recordings.repository.js';
 
 type Step = 'transcription' | 'summary';
@@ -42,31 +46,39 @@ export class RecordingProcessor {
     { recordingId }: { recordingId: string },
     context: JobContext,
   ): Promise<void> {
-    await this.runMissingStep(recordingId, 'transcription', context);
-    await this.runMissingStep(recordingId, 'summary', context);
+    const initialRecording = await this.repository.findStoredById(this.database, recordingId);
+    await this.runStep(initialRecording, 'transcription', context);
+    const recording = await this.repository.findStoredById(this.database, recordingId);
+    if (recording?.state === 'ready') {
+      // Cancel can arrive after the model has answered, or while a dead worker holds the job.
+      await this.transcriber.refundUntranscribedAudio(recording);
+    } else if (recording?.processingId === initialRecording?.processingId) {
+      await this.runStep(recording, 'summary', context);
+    }
   }
 
-  private async runMissingStep(
-    id: string,
+  private async runStep(
+    recording: StoredRecording | undefined,
     step: Step,
-    { signal, isLastAttempt }: JobContext,
+    context: JobContext,
   ): Promise<void> {
-    const [recording] = await this.repository.findByIds(this.database, [id]);
-    if (recording?.state !== 'processing' || (step === 'transcription' && recording.transcript)) {
+    if (recording?.state !== 'processing') {
       return;
     }
-    if (recording.deletedAt !== null || (step === 'summary' && !getCapabilities(this.config).ai)) {
-      return this.endWithoutSummary(id, null);
-    }
     try {
-      await (step === 'transcription'
-        ? this.transcribeRecording(recording, signal)
-        : this.summarizeRecording(recording, signal));
+      await runCancellable(
+        context.signal,
+        async () => !(await this.repository.isProcessing(this.database, recording)),
+        signal =>
+          step === 'transcription'
+            ? this.transcribeRecording(recording, signal)
+            : this.summarizeRecording(recording, signal),
+      );
     } catch (error) {
       // After a shutdown or an unexpected error the job runs again. A refusal waits for the user's Retry.
-      const isRefusal = error instanceof ApiError && !signal.aborted;
-      if (isRefusal || isLastAttempt) {
-        await this.endWithoutSummary(id, getFailureReason(step, error));
+      const isRefusal = error instanceof ApiError && !context.signal.aborted;
+      if (isRefusal || context.isLastAttempt) {
+        await this.endWithoutSummary(recording, getFailureReason(step, error));
       }
       if (!isRefusal) {
         throw error;
@@ -74,54 +86,71 @@ export class RecordingProcessor {
     }
   }
 
-  private async transcribeRecording(recording: Recording, signal: AbortSignal): Promise<void> {
-    const transcript = await this.transcriber.transcribeRecording(recording, signal);
+  private async transcribeRecording(
+    recording: StoredRecording,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const pendingMediaIds = await this.repository.findPendingMediaIds(this.database, recording);
+    const mediaIds = listMediaIds(listTranscribableSegments(recording, pendingMediaIds));
+    if (recording.transcript !== null && mediaIds.length === 0) {
+      return;
+    }
+    const transcript = await this.transcriber.extendTranscript(recording, mediaIds, signal);
     // An empty transcript is no substitute for the audio, so it must not trigger the deletion.
-    return transcript.length === 0
-      ? this.endWithoutSummary(recording.id, 'no_speech')
-      : this.updateRecording(recording.id, () => ({ transcript }));
+    if (transcript.length === 0) {
+      return this.endWithoutSummary(recording, 'no_speech');
+    }
+    await this.updateUnlessCancelled(recording, () => ({
+      transcript,
+      partialTranscriptMediaIds: [...(recording.partialTranscriptMediaIds ?? []), ...mediaIds],
+      summary: null,
+    }));
   }
 
-  private async summarizeRecording(recording: Recording, signal: AbortSignal): Promise<void> {
-    const { id, ownerId, transcript } = recording;
-    await this.updateRecording(id, async ({ summaryReservation }, transaction) => ({
+  private async summarizeRecording(recording: StoredRecording, signal: AbortSignal): Promise<void> {
+    if (!getCapabilities(this.config).ai) {
+      return this.endWithoutSummary(recording, null);
+    }
+    const { ownerId, transcript } = recording;
+    await this.updateUnlessCancelled(recording, async ({ summaryReservation }, transaction) => ({
       summaryReservation:
         summaryReservation ??
         (await this.usageService.reserveQuota(transaction, ownerId, 'aiRequests', 1)),
     }));
     const lines = (transcript ?? []).map(segment => segment.text);
     const result = await this.summarizer.summarizeTranscript(ownerId, lines, signal);
-    await this.updateRecording(id, ({ title }) => ({
+    await this.updateUnlessCancelled(recording, ({ title, actionItems }) => ({
       state: 'ready',
       title: title || result.title,
       summary: result.summary,
-      actionItems: result.actionItems.map(itemTitle => ({ id: randomUUID(), title: itemTitle })),
+      // An item from the summary of a partial transcript keeps its id, which its task may have taken.
+      actionItems: result.actionItems.map(itemTitle => ({
+        id: actionItems.find(item => item.title === itemTitle)?.id ?? randomUUID(),
+        title: itemTitle,
+      })),
       summaryReservation: null,
     }));
   }
 
   private endWithoutSummary(
-    id: string,
+    recording: StoredRecording,
     failureReason: RecordingFailureReason | null,
   ): Promise<void> {
-    return this.updateRecording(id, async ({ summaryReservation }, transaction) => {
-      if (summaryReservation) {
-        await this.usageService.refundQuota(transaction, summaryReservation);
-      }
-      return { state: failureReason ? 'failed' : 'ready', failureReason, summaryReservation: null };
-    });
+    return this.updateUnlessCancelled(recording, (lockedRecording, transaction) =>
+      this.writer.endProcessing(transaction, lockedRecording, failureReason),
+    );
   }
 
-  private updateRecording(
-    id: string,
+  private updateUnlessCancelled(
+    { id, processingId }: StoredRecording,
     getChanges: (
-      recording: StoredRecording,
+      lockedRecording: StoredRecording,
       transaction: Transaction,
     ) => Changes | Promise<Changes>,
   ): Promise<void> {
     return this.database.runTransaction(async transaction => {
       const recording = await this.repository.lockById(transaction, id);
-      if (recording?.state === 'processing') {
+      if (recording?.state === 'processing' && recording.processingId === processingId) {
         const changes = await getChanges(recording, transaction);
         await this.writer.saveRecording(transaction, { ...recording, ...changes }, recording);
       }

@@ -12,6 +12,8 @@ import {
   type RecordingQuery,
   recordingQuerySchema,
   recordingSchema,
+  type TranscribeQuery,
+  transcribeQuerySchema,
 } from './recordings.dto.js';
 import { RecordingsService } from './recordings.service.js';
 
@@ -57,9 +59,22 @@ export class RecordingsController {
   @Post(':id/transcribe')
   @HttpCode(200)
   @ApiOkResponse({ standardSchema: recordingSchema })
-  transcribeRecording(@UserId() userId: string, @IdParam() id: string): Promise<Recording> {
+  transcribeRecording(
+    @UserId() userId: string,
+    @IdParam() id: string,
+    @Query({ schema: transcribeQuerySchema }) query: TranscribeQuery,
+  ): Promise<Recording> {
     return this.database.runTransaction(transaction =>
-      this.scheduler.requestProcessing(transaction, userId, id),
+      this.scheduler.requestProcessing(transaction, userId, id, query),
+    );
+  }
+
+  @Post(':id/cancel')
+  @HttpCode(200)
+  @ApiOkResponse({ standardSchema: recordingSchema })
+  cancelRecordingProcessing(@UserId() userId: string, @IdParam() id: string): Promise<Recording> {
+    return this.database.runTransaction(transaction =>
+      this.scheduler.cancelProcessing(transaction, userId, id),
     );
   }
 }

@@ -49,6 +49,10 @@ export const recordingSchema = recordingFieldsSchema
     state: z.enum(RECORDING_STATES),
     failureReason: z.enum(RECORDING_FAILURE_REASONS).nullable(),
     transcript: z.array(z.object({ startSec: z.number(), text: z.string() })).nullable(),
+    partialTranscriptMediaIds: z
+      .array(idSchema)
+      .nullable()
+      .describe('The segments that the transcript covers, or null if it is absent or complete'),
     summary: z.string().nullable(),
     actionItems: z
       .array(z.object({ id: idSchema, title: z.string() }))
@@ -60,3 +64,11 @@ export type Recording = z.infer<typeof recordingSchema>;
 
 export const recordingQuerySchema = pageQuerySchema.extend({ projectId: idSchema.optional() });
 export type RecordingQuery = z.infer<typeof recordingQuerySchema>;
+
+export const transcribeQuerySchema = z.object({
+  scope: z
+    .enum(['all', 'uploaded'])
+    .default('all')
+    .describe('`uploaded` also accepts a recording that has not ended or lacks segments'),
+});
+export type TranscribeQuery = z.infer<typeof transcribeQuerySchema>;

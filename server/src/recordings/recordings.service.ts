@@ -6,7 +6,11 @@ import { OnDomainEvent } from '../common/domain-events.js';
 import { buildPage, type Page } from '../common/pagination.js';
 import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
-import { RECORDING_DEFAULTS, RECORDING_RESULT_DEFAULTS } from '../domain/recordings.js';
+import {
+  listMediaIds,
+  RECORDING_DEFAULTS,
+  RECORDING_RESULT_DEFAULTS,
+} from '../domain/recordings.js';
 import { MediaRepository } from '../media/media.repository.js';
 import { MediaService } from '../media/media.service.js';
 import { ProjectsPurgingEvent } from '../projects/projects.events.js';
@@ -19,7 +23,7 @@ import {
 } from '../records/record-write.js';
 import { recordPurge } from '../records/tombstones.js';
 import { ProcessingScheduler } from './processing-scheduler.js';
-import { listMediaIds, RecordingWriter } from './recording-writer.js';
+import { RecordingWriter } from './recording-writer.js';
 import type { Recording, RecordingFields, RecordingQuery } from './recordings.dto.js';
 import { RecordingsRepository, type StoredRecording } from './recordings.repository.js';
 
@@ -66,8 +70,8 @@ export class RecordingsService {
     if (hasNewAudio) {
       await this.referenceAudio(transaction, recording);
     }
-    const state = await this.scheduler.advanceState(transaction, recording);
-    return this.writer.saveRecording(transaction, { ...recording, state }, storedRecording);
+    const nextRecording = await this.scheduler.advanceState(transaction, recording);
+    return this.writer.saveRecording(transaction, nextRecording, storedRecording);
   }
 
   @OnDomainEvent(PurgeRequestedEvent)
@@ -91,7 +95,7 @@ export class RecordingsService {
   /** Reading is not enough: the owner must own the media, because `keepAudio` can delete it. */
   private async referenceAudio(transaction: Transaction, recording: Recording): Promise<void> {
     const { id: entityId, ownerId } = recording;
-    const mediaIds = listMediaIds(recording);
+    const mediaIds = listMediaIds(recording.audioSegments);
     for (const media of await this.mediaRepository.findByIds(transaction, mediaIds)) {
       this.accessService.requireOwner(ownerId, media);
     }
@@ -105,6 +109,7 @@ function buildNewRecording(write: RecordWrite<object>, ownerId: string): StoredR
     ...RECORDING_DEFAULTS,
     ...RECORDING_RESULT_DEFAULTS,
     ...buildNewRecordMetadata(write, ownerId),
+    processingId: null,
     summaryReservation: null,
   };
 }

@@ -42,7 +42,10 @@ describe('a paused run', () => {
   ])('stops when %s', async (_description, failureReason, applyChange) => {
     await applyChange();
 
-    expect(await agent.getLatestRun()).toMatchObject({ state: 'failed', failureReason });
+    expect(await user.pullRecord('agentRun', run.id)).toMatchObject({
+      state: 'failed',
+      failureReason,
+    });
   });
 
   it('continues when a category that it has not used is withdrawn', async () => {

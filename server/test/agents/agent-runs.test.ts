@@ -2,12 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { startWorker } from '../../src/bootstrap.js';
 import { UsageService } from '../../src/usage/usage.service.js';
-import {
-  createTestAgent,
-  holdModelReply,
-  listModelInputs,
-  scriptActions,
-} from '../support/test-agent.js';
+import { holdReply } from '../support/model-replies.js';
+import { createTestAgent, listModelInputs, scriptActions } from '../support/test-agent.js';
 import { useTestServer } from '../support/test-server.js';
 import { buildMutation } from '../support/test-user.js';
 
@@ -20,6 +16,7 @@ beforeEach(async () => {
 });
 
 const listLogTexts = run => run.log.map(entry => entry.text);
+const holdModelReply = () => holdReply(server.fakes.ai.scriptedChatReplies);
 const scriptSearches = count => scriptActions(server, ...Array(count).fill(['search', 'deposit']));
 const addUsedRequests = count =>
   server.database.runTransaction(transaction =>
@@ -175,7 +172,7 @@ describe('a reply', () => {
 describe('cancelling during a model call', () => {
   async function runWithInterruption(interruptRun) {
     scriptActions(server, ['search', 'deposit']);
-    const { waitForRequest, releaseReply } = holdModelReply(server);
+    const { waitForRequest, releaseReply } = holdModelReply();
     const pendingRun = agent.runTask();
     await waitForRequest();
     await interruptRun();
@@ -188,6 +185,16 @@ describe('cancelling during a model call', () => {
 
     expect(run).toMatchObject({ state: 'failed', failureReason: 'cancelled', question: null });
     expect(listLogTexts(run)).toEqual(['Searched for “deposit”']);
+  });
+
+  it('aborts the request, so the job ends although the model never answers', async () => {
+    const { waitForRequest } = holdModelReply();
+    const pendingRun = agent.runTask();
+    await waitForRequest();
+
+    await agent.sendCommand('cancel');
+
+    expect(await pendingRun).toMatchObject({ failureReason: 'cancelled' });
   });
 
   it('refunds the request', async () => {
@@ -210,7 +217,7 @@ describe('cancelling during a model call', () => {
 describe('a worker restart', () => {
   it('resumes after the last saved step without another charge', { timeout: 60_000 }, async () => {
     scriptActions(server, ['search', 'deposit']);
-    const { waitForRequest } = holdModelReply(server);
+    const { waitForRequest } = holdModelReply();
     await agent.assignTask();
     const firstWorker = await startWorker(server.config);
     await waitForRequest();

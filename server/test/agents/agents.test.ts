@@ -26,6 +26,23 @@ it('returns 404 when a deleted agent is assigned', async () => {
   await expect(agent.assignTask()).rejects.toThrow('status 404');
 });
 
+describe("a deleted agent's runs", () => {
+  beforeEach(async () => {
+    await agent.runTask();
+    await user.deleteRecord('/agents', agent.id);
+  });
+
+  it('are not listed', async () => {
+    expect(await user.listRecords('/agent-runs')).toEqual([]);
+  });
+
+  it('are listed again after the agent is restored', async () => {
+    await user.updateRecord('/agents', agent.id, { deletedAt: null });
+
+    expect(await user.listRecords('/agent-runs')).toHaveLength(1);
+  });
+});
+
 describe('another user', () => {
   let otherAgent;
   beforeEach(async () => {

@@ -95,6 +95,7 @@ describe("another user's recording", () => {
     ['patch', ''],
     ['delete', ''],
     ['post', '/transcribe'],
+    ['post', '/cancel'],
   ])('returns 404 for %s /recordings/:id%s', async (method, suffix) => {
     const { id } = await createTestRecording(server);
     const otherUser = await server.createUser(AUDIO_CONSENT);

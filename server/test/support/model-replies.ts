@@ -7,3 +7,12 @@ export function scriptInvalidReplyAfter(server, action) {
     .then(action);
   server.fakes.ai.scriptedChatReplies.push({ waitUntil, content: 'Not JSON' });
 }
+
+/** Holds back the reply that follows those in `scriptedReplies`. */
+export function holdReply(scriptedReplies) {
+  let releaseReply;
+  scriptedReplies.push({ waitUntil: new Promise(resolve => (releaseReply = resolve)) });
+  const waitForRequest = () =>
+    vi.waitUntil(() => scriptedReplies.length === 0, { timeout: 20_000 });
+  return { waitForRequest, releaseReply };
+}

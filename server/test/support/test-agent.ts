@@ -1,4 +1,3 @@
-import { expect, vi } from 'vitest';
 import { getKnowledgeAttachmentId } from '../../src/domain/knowledge.js';
 import { createTestBase } from './test-base.js';
 
@@ -73,16 +72,6 @@ export function scriptActions(server, ...actions) {
       content: { action, text, citations: [], subtasks: [], ...otherFields },
     });
   }
-}
-
-/** Holds back the model's reply that follows the scripted ones. */
-export function holdModelReply(server) {
-  const { scriptedChatReplies } = server.fakes.ai;
-  let releaseReply;
-  scriptedChatReplies.push({ waitUntil: new Promise(resolve => (releaseReply = resolve)) });
-  const waitForRequest = () =>
-    vi.waitFor(() => expect(scriptedChatReplies).toEqual([]), { timeout: 20_000 });
-  return { waitForRequest, releaseReply };
 }
 
 /** The user message of every request to the model. */

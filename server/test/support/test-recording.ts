@@ -27,17 +27,19 @@ export async function createTestRecording(
     await server.runDueJobs();
     return user.pullRecord('recording', id);
   };
-  const sendTranscribeRequest = () => user.http.post(`/recordings/${id}/transcribe`);
+  const sendTranscribeRequest = (query = {}) =>
+    user.http.post(`/recordings/${id}/transcribe`).query(query);
 
   return {
     id,
     user,
     runJobs,
     sendTranscribeRequest,
-    async retryProcessing() {
-      await sendTranscribeRequest().expect(200);
+    async retryProcessing(query) {
+      await sendTranscribeRequest(query).expect(200);
       return runJobs();
     },
+    cancelProcessing: () => user.http.post(`/recordings/${id}/cancel`).expect(200),
     updateFields: changes => user.updateRecord('/recordings', id, changes),
     countStoredFiles: () => listStoredFiles(server, user).length,
     getUsage: async () => (await user.http.get('/account/usage')).body,
