@@ -12,6 +12,10 @@ const ATTACHMENT_COLUMNS = `
   created_at AS "createdAt", updated_at AS "updatedAt", deleted_at AS "deletedAt"`;
 const IS_LIVE = `deleted_at IS NULL
   AND EXISTS (SELECT FROM knowledge_bases base WHERE base.id = base_id AND base.deleted_at IS NULL)`;
+const HAS_LIVE_TARGET = `CASE target_type
+  WHEN 'project' THEN (SELECT deleted_at IS NULL FROM projects WHERE projects.id = target_id)
+  WHEN 'agent' THEN (SELECT deleted_at IS NULL FROM agents WHERE agents.id = target_id)
+  END`;
 
 @Injectable()
 export class KnowledgeAttachmentsRepository {
@@ -25,7 +29,7 @@ export class KnowledgeAttachmentsRepository {
   findPage(database: Queryable, userId: string, query: PageQuery): Promise<KnowledgeAttachment[]> {
     return database.query(
       `SELECT ${ATTACHMENT_COLUMNS} FROM knowledge_attachments
-       WHERE owner_id = $1 AND ${IS_LIVE} AND ($2::uuid IS NULL OR id > $2)
+       WHERE owner_id = $1 AND ${IS_LIVE} AND ${HAS_LIVE_TARGET} AND ($2::uuid IS NULL OR id > $2)
        ORDER BY id LIMIT $3`,
       [userId, query.cursor, query.limit + 1],
     );

@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import type { Transaction } from '../database/transaction.js';
 import type { SearchEntityType } from '../domain/search.js';
+import { type Token, tokenizeText } from '../domain/tokenize.js';
 import type { ChunkContent } from './chunk-passages.js';
-import { formatLexemes, tokenizeText } from './tokenize.js';
 
 /** Clients choose ids, so records of two types can have the same one. */
 export interface EntityReference {
@@ -90,4 +90,9 @@ export class ChunksRepository {
       [ids],
     );
   }
+}
+
+/** Formats tokens as a tsvector literal. Words hold only letters, marks and digits, so they need no escaping. */
+function formatLexemes(tokens: Token[]): string {
+  return tokens.map(({ word, position }) => `${word}:${position}`).join(' ');
 }

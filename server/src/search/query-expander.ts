@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.js';
+import { tokenizeText } from '../domain/tokenize.js';
 import { isCorrectable, listOneEditVariants, weighCorrections } from './correct-spelling.js';
 import { buildQueryTerm, type ExpandedQuery, type WeightedWord } from './query-terms.js';
-import { tokenizeText } from './tokenize.js';
 import { VocabularyRepository } from './vocabulary.repository.js';
 
 const MAX_WORD_COUNT = 32;

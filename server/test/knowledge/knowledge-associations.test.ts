@@ -16,10 +16,10 @@ const sendLink = (fromItemId, toItemId) =>
   user.http
     .patch(`/item-links/${getItemLinkId(fromItemId, toItemId)}`)
     .send({ fromItemId, toItemId });
-const sendAttachment = (baseId, targetId) =>
+const sendAttachment = (baseId, targetId, targetType = 'project') =>
   user.http
-    .patch(`/knowledge-attachments/${getKnowledgeAttachmentId(baseId, 'project', targetId)}`)
-    .send({ baseId, targetType: 'project', targetId });
+    .patch(`/knowledge-attachments/${getKnowledgeAttachmentId(baseId, targetType, targetId)}`)
+    .send({ baseId, targetType, targetId });
 
 async function createLink() {
   const [fromItem, toItem] = [await base.addNote(), await base.addNote()];
@@ -168,5 +168,29 @@ describe('attachments', () => {
     await server.runScheduledJob('purge_deleted_records');
 
     expect(await user.pullRecord('knowledgeAttachment', attachment.id)).toBeNull();
+  });
+});
+
+describe.each([
+  ['project', '/projects'],
+  ['agent', '/agents'],
+])('the attachment of a deleted %s', (targetType, path) => {
+  let target;
+  beforeEach(async () => {
+    target = await user.createRecord(path);
+    await sendAttachment(base.id, target.id, targetType).expect(200);
+    await user.deleteRecord(path, target.id);
+  });
+
+  it('is not listed', async () => {
+    expect(await user.listRecords('/knowledge-attachments')).toEqual([]);
+  });
+
+  it('is listed again after the target is restored', async () => {
+    await user.updateRecord(path, target.id, { deletedAt: null });
+
+    expect(await user.listRecords('/knowledge-attachments')).toMatchObject([
+      { targetId: target.id },
+    ]);
   });
 });

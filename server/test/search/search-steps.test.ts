@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { tokenizeText } from '../../src/domain/tokenize.js';
 import { buildExcerpt } from '../../src/search/build-excerpt.js';
 import { chunkPassages } from '../../src/search/chunk-passages.js';
 import { weighCorrections } from '../../src/search/correct-spelling.js';
@@ -7,7 +8,6 @@ import { fuseRankings, selectResultChunks } from '../../src/search/fuse-rankings
 import { MAX_POSTING_COUNT, planCandidates } from '../../src/search/plan-candidates.js';
 import { buildQueryTerm } from '../../src/search/query-terms.js';
 import { scoreCandidates } from '../../src/search/score-candidates.js';
-import { tokenizeText } from '../../src/search/tokenize.js';
 
 const buildWords = (count, prefix = 'w') =>
   Array.from({ length: count }, (_, index) => prefix + index).join(' ');
@@ -213,6 +213,28 @@ describe('buildExcerpt', () => {
 
     expect(result.excerpt).toMatch(/^…w\d+ .* the deposit refund .* w\d+…$/);
     expect(listHighlighted(result)).toEqual(['deposit', 'refund']);
+  });
+
+  it('cuts the text at sentence boundaries where they fit', () => {
+    const sentences =
+      'We can refund the deposit if the date moves. Maya will send the budget tomorrow.';
+    const text = `${buildWords(60)}.\n${sentences} Then ${buildWords(60)}`;
+
+    expect(buildExcerpt(text, buildQuery({ deposit: 5 })).excerpt).toBe(sentences);
+  });
+
+  it('continues past the end of a sentence to include another match', () => {
+    const text = `The deposit ${buildWords(20)}. A refund ${buildWords(60)}`;
+
+    const result = buildExcerpt(text, buildQuery({ deposit: 5, refund: 5 }));
+
+    expect(listHighlighted(result)).toEqual(['deposit', 'refund']);
+  });
+
+  it('does not cut a surrogate pair', () => {
+    const { excerpt } = buildExcerpt(`deposit${'😀'.repeat(100)}`, buildQuery({ deposit: 5 }));
+
+    expect(excerpt.isWellFormed()).toBe(true);
   });
 
   it('highlights a stop word only beside another match', () => {

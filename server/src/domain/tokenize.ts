@@ -38,11 +38,6 @@ export function tokenizeText(text: string): Token[] {
   return tokens.filter(token => token.word !== '');
 }
 
-/** Formats tokens as a tsvector literal. Words hold only letters, marks and digits, so they need no escaping. */
-export function formatLexemes(tokens: Token[]): string {
-  return tokens.map(({ word, position }) => `${word}:${position}`).join(' ');
-}
-
 function isHyphenatedAtLineEnd(text: string, first: Token, second: Token): boolean {
   // A trailing soft hyphen is the last character of the first token.
   return LINE_END_HYPHEN_PATTERN.test(text.slice(first.end - 1, second.start));
