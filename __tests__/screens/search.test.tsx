@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildProblemResponse } from '../../dev/fakes/FakeApi';
-import { buildProject, buildRecord, buildTask } from '../../test-support/factories';
+import { buildProject, buildTask } from '../../test-support/factories';
+import { buildBase, buildItem } from '../../test-support/knowledgeFactories';
+import { buildNote } from '../../test-support/noteFactories';
 import {
   advanceTime,
   enterText,
@@ -11,14 +13,8 @@ import {
 
 const project = buildProject({ title: 'Deposit refunds' });
 const task = buildTask({ title: 'Send the venue deposit' });
-const base = buildRecord({ name: 'Venues', description: null });
-const item = buildRecord({
-  baseId: base.id,
-  type: 'document',
-  title: 'Contract.pdf',
-  noteId: null,
-  indexStatus: 'ready',
-});
+const base = buildBase();
+const item = buildItem(base, { title: 'Contract.pdf' });
 
 function buildResult(entityType, { id, title }, overrides = {}) {
   return {
@@ -43,8 +39,8 @@ async function openSearch(results = [], tasks = [task]) {
   return app;
 }
 
-async function typeQuery(query) {
-  await enterText('Search everything', query);
+async function typeQuery(query, label = 'Search everything') {
+  await enterText(label, query);
   await advanceTime();
   await advanceTime();
 }
@@ -61,15 +57,15 @@ describe('online', () => {
     expect(api.listRequests('POST /search')).toMatchObject([{ body: { query: 'deposit' } }]);
   });
 
-  it('ignores a late answer to an earlier query', async () => {
+  it('ignores a late response to an earlier query', async () => {
     const { api } = await openSearch();
-    let sendLateAnswer;
-    api.scriptReply('POST /search', () => new Promise(resolve => (sendLateAnswer = resolve)));
+    let sendLateResponse;
+    api.scriptReply('POST /search', () => new Promise(resolve => (sendLateResponse = resolve)));
     await typeQuery('contract');
     api.scriptReply('POST /search', () => Response.json({ results: [] }));
     await typeQuery('xylophone');
 
-    sendLateAnswer(Response.json({ results: [buildResult('knowledgeItem', item)] }));
+    sendLateResponse(Response.json({ results: [buildResult('knowledgeItem', item)] }));
     await advanceTime();
 
     expect(screen.getByText('No matches')).toBeOnTheScreen();
@@ -118,6 +114,89 @@ describe('online', () => {
     await advanceTime();
 
     expect(screen.getByText('No matches')).toBeOnTheScreen();
+  });
+});
+
+describe('with queued edits', () => {
+  const note = buildNote({ title: 'Outline' });
+  const noteItem = buildItem(base, { type: 'note', title: note.title, noteId: note.id });
+
+  /** Edits the note while pushes fail. Returns a function that lets them succeed. */
+  async function editNote(label, text, serverResults = []) {
+    const records = { note: [note], knowledgeBase: [base], knowledgeItem: [noteItem] };
+    const { api } = await renderApp({ records });
+    api.scriptReply('POST /search', () => Response.json({ results: serverResults }));
+    const allowPush = api.scriptReply('POST /sync', () =>
+      buildProblemResponse(500, 'internal_error'),
+    );
+    await pressControl('tab', 'Library');
+    await pressControl('radio', /^Notes/);
+    await pressButton('Outline');
+    await enterText(label, text);
+    await pressButton('Back');
+    return allowPush;
+  }
+
+  async function searchWorkspace(query) {
+    await pressButton('Search');
+    await typeQuery(query);
+  }
+
+  it('finds a record whose creation is queued', async () => {
+    await editNote('Paragraph', 'Draft');
+    await pressButton('New note');
+    await enterText('Note title', 'Parking');
+    await pressButton('Back');
+
+    await searchWorkspace('park');
+
+    expect(queryButton('Parking')).toBeOnTheScreen();
+  });
+
+  it('shows an excerpt of the edited text', async () => {
+    await editNote('Paragraph', 'Ask about parking');
+
+    await searchWorkspace('parking');
+
+    expect(queryButton('Outline')).toHaveTextContent(/Ask about parking/);
+  });
+
+  it("finds a note's edited text in its base", async () => {
+    await editNote('Paragraph', 'Ask about parking');
+    await pressControl('radio', /^Knowledge/);
+    await pressButton('Venues');
+    await pressButton('Search this base');
+
+    await typeQuery('parking', 'Search this base');
+
+    expect(queryButton('Outline')).toHaveTextContent(/Ask about parking/);
+  });
+
+  it('still finds an edit that is pushed but not yet indexed', async () => {
+    const allowPush = await editNote('Paragraph', 'Ask about parking');
+    await pressButton('Search');
+    allowPush();
+    await advanceTime(60_000);
+
+    await typeQuery('parking');
+
+    expect(queryButton('Outline')).toBeOnTheScreen();
+  });
+
+  it('drops a match of the previous title', async () => {
+    await editNote('Note title', 'Agenda', [buildResult('note', note)]);
+
+    await searchWorkspace('outline');
+
+    expect(screen.getByText('No matches')).toBeOnTheScreen();
+  });
+
+  it('lists a match of the text once, under the new title', async () => {
+    await editNote('Note title', 'Agenda', [buildResult('note', note, { excerpt: 'First line' })]);
+
+    await searchWorkspace('first');
+
+    expect(screen.getByRole('button', { name: /Agenda|Outline/ })).toHaveAccessibleName('Agenda');
   });
 });
 

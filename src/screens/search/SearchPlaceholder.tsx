@@ -5,14 +5,14 @@ import { SkeletonRows } from '../../components/SkeletonRows';
 
 interface SearchPlaceholderProps {
   typedQuery: string;
-  answeredQuery: string;
+  searchedQuery: string;
   isBaseSearch: boolean;
 }
 
 /** Stands in for the results. It is compact, so that it stays above the keyboard. */
 export function SearchPlaceholder({
   typedQuery,
-  answeredQuery,
+  searchedQuery,
   isBaseSearch,
 }: SearchPlaceholderProps): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function SearchPlaceholder({
       />
     );
   }
-  if (answeredQuery === '') {
+  if (searchedQuery === '') {
     return <SkeletonRows />;
   }
   return (

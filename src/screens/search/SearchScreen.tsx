@@ -54,7 +54,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
       element: (
         <SearchPlaceholder
           typedQuery={typedQuery}
-          answeredQuery={search.query}
+          searchedQuery={search.query}
           isBaseSearch={baseId !== undefined}
         />
       ),

@@ -1,23 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useSelector, useWorkspace } from '../../context/WorkspaceProvider';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { createTitleSearch } from '../../store/search/createTitleSearch';
+import { applyLocalEdits, searchTitles } from '../../store/search/localSearch';
 import { type SearchResult, selectCanOpenRecord } from '../../store/search/searchSelectors';
+import { useEditedRecordIds } from './useEditedRecordIds';
 
-interface Search {
-  /** The query that `results` answer. It lags behind the typed text, and is empty until the first answer. */
+interface SearchResponse {
+  /** The query of `results`. It lags behind the typed text, and is empty until the first response. */
   query: string;
   results: SearchResult[];
+}
+
+interface Search extends SearchResponse {
   isOffline: boolean;
   errorMessage: string | null;
   retry: () => void;
 }
 
-type Answer = Pick<Search, 'query' | 'results'>;
-
 const DEBOUNCE_DELAY_MS = 150;
-const NO_ANSWER: Answer = { query: '', results: [] };
+const EMPTY_RESPONSE: SearchResponse = { query: '', results: [] };
 
 /** Searches as `text` changes. Offline or after a failure, it matches cached titles instead. */
 export function useSearch(text: string, baseId: string | undefined): Search {
@@ -25,19 +27,38 @@ export function useSearch(text: string, baseId: string | undefined): Search {
   const isFocused = useIsFocused();
   const isOffline = useSelector(state => state.connection === 'offline');
   const query = useDebouncedText(text);
-  const [serverAnswer, setServerAnswer] = useState(NO_ANSWER);
+  const editedIds = useEditedRecordIds();
+  const [response, setResponse] = useState(EMPTY_RESPONSE);
+  const body = { query, baseId };
 
+  const showTitleResults = (): void =>
+    setResponse({ query, results: searchTitles(store.getState(), body) });
+  const showServerResults = async (signal: AbortSignal): Promise<void> => {
+    try {
+      const { results } = await api.sendRequest(
+        (client, requestSignal) => client.POST('/search', { body, signal: requestSignal }),
+        { signal },
+      );
+      if (!signal.aborted) {
+        setResponse({
+          query,
+          results: applyLocalEdits(store.getState(), body, editedIds, results),
+        });
+      }
+    } catch (error) {
+      if (!signal.aborted) {
+        showTitleResults();
+      }
+      throw error;
+    }
+  };
   const request = useAsyncAction(async signal => {
-    const { results } =
-      query === '' || isOffline
-        ? NO_ANSWER
-        : await api.sendRequest(
-            (client, requestSignal) =>
-              client.POST('/search', { body: { query, baseId }, signal: requestSignal }),
-            { signal },
-          );
-    if (!signal.aborted) {
-      setServerAnswer(isOffline ? NO_ANSWER : { query, results });
+    if (query === '') {
+      setResponse(EMPTY_RESPONSE);
+    } else if (isOffline) {
+      showTitleResults();
+    } else {
+      await showServerResults(signal);
     }
   });
   const runRequest = useEffectEvent(request.run);
@@ -48,20 +69,13 @@ export function useSearch(text: string, baseId: string | undefined): Search {
     }
   }, [query, isOffline, isFocused]);
 
-  const usesCache = isOffline || request.errorCode !== null;
-  const searchTitles = useMemo(
-    () => (usesCache ? createTitleSearch(store.getState(), baseId) : undefined),
-    [usesCache, store, baseId],
-  );
-  const answer = useMemo(
-    () => (searchTitles && query !== '' ? { query, results: searchTitles(query) } : serverAnswer),
-    [searchTitles, query, serverAnswer],
-  );
   const results = useSelector(state =>
-    answer.results.filter(result => selectCanOpenRecord(state, result.entityType, result.entityId)),
+    response.results.filter(result =>
+      selectCanOpenRecord(state, result.entityType, result.entityId),
+    ),
   );
   return {
-    query: answer.query,
+    query: response.query,
     results,
     isOffline,
     errorMessage: request.errorMessage,
