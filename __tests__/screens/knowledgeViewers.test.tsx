@@ -58,6 +58,16 @@ describe('a PDF', () => {
     expect(screen.getByText(/^Needs connection/)).toBeOnTheScreen();
   });
 
+  it('opens offline after it was seen once', async () => {
+    await pressButton('Contract');
+    await pressButton('Back');
+    await act(() => services.connectivity.setOnline(false));
+
+    await pressButton('Contract');
+
+    expect(screen.getByTestId('pdf-view')).toBeOnTheScreen();
+  });
+
   it('is shared as a file', async () => {
     await pressButton('Contract');
 

@@ -19,22 +19,22 @@ beforeEach(async () => {
 });
 
 it('reads an image that was seen once offline after a restart', async () => {
-  const uri = await device.mediaFiles.getImageUri(image.id);
+  const uri = await device.mediaFiles.getCachedUri(image.id);
   device.services.connectivity.setOnline(false);
 
   const restartedDevice = await device.restartApp();
 
-  expect(await restartedDevice.mediaFiles.getImageUri(image.id)).toBe(uri);
+  expect(await restartedDevice.mediaFiles.getCachedUri(image.id)).toBe(uri);
 });
 
 it('downloads an image once for concurrent views', async () => {
-  await Promise.all([image.id, image.id].map(id => device.mediaFiles.getImageUri(id)));
+  await Promise.all([image.id, image.id].map(id => device.mediaFiles.getCachedUri(id)));
 
   expect(device.services.fileTransfer.downloads).toHaveLength(1);
 });
 
 it('removes a shared image when its note leaves the device', async () => {
-  await device.mediaFiles.getImageUri(image.id);
+  await device.mediaFiles.getCachedUri(image.id);
 
   api.removeRecord('note', sharedNote.id);
   await runSync();
@@ -60,18 +60,22 @@ it('plays a video from the device before it is uploaded', async () => {
   expect(await device.mediaFiles.getStreamUri(id)).toMatch(/^file:.*Tour\.mp4$/);
 });
 
-it('keeps only the images among the uploaded files at the next launch', async () => {
+it('keeps only the images and documents among the uploaded files at the next launch', async () => {
   await device.uploadQueue.addFile(video);
   await device.uploadQueue.addFile(buildPickedFile({ name: 'Hall.jpg' }));
+  await device.uploadQueue.addFile(buildPickedFile({ name: 'Terms.pdf', mime: 'application/pdf' }));
   await runSync();
 
   await device.restartApp();
 
-  expect([...fileStore.urisByKey.values()]).toEqual([expect.stringMatching(/Hall\.jpg$/)]);
+  expect([...fileStore.urisByKey.values()]).toEqual([
+    expect.stringMatching(/Hall\.jpg$/),
+    expect.stringMatching(/Terms\.pdf$/),
+  ]);
 });
 
 it('removes every file on sign-out', async () => {
-  await device.mediaFiles.getImageUri(image.id);
+  await device.mediaFiles.getCachedUri(image.id);
 
   await device.eraseData();
 

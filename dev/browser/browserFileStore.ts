@@ -12,12 +12,17 @@ export function createBrowserFileStore(): FileStore {
     (await keys<string>(database)).filter(key => key.startsWith(`${directory}/`));
   return {
     async saveFile(key, file) {
-      await set(key, await readBlob(file.uri), database);
+      const blob = await readBlob(file.uri);
+      await set(key, new File([blob], file.name, { type: blob.type }), database);
       return file.uri;
     },
     async findUri(key) {
       const blob = await get<Blob>(key, database);
       return blob ? URL.createObjectURL(blob) : null;
+    },
+    async findStats(key) {
+      const file = await get<File>(key, database);
+      return file ? { bytes: file.size, modifiedAtMs: file.lastModified } : null;
     },
     listKeys,
     removeFile: key => del(key, database),

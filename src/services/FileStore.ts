@@ -5,11 +5,17 @@ export interface LocalFile {
   mime: string;
 }
 
+export interface FileStats {
+  bytes: number;
+  modifiedAtMs: number;
+}
+
 /** The app's own file storage. A key has the form `<directory>/<id>` and stays valid across launches. */
 export interface FileStore {
   /** Takes over a temporary file, such as a picker's copy or a download, and returns its new URI. */
   saveFile: (key: string, file: LocalFile) => Promise<string>;
   findUri: (key: string) => Promise<string | null>;
+  findStats: (key: string) => Promise<FileStats | null>;
   listKeys: (directory: string) => Promise<string[]>;
   removeFile: (key: string) => Promise<void>;
   clearDirectory: (directory: string) => Promise<void>;

@@ -22,7 +22,7 @@ interface MediaImageProps {
 export function MediaImage({ mediaId, label, onCancelUpload }: MediaImageProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { status, uri, retry } = useMediaSource(mediaId, 'image');
+  const { status, uri, retry } = useMediaSource(mediaId, 'cache');
   return (
     <View style={styles.container}>
       {uri === null ? (

@@ -28,11 +28,11 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, MediaSourceStatus>> = {
   not_found: 'unavailable',
 };
 
-/**
- * A URI that a view can display. `image` downloads the file and keeps it for offline use; `stream`
- * gives a PDF, audio or video player the local file or a signed URL. Failures are retried while mounted.
- */
-export function useMediaSource(mediaId: string, mode: 'image' | 'stream'): MediaSource {
+/** `cache` downloads the file and keeps it for offline use. `stream` yields the local file or a signed URL. */
+export type MediaSourceMode = 'cache' | 'stream';
+
+/** A URI that a view can display. Failures are retried while the component is mounted. */
+export function useMediaSource(mediaId: string, mode: MediaSourceMode): MediaSource {
   const { store, mediaFiles } = useWorkspace();
   const [retryCount, setRetryCount] = useState(0);
   const [result, setResult] = useState<LoadResult & { loadKey: string }>();
@@ -41,7 +41,7 @@ export function useMediaSource(mediaId: string, mode: 'image' | 'stream'): Media
   useEffect(() => {
     const controller = new AbortController();
     const loadUri = (): Promise<string> =>
-      mode === 'image' ? mediaFiles.getImageUri(mediaId) : mediaFiles.getStreamUri(mediaId);
+      mode === 'cache' ? mediaFiles.getCachedUri(mediaId) : mediaFiles.getStreamUri(mediaId);
     loadWithRetries(store, loadUri, loaded => setResult({ ...loaded, loadKey }), controller.signal);
     return () => controller.abort();
   }, [store, mediaFiles, mediaId, mode, loadKey]);

@@ -19,6 +19,12 @@ async function listDirectory(path: string): Promise<string[]> {
   return (await fs.exists(path)) ? fs.ls(path) : [];
 }
 
+async function findFilePath(key: string): Promise<string | null> {
+  const directory = getAbsolutePath(key);
+  const [fileName] = await listDirectory(directory);
+  return fileName === undefined ? null : `${directory}/${fileName}`;
+}
+
 async function removePath(path: string): Promise<void> {
   if (await fs.exists(path)) {
     await fs.unlink(path);
@@ -40,9 +46,16 @@ export function createNativeFileStore(): FileStore {
       return convertPathToUri(path);
     },
     async findUri(key) {
-      const directory = getAbsolutePath(key);
-      const [fileName] = await listDirectory(directory);
-      return fileName === undefined ? null : convertPathToUri(`${directory}/${fileName}`);
+      const path = await findFilePath(key);
+      return path === null ? null : convertPathToUri(path);
+    },
+    async findStats(key) {
+      const path = await findFilePath(key);
+      if (path === null) {
+        return null;
+      }
+      const { size, lastModified } = await fs.stat(path);
+      return { bytes: size, modifiedAtMs: lastModified };
     },
     async listKeys(directory) {
       const ids = await listDirectory(getAbsolutePath(directory));

@@ -53,11 +53,11 @@ export function selectAvailableBytes(state: WorkspaceState): number {
     : Infinity;
 }
 
-/** The media whose files stay on the device: pending uploads, readable images and recordings' audio. */
+/** The media whose files may stay on the device: pending uploads, images, documents and recordings' audio. */
 export function selectRetainedMediaIds(state: WorkspaceState): string[] {
   const { media, note, noteVersion, recording } = state.records;
-  const ownImages = [...media.values()].filter(
-    ({ kind, deletedAt }) => kind === 'image' && deletedAt === null,
+  const ownFiles = [...media.values()].filter(
+    ({ kind, deletedAt }) => (kind === 'image' || kind === 'document') && deletedAt === null,
   );
   const blocks = [...note.values(), ...noteVersion.values()].flatMap(record => record.blocks);
   const audioSegments = [...recording.values()]
@@ -65,7 +65,7 @@ export function selectRetainedMediaIds(state: WorkspaceState): string[] {
     .flatMap(record => record.audioSegments);
   return [
     ...selectPendingUploads(state).map(upload => upload.mediaId),
-    ...ownImages.map(image => image.id),
+    ...ownFiles.map(file => file.id),
     ...blocks.flatMap(block => block.imageId ?? []),
     ...audioSegments.map(segment => segment.mediaId),
   ];

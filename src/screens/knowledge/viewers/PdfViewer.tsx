@@ -16,7 +16,7 @@ import type { ViewerProps } from './viewerProps';
 
 export function PdfViewer({ item, location, header, overview }: ViewerProps): ReactNode {
   const styles = useStyles();
-  const { uri, status, retry, reportError } = useViewSource(item);
+  const { uri, status, retry, reportError } = useViewSource(item, 'cache');
   return (
     <Screen {...header}>
       <FixedContent>

@@ -19,7 +19,7 @@ import type { ViewerProps } from './viewerProps';
 export function VideoViewer({ item, location, header, overview }: ViewerProps): ReactNode {
   const { t } = useTranslation();
   const { VideoView } = useServices();
-  const { uri, status, retry, reportError } = useViewSource(item);
+  const { uri, status, retry, reportError } = useViewSource(item, 'stream');
   // On iOS, mounting a video view takes over the audio session and would end the recording.
   const isRecording = useSessionState(state => state.status === 'recording');
   const canPlay = uri !== null && !isRecording;

@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import type { KnowledgeItem } from '../../../api/types';
-import { type MediaSource, useMediaSource } from '../../media/useMediaSource';
+import { type MediaSource, type MediaSourceMode, useMediaSource } from '../../media/useMediaSource';
 
 /** The file of a PDF or video view. After `reportError` its status is `failed` until the next retry. */
-export function useViewSource(item: KnowledgeItem): MediaSource & { reportError: () => void } {
-  const source = useMediaSource(item.mediaId ?? '', 'stream');
+export function useViewSource(
+  item: KnowledgeItem,
+  mode: MediaSourceMode,
+): MediaSource & { reportError: () => void } {
+  const source = useMediaSource(item.mediaId ?? '', mode);
   const [hasViewError, setHasViewError] = useState(false);
   return {
     status: hasViewError ? 'failed' : source.status,
