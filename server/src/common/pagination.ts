@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from './schemas.js';
+import { ID_ORDER, type SortOrder } from './sort-order.js';
 
 export const pageQuerySchema = z.object({
   cursor: idSchema.optional(),
@@ -18,8 +19,16 @@ export function createPageSchema<ItemSchema extends z.ZodType>(
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 
-/** `rows` are ordered by id and were fetched with `LIMIT limit + 1`; the extra row signals another page. */
-export function buildPage<Item extends { id: string }>(rows: Item[], limit: number): Page<Item> {
+/** `rows` are sorted by `order` and were fetched with `LIMIT limit + 1`; the extra row signals another page. */
+export function buildPage<Item extends { id: string }>(
+  rows: Item[],
+  limit: number,
+  order: SortOrder<Item> = ID_ORDER,
+): Page<Item> {
   const items = rows.slice(0, limit);
-  return { items, nextCursor: rows.length > limit ? (items.at(-1)?.id ?? null) : null };
+  const lastItem = items.at(-1);
+  return {
+    items,
+    nextCursor: lastItem && rows.length > limit ? order.buildCursor(lastItem) : null,
+  };
 }

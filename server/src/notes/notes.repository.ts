@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import type { SortOrder } from '../common/sort-order.js';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
 import type { Stored } from '../records/merge-fields.js';
@@ -37,14 +38,28 @@ export class NotesRepository {
     userId: string,
     shared: { projectIds: string[]; noteIds: string[] },
     query: NoteQuery,
+    order: SortOrder<Note>,
   ): Promise<Note[]> {
+    const buildSelect = (accessCondition: string): string => `
+      SELECT * FROM notes
+      WHERE ${accessCondition} AND ${IS_NOTE_LIVE}
+        AND ($4::uuid IS NULL OR project_id = $4)
+        AND ${order.buildCursorCondition(6)}
+      ${order.buildOrderByClause()} LIMIT $5`;
+    // With OR instead of UNION ALL, no index on owner_id could supply the order.
     return database.query(
-      `SELECT ${NOTE_COLUMNS} FROM notes
-       WHERE (owner_id = $1 OR project_id = ANY($2) OR id = ANY($3)) AND ${IS_NOTE_LIVE}
-         AND ($4::uuid IS NULL OR project_id = $4)
-         AND ($5::uuid IS NULL OR id > $5)
-       ORDER BY id LIMIT $6`,
-      [userId, shared.projectIds, shared.noteIds, query.projectId, query.cursor, query.limit + 1],
+      `SELECT ${NOTE_COLUMNS} FROM (
+         (${buildSelect('owner_id = $1')})
+         UNION ALL (${buildSelect('owner_id <> $1 AND (project_id = ANY($2) OR id = ANY($3))')})
+       ) AS notes ${order.buildOrderByClause()} LIMIT $5`,
+      [
+        userId,
+        shared.projectIds,
+        shared.noteIds,
+        query.projectId,
+        query.limit + 1,
+        ...order.parseCursor(query.cursor),
+      ],
     );
   }
 

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { type Access, type AccessScope, AccessService } from '../access/access.service.js';
 import { createNotFoundError } from '../common/api-error.js';
 import { buildPage, type Page } from '../common/pagination.js';
+import { ID_ORDER, type SortOrder } from '../common/sort-order.js';
 import { Database } from '../database/database.js';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
@@ -28,12 +29,17 @@ export class NotesService {
     private readonly accessService: AccessService,
   ) {}
 
-  async listNotes(userId: string, query: NoteQuery): Promise<Page<Note>> {
+  async listNotes(
+    userId: string,
+    query: NoteQuery,
+    order: SortOrder<Note> = ID_ORDER,
+  ): Promise<Page<Note>> {
     const projectIds = await this.accessService.listSharedItemIds(this.database, userId, 'project');
     const noteIds = await this.accessService.listSharedItemIds(this.database, userId, 'note');
     return buildPage(
-      await this.repository.findPage(this.database, userId, { projectIds, noteIds }, query),
+      await this.repository.findPage(this.database, userId, { projectIds, noteIds }, query, order),
       query.limit,
+      order,
     );
   }
 

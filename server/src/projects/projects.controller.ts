@@ -1,11 +1,6 @@
 import { Body, Controller, Delete, Get, HttpCode, Patch, Query } from '@nestjs/common';
 import { ApiBearerAuth, ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
-import {
-  createPageSchema,
-  type Page,
-  type PageQuery,
-  pageQuerySchema,
-} from '../common/pagination.js';
+import { createPageSchema, type Page } from '../common/pagination.js';
 import { IdParam, UserId } from '../common/request.decorators.js';
 import { Database } from '../database/database.js';
 import { buildDeleteWrite, buildWrite } from '../records/record-write.js';
@@ -13,6 +8,8 @@ import {
   type Project,
   type ProjectPatch,
   projectPatchSchema,
+  type ProjectQuery,
+  projectQuerySchema,
   projectSchema,
 } from './projects.dto.js';
 import { ProjectsService } from './projects.service.js';
@@ -29,7 +26,7 @@ export class ProjectsController {
   @ApiOkResponse({ standardSchema: createPageSchema(projectSchema) })
   listProjects(
     @UserId() userId: string,
-    @Query({ schema: pageQuerySchema }) query: PageQuery,
+    @Query({ schema: projectQuerySchema }) query: ProjectQuery,
   ): Promise<Page<Project>> {
     return this.service.listProjects(userId, query);
   }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pageQuerySchema } from '../common/pagination.js';
 import {
   instantSchema,
   longTextSchema,
@@ -24,3 +25,9 @@ export const projectSchema = projectFieldsSchema
   .extend(recordMetadataShape)
   .meta({ id: 'Project' });
 export type Project = z.infer<typeof projectSchema>;
+
+export const projectQuerySchema = pageQuerySchema.extend({
+  status: projectFieldsSchema.shape.status.optional(),
+  titleContains: titleSchema.optional().describe('A part of the title. Case is ignored'),
+});
+export type ProjectQuery = z.infer<typeof projectQuerySchema>;

@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import type { PageQuery } from '../common/pagination.js';
+import type { SortOrder } from '../common/sort-order.js';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
 import type { Stored } from '../records/merge-fields.js';
 import { IS_IN_PURGE_SCOPE, type PurgeScope } from '../records/purge-scope.js';
-import type { Project } from './projects.dto.js';
+import type { Project, ProjectQuery } from './projects.dto.js';
 
 const PROJECT_COLUMNS = `
   id, owner_id AS "ownerId", title, goal, color, status,
@@ -20,13 +20,24 @@ export class ProjectsRepository {
     database: Queryable,
     userId: string,
     sharedProjectIds: string[],
-    query: PageQuery,
+    query: ProjectQuery,
+    order: SortOrder<Project>,
   ): Promise<Project[]> {
     return database.query(
       `SELECT ${PROJECT_COLUMNS} FROM projects
-       WHERE (owner_id = $1 OR id = ANY($2)) AND deleted_at IS NULL AND ($3::uuid IS NULL OR id > $3)
-       ORDER BY id LIMIT $4`,
-      [userId, sharedProjectIds, query.cursor, query.limit + 1],
+       WHERE (owner_id = $1 OR id = ANY($2)) AND deleted_at IS NULL
+         AND ($3::text IS NULL OR status = $3)
+         AND ($4::text IS NULL OR strpos(lower(title), lower($4)) > 0)
+         AND ${order.buildCursorCondition(6)}
+       ${order.buildOrderByClause()} LIMIT $5`,
+      [
+        userId,
+        sharedProjectIds,
+        query.status,
+        query.titleContains,
+        query.limit + 1,
+        ...order.parseCursor(query.cursor),
+      ],
     );
   }
 

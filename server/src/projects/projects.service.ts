@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { AccessService } from '../access/access.service.js';
 import { DomainEvents, OnDomainEvent } from '../common/domain-events.js';
-import { buildPage, type Page, type PageQuery } from '../common/pagination.js';
+import { buildPage, type Page } from '../common/pagination.js';
+import { ID_ORDER, type SortOrder } from '../common/sort-order.js';
 import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
 import { PROJECT_DEFAULTS } from '../domain/project-defaults.js';
@@ -14,7 +15,7 @@ import {
   type RecordWrite,
 } from '../records/record-write.js';
 import { recordPurge } from '../records/tombstones.js';
-import type { Project, ProjectFields } from './projects.dto.js';
+import type { Project, ProjectFields, ProjectQuery } from './projects.dto.js';
 import { ProjectSavedEvent, ProjectsPurgingEvent } from './projects.events.js';
 import { ProjectsRepository } from './projects.repository.js';
 
@@ -27,15 +28,20 @@ export class ProjectsService {
     private readonly domainEvents: DomainEvents,
   ) {}
 
-  async listProjects(userId: string, query: PageQuery): Promise<Page<Project>> {
+  async listProjects(
+    userId: string,
+    query: ProjectQuery,
+    order: SortOrder<Project> = ID_ORDER,
+  ): Promise<Page<Project>> {
     const sharedProjectIds = await this.accessService.listSharedItemIds(
       this.database,
       userId,
       'project',
     );
     return buildPage(
-      await this.repository.findPage(this.database, userId, sharedProjectIds, query),
+      await this.repository.findPage(this.database, userId, sharedProjectIds, query, order),
       query.limit,
+      order,
     );
   }
 

@@ -1,9 +1,11 @@
 import { Injectable } from '@nestjs/common';
+import type { SortOrder } from '../common/sort-order.js';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
 import type { Stored } from '../records/merge-fields.js';
 import { IS_IN_PURGE_SCOPE, type PurgeScope } from '../records/purge-scope.js';
 import type { PurgedRecord } from '../records/tombstones.js';
+import { SORTABLE_DUE_DATE } from './task-orders.js';
 import type { Task, TaskQuery } from './tasks.dto.js';
 
 const TASK_COLUMNS = `
@@ -46,24 +48,26 @@ export class TasksRepository {
     userId: string,
     sharedProjectIds: string[],
     query: TaskQuery,
+    order: SortOrder<Task>,
   ): Promise<Task[]> {
     const statuses =
       query.status === 'open' ? ['todo', 'in_progress'] : query.status && [query.status];
     const buildSelect = (accessCondition: string): string => `
-      SELECT ${TASK_COLUMNS} FROM tasks
+      SELECT * FROM tasks
       WHERE ${accessCondition} AND ${IS_TASK_LIVE}
         AND ($3::uuid IS NULL OR project_id = $3)
         AND ($4::text[] IS NULL OR status = ANY($4))
-        AND ($5::date IS NULL OR due_date >= $5)
-        AND ($6::date IS NULL OR due_date <= $6)
-        AND ($7::uuid IS NULL OR id > $7)
-      ORDER BY id LIMIT $8`;
+        AND ($5::date IS NULL OR (${SORTABLE_DUE_DATE} >= $5 AND ${SORTABLE_DUE_DATE} < 'infinity'))
+        AND ($6::date IS NULL OR ${SORTABLE_DUE_DATE} <= $6)
+        AND ${order.buildCursorCondition(8)}
+      ${order.buildOrderByClause()} LIMIT $7`;
     // With OR instead of UNION ALL, no index on owner_id could supply the order.
     // The cardinality check lets the planner drop the second branch when nothing is shared.
     return database.query(
-      `(${buildSelect('owner_id = $1')})
-       UNION ALL (${buildSelect('project_id = ANY($2) AND cardinality($2) > 0')})
-       ORDER BY id LIMIT $8`,
+      `SELECT ${TASK_COLUMNS} FROM (
+         (${buildSelect('owner_id = $1')})
+         UNION ALL (${buildSelect('project_id = ANY($2) AND cardinality($2) > 0')})
+       ) AS tasks ${order.buildOrderByClause()} LIMIT $7`,
       [
         userId,
         sharedProjectIds,
@@ -71,8 +75,8 @@ export class TasksRepository {
         statuses,
         query.dueFrom,
         query.dueTo,
-        query.cursor,
         query.limit + 1,
+        ...order.parseCursor(query.cursor),
       ],
     );
   }

@@ -3,6 +3,7 @@ import { type Access, AccessService } from '../access/access.service.js';
 import { ApiError, createNotFoundError } from '../common/api-error.js';
 import { DomainEvents, OnDomainEvent } from '../common/domain-events.js';
 import { buildPage, type Page } from '../common/pagination.js';
+import { ID_ORDER, type SortOrder } from '../common/sort-order.js';
 import { Database } from '../database/database.js';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
@@ -34,15 +35,20 @@ export class TasksService {
     private readonly domainEvents: DomainEvents,
   ) {}
 
-  async listTasks(userId: string, query: TaskQuery): Promise<Page<Task>> {
+  async listTasks(
+    userId: string,
+    query: TaskQuery,
+    order: SortOrder<Task> = ID_ORDER,
+  ): Promise<Page<Task>> {
     const sharedProjectIds = await this.accessService.listSharedItemIds(
       this.database,
       userId,
       'project',
     );
     return buildPage(
-      await this.repository.findPage(this.database, userId, sharedProjectIds, query),
+      await this.repository.findPage(this.database, userId, sharedProjectIds, query, order),
       query.limit,
+      order,
     );
   }
 

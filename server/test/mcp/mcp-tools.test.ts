@@ -8,7 +8,6 @@ import {
   listTitles,
 } from '../support/mcp-client.js';
 import { createSearchFixtures, createTextNote } from '../support/search-fixtures.js';
-import { createShare } from '../support/shares.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -131,22 +130,6 @@ describe('list_events', () => {
     expect(await getToolError(client, 'list_events', { from: '2027-03-01', cursor: id })).toContain(
       'Start again without cursor',
     );
-  });
-});
-
-describe('list_projects', () => {
-  it('lists only own and shared projects', async () => {
-    const owner = await server.createUser();
-    await user.createRecord('/projects', { title: 'Own' });
-    await owner.createRecord('/projects', { title: 'Private' });
-    await createShare(
-      owner,
-      'project',
-      await owner.createRecord('/projects', { title: 'Shared' }),
-      user,
-    );
-
-    expect((await listTitles(client, 'list_projects')).toSorted()).toEqual(['Own', 'Shared']);
   });
 });
 

@@ -3,7 +3,8 @@ import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
 import { ApiError } from '../../common/api-error.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
-import { createTextSchema } from '../../common/schemas.js';
+import { createTextSchema, instantSchema } from '../../common/schemas.js';
+import { SortOrder } from '../../common/sort-order.js';
 import { Database } from '../../database/database.js';
 import {
   findExceededLimit,
@@ -24,6 +25,10 @@ import {
   textInputShape,
 } from './paging.js';
 
+const LAST_EDIT_ORDER = new SortOrder<Note>('DESC', [
+  { expression: 'updated_at', getValue: note => note.updatedAt, valueSchema: instantSchema },
+]);
+
 const noteItemSchema = noteSchema
   .pick({ id: true, projectId: true, title: true, updatedAt: true })
   .extend({ text: z.string().describe('Markdown'), nextTextOffset: nextTextOffsetSchema });
@@ -33,7 +38,7 @@ const LIST_NOTES = {
   name: 'list_notes',
   title: 'List notes',
   description:
-    "Lists the user's own and shared notes, unsorted, each with the beginning of its text. Pass id to read a note. To find a note by its words, use search_knowledge.",
+    "Lists the user's own and shared notes, most recently edited first, each with the beginning of its text. Pass id to read a note. To find a note by its words, use search_knowledge.",
   effect: 'read',
   inputSchema: z.strictObject({ ...noteQuerySchema.shape, ...pageInputShape, ...textInputShape }),
   outputSchema: createPageSchema(noteItemSchema),
@@ -79,7 +84,8 @@ export class NoteTools {
       const note = await this.notesService.requireLiveNote(this.database, userId, id, 'viewer');
       return { items: [toNoteItem(note, textOffset)], nextCursor: null };
     }
-    return fitPage(await this.notesService.listNotes(userId, query), toNoteItem);
+    const page = await this.notesService.listNotes(userId, query, LAST_EDIT_ORDER);
+    return fitPage(page, toNoteItem, LAST_EDIT_ORDER);
   }
 
   private async createNote(

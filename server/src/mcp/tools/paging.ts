@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { buildPage, type Page } from '../../common/pagination.js';
 import { idSchema } from '../../common/schemas.js';
+import type { SortOrder } from '../../common/sort-order.js';
 
 /** Clients warn about a result of more than 10,000 tokens. Bytes track tokens across scripts better than characters. */
 const MAX_PAGE_BYTES = 12_000;
@@ -9,7 +10,10 @@ const PREVIEW_LENGTH = 300;
 const TEXT_PART_LENGTH = 3000;
 
 export const pageInputShape = {
-  cursor: idSchema.optional().describe('nextCursor of the previous page. Keep the other arguments'),
+  cursor: z
+    .string()
+    .optional()
+    .describe('nextCursor of the previous page. Keep the other arguments'),
   limit: z
     .int()
     .min(1)
@@ -62,11 +66,13 @@ export function countFittingItems(items: object[]): number {
 }
 
 /** Converts the records of `page`, and moves those that do not fit to the next page. */
-export function fitPage<Entity, Item extends { id: string }>(
+export function fitPage<Entity extends { id: string }, Item extends object>(
   page: Page<Entity>,
   convertRecord: (record: Entity) => Item,
+  order?: SortOrder<Entity>,
 ): Page<Item> {
-  const allItems = page.items.map(record => convertRecord(record));
-  const { items, nextCursor } = buildPage(allItems, countFittingItems(allItems));
-  return { items, nextCursor: nextCursor ?? page.nextCursor };
+  const items = page.items.map(record => convertRecord(record));
+  const itemCount = countFittingItems(items);
+  const { nextCursor } = buildPage(page.items, itemCount, order);
+  return { items: items.slice(0, itemCount), nextCursor: nextCursor ?? page.nextCursor };
 }

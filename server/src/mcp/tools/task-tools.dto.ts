@@ -37,7 +37,7 @@ export const LIST_TASKS = {
   name: 'list_tasks',
   title: 'List tasks',
   description:
-    "Lists the user's tasks and subtasks, including those of shared and archived projects. They are unsorted, so read every page before ranking them. Long notes are truncated; pass id to read them. To find a task by its words, use search_knowledge.",
+    "Lists the user's tasks and subtasks, including those of shared and archived projects. Open tasks are sorted by due date and time, undated last, then by priority. Done tasks are sorted by completion, latest first. Long notes are truncated; pass id to read them. To find a task by its words, use search_knowledge.",
   effect: 'read',
   inputSchema: z.strictObject({
     projectId: filters.projectId,

@@ -5,6 +5,7 @@ import type { Page } from '../../common/pagination.js';
 import { Database } from '../../database/database.js';
 import type { Transaction } from '../../database/transaction.js';
 import { buildWrite, type RecordWrite } from '../../records/record-write.js';
+import { COMPLETION_ORDER, DUE_ORDER } from '../../tasks/task-orders.js';
 import type { Task, TaskFields } from '../../tasks/tasks.dto.js';
 import { TasksRepository } from '../../tasks/tasks.repository.js';
 import { TasksService } from '../../tasks/tasks.service.js';
@@ -45,7 +46,8 @@ export class TaskTools {
       const task = await this.tasksService.requireLiveTask(this.database, userId, id, 'viewer');
       return { items: [toTaskItem(task, textOffset)], nextCursor: null };
     }
-    return fitPage(await this.tasksService.listTasks(userId, query), toTaskItem);
+    const order = query.status === 'done' ? COMPLETION_ORDER : DUE_ORDER;
+    return fitPage(await this.tasksService.listTasks(userId, query, order), toTaskItem, order);
   }
 
   private createTask(userId: string, fields: CreateTaskInput): Promise<{ task: TaskItem }> {
