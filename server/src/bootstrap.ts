@@ -10,6 +10,7 @@ import { createRequestLogger } from './common/request-logger.js';
 import { type Config, ConfigError } from './config/config.js';
 import { checkDatabase } from './database/check-database.js';
 import { MAX_JSON_BODY_BYTES } from './domain/limits.js';
+import { IntervalRunner } from './jobs/interval-runner.js';
 import { JobRunner } from './jobs/job-runner.js';
 
 /** Node's default of 5 minutes would abort a 100 MB upload on a slow mobile connection. */
@@ -67,5 +68,6 @@ export async function createApplicationContext(config: Config): Promise<INestApp
 export async function startWorker(config: Config): Promise<INestApplicationContext> {
   const worker = await createApplicationContext(config);
   await worker.get(JobRunner).startProcessing();
+  worker.get(IntervalRunner).startIntervals();
   return worker;
 }

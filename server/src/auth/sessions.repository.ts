@@ -15,11 +15,14 @@ export class SessionsRepository {
   /** Returns the user id of an active session, and restarts its idle timeout at most once a day. */
   async touchSession(database: Queryable, tokenHash: Buffer): Promise<string | undefined> {
     const session = await database.queryOptional<{ userId: string }>(
-      `WITH touched AS (
-         UPDATE sessions SET last_used_at = now()
-         WHERE token_hash = $1 AND ${IS_SESSION_ACTIVE} AND last_used_at < now() - interval '1 day'
-       )
-       SELECT user_id AS "userId" FROM sessions WHERE token_hash = $1 AND ${IS_SESSION_ACTIVE}`,
+      {
+        name: 'touch_session',
+        text: `WITH touched AS (
+           UPDATE sessions SET last_used_at = now()
+           WHERE token_hash = $1 AND ${IS_SESSION_ACTIVE} AND last_used_at < now() - interval '1 day'
+         )
+         SELECT user_id AS "userId" FROM sessions WHERE token_hash = $1 AND ${IS_SESSION_ACTIVE}`,
+      },
       [tokenHash],
     );
     return session?.userId;

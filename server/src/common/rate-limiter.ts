@@ -21,12 +21,15 @@ export class RateLimiter {
       hitCount: number;
       retryAfterSec: number;
     }>(
-      `INSERT INTO rate_limits AS counter (key_hash, hit_count, expires_at)
-       VALUES ($1, 1, now() + make_interval(secs => $2))
-       ON CONFLICT (key_hash) DO UPDATE SET
-         hit_count = CASE WHEN counter.expires_at > now() THEN counter.hit_count + 1 ELSE 1 END,
-         expires_at = CASE WHEN counter.expires_at > now() THEN counter.expires_at ELSE excluded.expires_at END
-       RETURNING hit_count AS "hitCount", ceil(extract(epoch FROM expires_at - now()))::int AS "retryAfterSec"`,
+      {
+        name: 'consume_rate_limit_hit',
+        text: `INSERT INTO rate_limits AS counter (key_hash, hit_count, expires_at)
+         VALUES ($1, 1, now() + make_interval(secs => $2))
+         ON CONFLICT (key_hash) DO UPDATE SET
+           hit_count = CASE WHEN counter.expires_at > now() THEN counter.hit_count + 1 ELSE 1 END,
+           expires_at = CASE WHEN counter.expires_at > now() THEN counter.expires_at ELSE excluded.expires_at END
+         RETURNING hit_count AS "hitCount", ceil(extract(epoch FROM expires_at - now()))::int AS "retryAfterSec"`,
+      },
       [getKeyHash(limit, subject), limit.windowSec],
     );
     if (hitCount > limit.maxHitCount) {

@@ -11,27 +11,35 @@ typeParsers.setTypeParser(builtins.TIMESTAMPTZ, (value: string) =>
   parseTimestamp(value).toISOString(),
 );
 
+/**
+ * A statement with a `name` is parsed and planned once per connection. Name only those that most
+ * requests run and whose best plan does not depend on their values.
+ */
+type Statement = string | { name: string; text: string };
+
 /** Runs SQL on the pool (Database) or on one connection (Transaction). */
 export class Queryable {
   constructor(private readonly connection: pg.Pool | pg.PoolClient) {}
 
-  async query<Row extends object>(text: string, values?: unknown[]): Promise<Row[]> {
-    const result = await this.connection.query<Row>({ text, values, types: typeParsers });
+  async query<Row extends object>(statement: Statement, values?: unknown[]): Promise<Row[]> {
+    const config = typeof statement === 'string' ? { text: statement } : statement;
+    const result = await this.connection.query<Row>({ ...config, values, types: typeParsers });
     return result.rows;
   }
 
   async queryOptional<Row extends object>(
-    text: string,
+    statement: Statement,
     values?: unknown[],
   ): Promise<Row | undefined> {
-    const [row] = await this.query<Row>(text, values);
+    const [row] = await this.query<Row>(statement, values);
     return row;
   }
 
-  async queryOne<Row extends object>(text: string, values?: unknown[]): Promise<Row> {
-    const [row] = await this.query<Row>(text, values);
+  async queryOne<Row extends object>(statement: Statement, values?: unknown[]): Promise<Row> {
+    const [row] = await this.query<Row>(statement, values);
     if (!row) {
-      throw new Error(`Expected one row, received none: ${text}`);
+      const label = typeof statement === 'string' ? statement : statement.name;
+      throw new Error(`Expected one row, received none: ${label}`);
     }
     return row;
   }

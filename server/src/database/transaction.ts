@@ -11,6 +11,7 @@ interface PendingChange {
 /** A database transaction that also collects the changes to deliver to devices when it commits. */
 export class Transaction extends Queryable {
   readonly pendingChanges: PendingChange[] = [];
+  private readonly lockedKeys = new Set<string>();
 
   /** Delivers the record's committed state to the devices of `userIds`. */
   recordChange(entityType: EntityType, entityId: string, userIds: Iterable<string>): void {
@@ -28,10 +29,17 @@ export class Transaction extends Queryable {
 
   /** Locks arbitrary keys until the transaction ends, in sorted order so that two callers cannot deadlock. */
   async lockKeys(keys: string[]): Promise<void> {
+    if (keys.every(key => this.lockedKeys.has(key))) {
+      return;
+    }
     await this.query(
-      'SELECT pg_advisory_xact_lock(hashtextextended(key, 0)) FROM unnest($1::text[]) AS key',
+      {
+        name: 'lock_keys',
+        text: 'SELECT pg_advisory_xact_lock(hashtextextended(key, 0)) FROM unnest($1::text[]) AS key',
+      },
       [keys.toSorted()],
     );
+    keys.forEach(key => this.lockedKeys.add(key));
   }
 
   /** If `work` throws, undoes its writes and changes and leaves the transaction usable. */
@@ -45,6 +53,8 @@ export class Transaction extends Queryable {
     } catch (error) {
       await this.query('ROLLBACK TO SAVEPOINT work; RELEASE SAVEPOINT work');
       this.pendingChanges.length = changeCount;
+      // The rollback also released the locks that `work` took.
+      this.lockedKeys.clear();
       throw error;
     }
   }

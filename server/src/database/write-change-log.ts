@@ -25,20 +25,23 @@ export async function writeChangeLog(transaction: Transaction): Promise<void> {
     [CHANGE_CHANNEL, [...new Set(userIds)]],
   );
   await transaction.query(
-    `WITH inserted AS (
-       INSERT INTO change_log (user_id, entity_type, entity_id, is_removed, sequence)
-       SELECT user_id, entity_type, entity_id, is_removed,
-              last_sequence + row_number() OVER (PARTITION BY user_id ORDER BY change_index)
-       FROM unnest($1::uuid[], $2::text[], $3::uuid[], $4::boolean[])
-            WITH ORDINALITY AS change (user_id, entity_type, entity_id, is_removed, change_index)
-       JOIN sync_counters USING (user_id)
-       ON CONFLICT (entity_id, entity_type, user_id)
-       DO UPDATE SET is_removed = excluded.is_removed, sequence = excluded.sequence
-       RETURNING user_id, sequence
-     )
-     UPDATE sync_counters SET last_sequence = latest.sequence
-     FROM (SELECT user_id, max(sequence) AS sequence FROM inserted GROUP BY user_id) AS latest
-     WHERE sync_counters.user_id = latest.user_id`,
+    {
+      name: 'write_change_log',
+      text: `WITH inserted AS (
+         INSERT INTO change_log (user_id, entity_type, entity_id, is_removed, sequence)
+         SELECT user_id, entity_type, entity_id, is_removed,
+                last_sequence + row_number() OVER (PARTITION BY user_id ORDER BY change_index)
+         FROM unnest($1::uuid[], $2::text[], $3::uuid[], $4::boolean[])
+              WITH ORDINALITY AS change (user_id, entity_type, entity_id, is_removed, change_index)
+         JOIN sync_counters USING (user_id)
+         ON CONFLICT (entity_id, entity_type, user_id)
+         DO UPDATE SET is_removed = excluded.is_removed, sequence = excluded.sequence
+         RETURNING user_id, sequence
+       )
+       UPDATE sync_counters SET last_sequence = latest.sequence
+       FROM (SELECT user_id, max(sequence) AS sequence FROM inserted GROUP BY user_id) AS latest
+       WHERE sync_counters.user_id = latest.user_id`,
+    },
     [
       userIds,
       changes.map(change => change.entityType),

@@ -13,6 +13,7 @@ import {
 } from 'graphile-worker';
 import { type DecoratedMethod, findDecoratedMethods } from '../common/find-decorated-methods.js';
 import { Database } from '../database/database.js';
+import { IntervalRunner } from './interval-runner.js';
 import { JOB_HANDLER, type JobContext, type JobHandlerMetadata } from './job.js';
 import { WorkerHeartbeatsService } from './worker-heartbeats.service.js';
 
@@ -29,6 +30,7 @@ export class JobRunner implements OnModuleDestroy {
     private readonly database: Database,
     private readonly discovery: DiscoveryService,
     private readonly heartbeatsService: WorkerHeartbeatsService,
+    private readonly intervalRunner: IntervalRunner,
   ) {}
 
   async startProcessing(): Promise<void> {
@@ -45,12 +47,14 @@ export class JobRunner implements OnModuleDestroy {
     });
   }
 
-  /** Runs the jobs that are due, one at a time, and returns when none is left. */
+  /** Runs the interval handlers and the jobs that are due, one at a time, and returns when none is left. */
   async runDueJobs(): Promise<void> {
     const startedAt = new Date();
+    await this.intervalRunner.runHandlersOnce();
     // graphile-worker releases a job and its queue without awaiting, so one run can end early.
     do {
       await runOnce(this.buildOptions());
+      await this.intervalRunner.runHandlersOnce();
     } while (await this.hasUnfinishedJobs(startedAt));
   }
 

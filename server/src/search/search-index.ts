@@ -4,7 +4,7 @@ import { sanitizeText } from '../common/text.js';
 import { Database } from '../database/database.js';
 import type { Transaction } from '../database/transaction.js';
 import type { SearchEntityType } from '../domain/search.js';
-import { Job, OnJob } from '../jobs/job.js';
+import { OnInterval } from '../jobs/interval-runner.js';
 import { chunkPassages, type Passage } from './chunk-passages.js';
 import {
   type Chunk,
@@ -27,16 +27,15 @@ export interface SearchDocument extends SearchEntity {
   passages?: Passage[];
 }
 
+const UPDATE_INTERVAL_MS = 100;
 const UPDATE_BATCH_SIZE = 200;
 const INSERT_BATCH_SIZE = 500;
-
-const applySearchUpdatesJob = new Job('apply_search_updates');
 
 /**
  * Writes the search index. It holds only text: a search reads the base, project, shares and
  * `deletedAt` from the entity's own table, so moving, deleting and restoring need no call.
  *
- * A user's write calls `enqueueUpdate`. The other methods lock the owner's vocabulary and are for jobs.
+ * A user's write calls `enqueueUpdate`. The other methods lock the owner's vocabulary and are for the worker.
  */
 @Injectable()
 export class SearchIndex {
@@ -49,18 +48,8 @@ export class SearchIndex {
   ) {}
 
   /** Indexes a new or changed title soon after the commit. `text`, if given, replaces the passages. */
-  async enqueueUpdate(
-    transaction: Transaction,
-    entity: SearchEntity,
-    text?: string,
-  ): Promise<void> {
-    const { isFirstInTransaction } = await this.updatesRepository.insertUpdate(transaction, {
-      ...entity,
-      text: text ?? null,
-    });
-    if (isFirstInTransaction) {
-      await applySearchUpdatesJob.enqueue(transaction, {});
-    }
+  enqueueUpdate(transaction: Transaction, entity: SearchEntity, text?: string): Promise<void> {
+    return this.updatesRepository.insertUpdate(transaction, { ...entity, text: text ?? null });
   }
 
   /** Replaces the entity's title and text. With no passages it is found by its title alone. */
@@ -93,18 +82,16 @@ export class SearchIndex {
     );
   }
 
-  @OnJob(applySearchUpdatesJob)
+  @OnInterval(UPDATE_INTERVAL_MS)
   async applyUpdates(): Promise<void> {
-    let updateCount: number;
-    do {
-      updateCount = await this.database.runTransaction(async transaction => {
+    let hasMore = await this.updatesRepository.hasUpdates(this.database);
+    while (hasMore) {
+      hasMore = await this.database.runTransaction(async transaction => {
         const updates = await this.updatesRepository.takeOldest(transaction, UPDATE_BATCH_SIZE);
-        if (updates.length > 0) {
-          await this.replaceDocuments(transaction, mergeUpdates(updates));
-        }
-        return updates.length;
+        await this.replaceDocuments(transaction, mergeUpdates(updates));
+        return updates.length === UPDATE_BATCH_SIZE;
       });
-    } while (updateCount === UPDATE_BATCH_SIZE);
+    }
   }
 
   /** Unchanged chunks keep their rows, and with them their embeddings. */

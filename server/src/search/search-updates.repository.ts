@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
 import type { EntityReference } from './chunks.repository.js';
 
@@ -11,21 +12,19 @@ export interface SearchUpdate extends EntityReference {
 
 @Injectable()
 export class SearchUpdatesRepository {
-  insertUpdate(
-    transaction: Transaction,
-    update: SearchUpdate,
-  ): Promise<{ isFirstInTransaction: boolean }> {
-    // The subquery's snapshot does not include the row that this statement inserts.
-    return transaction.queryOne(
-      `INSERT INTO search_updates (owner_id, entity_type, entity_id, title, text) VALUES ($1, $2, $3, $4, $5)
-       RETURNING NOT EXISTS (
-         SELECT FROM search_updates WHERE owner_id = $1 AND transaction_id = pg_current_xact_id()
-       ) AS "isFirstInTransaction"`,
+  async insertUpdate(transaction: Transaction, update: SearchUpdate): Promise<void> {
+    await transaction.query(
+      'INSERT INTO search_updates (owner_id, entity_type, entity_id, title, text) VALUES ($1, $2, $3, $4, $5)',
       [update.ownerId, update.entityType, update.entityId, update.title, update.text],
     );
   }
 
-  /** Removes and returns the oldest updates. The lock makes concurrent jobs apply them in order. */
+  async hasUpdates(database: Queryable): Promise<boolean> {
+    const rows = await database.query('SELECT 1 FROM search_updates LIMIT 1');
+    return rows.length > 0;
+  }
+
+  /** Removes and returns the oldest updates. The lock makes concurrent workers apply them in order. */
   async takeOldest(transaction: Transaction, limit: number): Promise<SearchUpdate[]> {
     await transaction.lockKeys(['search_updates']);
     return transaction.query(

@@ -85,22 +85,30 @@ export class VocabularyRepository {
     transaction: Transaction,
     { deltaByOwnerId }: VocabularyChanges,
   ): Promise<void> {
-    await transaction.lockKeys([...deltaByOwnerId.keys()].map(ownerId => `vocabulary:${ownerId}`));
-    for (const [ownerId, { chunkCount, chunkCountByWord }] of deltaByOwnerId) {
-      await transaction.query(
-        `MERGE INTO search_words
-         USING (SELECT * FROM unnest($2::text[], $3::integer[]) AS change (word, delta) WHERE delta <> 0) AS change
-         ON search_words.owner_id = $1 AND search_words.word = change.word
-         WHEN MATCHED AND chunk_count + delta <= 0 THEN DELETE
-         WHEN MATCHED THEN UPDATE SET chunk_count = chunk_count + delta
-         WHEN NOT MATCHED THEN INSERT VALUES ($1, change.word, get_word_stems(change.word), delta)`,
-        [ownerId, [...chunkCountByWord.keys()], [...chunkCountByWord.values()]],
-      );
-      await transaction.query(
-        `INSERT INTO search_statistics VALUES ($1, $2)
-         ON CONFLICT (owner_id) DO UPDATE SET chunk_count = search_statistics.chunk_count + $2`,
-        [ownerId, chunkCount],
-      );
-    }
+    const ownerIds = [...deltaByOwnerId.keys()];
+    const wordDeltas = [...deltaByOwnerId].flatMap(([ownerId, { chunkCountByWord }]) =>
+      [...chunkCountByWord]
+        .filter(([, delta]) => delta !== 0)
+        .map(([word, delta]) => ({ ownerId, word, delta })),
+    );
+    await transaction.lockKeys(ownerIds.map(ownerId => `vocabulary:${ownerId}`));
+    await transaction.query(
+      `MERGE INTO search_words
+       USING unnest($1::uuid[], $2::text[], $3::integer[]) AS change (owner_id, word, delta)
+       ON search_words.owner_id = change.owner_id AND search_words.word = change.word
+       WHEN MATCHED AND chunk_count + delta <= 0 THEN DELETE
+       WHEN MATCHED THEN UPDATE SET chunk_count = chunk_count + delta
+       WHEN NOT MATCHED THEN INSERT VALUES (change.owner_id, change.word, get_word_stems(change.word), delta)`,
+      [
+        wordDeltas.map(({ ownerId }) => ownerId),
+        wordDeltas.map(({ word }) => word),
+        wordDeltas.map(({ delta }) => delta),
+      ],
+    );
+    await transaction.query(
+      `INSERT INTO search_statistics SELECT * FROM unnest($1::uuid[], $2::bigint[])
+       ON CONFLICT (owner_id) DO UPDATE SET chunk_count = search_statistics.chunk_count + excluded.chunk_count`,
+      [ownerIds, [...deltaByOwnerId.values()].map(({ chunkCount }) => chunkCount)],
+    );
   }
 }

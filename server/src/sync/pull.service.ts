@@ -25,7 +25,7 @@ export class PullService {
     // Subscribe before reading, so that a commit between the read and the wait is not missed.
     const subscription = this.changeListener.subscribe(userId, timeoutSec * 1000, signal);
     try {
-      const page = await this.readPage(userId, since);
+      const page = await this.readPageIfChanged(userId, since);
       if (page.changes.length > 0 || page.isReset || timeoutSec === 0) {
         return page;
       }
@@ -33,6 +33,17 @@ export class PullService {
     } finally {
       subscription.unsubscribe();
     }
+  }
+
+  /** Most pulls find nothing, which takes one statement instead of a snapshot. */
+  private async readPageIfChanged(
+    userId: string,
+    since: string | undefined,
+  ): Promise<PullResponse> {
+    const latest = await this.repository.findLatestPosition(this.database, userId);
+    return latest && formatCursor(latest) === since
+      ? { changes: [], cursor: since, hasMore: false, isReset: false }
+      : this.readPage(userId, since);
   }
 
   private readPage(userId: string, since: string | undefined): Promise<PullResponse> {
@@ -52,12 +63,16 @@ export class PullService {
       const endSequence = entries[PAGE_SIZE - 1]?.sequence ?? latest.sequence;
       return {
         changes: await this.recordLoader.loadChanges(snapshot, entries),
-        cursor: `${latest.epoch}.${endSequence}`,
+        cursor: formatCursor({ epoch: latest.epoch, sequence: endSequence }),
         hasMore: endSequence < latest.sequence,
         isReset,
       };
     });
   }
+}
+
+function formatCursor({ epoch, sequence }: SyncPosition): string {
+  return `${epoch}.${sequence}`;
 }
 
 function parseCursor(cursor: string): SyncPosition {

@@ -36,11 +36,7 @@ export class PushService {
     const entityIds = mutations.flatMap(
       mutation => idSchema.safeParse(mutation.entityId).data ?? [],
     );
-    const rejections = await this.database.runTransaction(async transaction => {
-      // Two batches that edit the same records in different orders would otherwise deadlock.
-      await transaction.lockKeys(entityIds);
-      return this.applyBatch(transaction, userId, mutations);
-    });
+    const rejections = await this.applyBatch(userId, entityIds, mutations);
     const states = await this.loadRecordStates(userId, entityIds);
     return {
       results: mutations.map((mutation, index) => ({
@@ -63,43 +59,68 @@ export class PushService {
 
   /** Returns the reasons for rejections, at the indexes of their mutations. */
   private async applyBatch(
-    transaction: Transaction,
     userId: string,
+    entityIds: string[],
     mutations: ReceivedMutation[],
   ): Promise<(ApiError | undefined)[]> {
     // Most batches have no rejection, and applying one as a unit saves three statements per mutation.
-    const firstRejection = await this.applyAllOrNone(transaction, userId, mutations);
+    const firstRejection = await this.catchRejection(mutations, () =>
+      this.runWithLocks(entityIds, transaction =>
+        this.applyMutations(transaction, userId, mutations),
+      ),
+    );
     if (!firstRejection) {
       return [];
     }
-    const rejections: (ApiError | undefined)[] = [];
-    for (const mutation of mutations) {
-      rejections.push(await this.applyAllOrNone(transaction, userId, [mutation]));
-    }
-    return rejections;
+    return this.runWithLocks(entityIds, async transaction => {
+      const rejections: (ApiError | undefined)[] = [];
+      for (const mutation of mutations) {
+        const rejection = await this.catchRejection([mutation], () =>
+          transaction.runSavepoint(() => this.applyMutations(transaction, userId, [mutation])),
+        );
+        rejections.push(rejection);
+      }
+      return rejections;
+    });
   }
 
-  /** Returns the reason for a rejection. An unexpected error fails the request, so that the client retries. */
-  private async applyAllOrNone(
+  private runWithLocks<Result>(
+    entityIds: string[],
+    work: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    return this.database.runTransaction(async transaction => {
+      // Two batches that edit the same records in different orders would otherwise deadlock.
+      await transaction.lockKeys(entityIds);
+      return work(transaction);
+    });
+  }
+
+  private async applyMutations(
     transaction: Transaction,
     userId: string,
     receivedMutations: ReceivedMutation[],
+  ): Promise<void> {
+    const mutations = receivedMutations.map(parseMutation);
+    const newIds = await this.repository.insertAppliedMutations(
+      transaction,
+      userId,
+      mutations.map(mutation => mutation.id),
+    );
+    for (const mutation of mutations) {
+      // Deleting the id also skips a duplicate within the batch.
+      if (newIds.delete(mutation.id)) {
+        await this.dispatcher.dispatchMutation(transaction, userId, mutation);
+      }
+    }
+  }
+
+  /** Returns the reason for a rejection. An unexpected error fails the request, so that the client retries. */
+  private async catchRejection(
+    receivedMutations: ReceivedMutation[],
+    work: () => Promise<void>,
   ): Promise<ApiError | undefined> {
     try {
-      const mutations = receivedMutations.map(parseMutation);
-      await transaction.runSavepoint(async () => {
-        const newIds = await this.repository.insertAppliedMutations(
-          transaction,
-          userId,
-          mutations.map(mutation => mutation.id),
-        );
-        for (const mutation of mutations) {
-          // Deleting the id also skips a duplicate within the batch.
-          if (newIds.delete(mutation.id)) {
-            await this.dispatcher.dispatchMutation(transaction, userId, mutation);
-          }
-        }
-      });
+      await work();
       return undefined;
     } catch (error) {
       if (error instanceof ApiError && error.status < 500) {

@@ -22,7 +22,10 @@ const ENTRY_COLUMNS =
 export class SyncRepository {
   findLatestPosition(database: Queryable, userId: string): Promise<SyncPosition | undefined> {
     return database.queryOptional(
-      'SELECT get_sync_epoch() AS epoch, last_sequence AS sequence FROM sync_counters WHERE user_id = $1',
+      {
+        name: 'find_latest_position',
+        text: 'SELECT get_sync_epoch() AS epoch, last_sequence AS sequence FROM sync_counters WHERE user_id = $1',
+      },
       [userId],
     );
   }
