@@ -22,6 +22,15 @@ describe('push', () => {
     expect([listTitles(device), listTitles(api)]).toEqual([['Renamed'], ['Buy milk']]);
   });
 
+  it('keeps the shown tables when the server confirms an edit as it was shown', async () => {
+    updateTask(device.store, task.id, { title: 'Renamed' });
+    const { records } = device.store.getState();
+
+    await runSync();
+
+    expect(device.store.getState().records).toBe(records);
+  });
+
   it('replays offline edits in order on reconnect', async () => {
     device.services.connectivity.setOnline(false);
     updateTask(device.store, createTask(device.store, { title: 'Draft' }), { title: 'Final' });

@@ -1,9 +1,17 @@
-import { createContext, type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { Session } from '../api/types';
 import { LaunchScreen } from '../components/LaunchScreen';
+import { hasSameItems } from '../domain/collections';
 import type { WorkspaceState } from '../store/workspaceStore';
 import { openWorkspace, type Workspace } from '../sync/openWorkspace';
 import { useRequiredContext } from '../utils/useRequiredContext';
@@ -44,5 +52,19 @@ export function useWorkspace(): Workspace {
 
 /** Re-renders when the selected value changes. Arrays and objects are compared one level deep. */
 export function useSelector<Value>(selector: (state: WorkspaceState) => Value): Value {
-  return useStore(useWorkspace().store, useShallow(selector));
+  const selectionRef = useRef<{ value: Value }>(null);
+  return useStore(useWorkspace().store, state => {
+    const value = selector(state);
+    if (!selectionRef.current || !isShallowEqual(selectionRef.current.value, value)) {
+      selectionRef.current = { value };
+    }
+    return selectionRef.current.value;
+  });
+}
+
+function isShallowEqual<Value>(left: Value, right: Value): boolean {
+  // zustand's shallow copies both arrays into Maps, which is slow for a thousand tasks.
+  return Array.isArray(left) && Array.isArray(right)
+    ? hasSameItems(left, right)
+    : shallow(left, right);
 }

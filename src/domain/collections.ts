@@ -29,3 +29,32 @@ export function compareStrings(left: string, right: string): number {
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter(other => other !== item) : [...items, item];
 }
+
+/** The keys whose value was added, replaced or removed. */
+export function findChangedKeys<Key>(
+  previousMap: ReadonlyMap<Key, unknown>,
+  map: ReadonlyMap<Key, unknown>,
+): Key[] {
+  const changedKeys: Key[] = [];
+  if (map === previousMap) {
+    return changedKeys;
+  }
+  map.forEach((value, key) => {
+    if (value !== previousMap.get(key)) {
+      changedKeys.push(key);
+    }
+  });
+  previousMap.forEach((_value, key) => {
+    if (!map.has(key)) {
+      changedKeys.push(key);
+    }
+  });
+  return changedKeys;
+}
+
+export function hasSameItems(left: readonly unknown[], right: readonly unknown[]): boolean {
+  return (
+    left === right ||
+    (left.length === right.length && left.every((item, index) => Object.is(item, right[index])))
+  );
+}

@@ -1,9 +1,16 @@
 import { v4 as createUuid } from 'uuid';
+import { shallow } from 'zustand/vanilla/shallow';
 import { ENTITY_TYPES } from '../../server/src/domain/entity-types';
 import type { Mutation, Schemas } from '../api/types';
 import { groupByKey } from '../domain/collections';
 import { applyPendingMutations } from '../store/applyMutation';
-import { createEmptyTables, type EntityRecord, type Tables, TablesDraft } from '../store/records';
+import {
+  createEmptyTables,
+  type EntityRecord,
+  reuseEqualTables,
+  type Tables,
+  TablesDraft,
+} from '../store/records';
 import { extractUserText, getRecordTitle } from '../store/recordText';
 import type { PersistedState, RejectedChange, WorkspaceStore } from '../store/workspaceStore';
 
@@ -14,7 +21,10 @@ interface PushOutcome {
   result: Schemas['MutationResult'];
 }
 
-/** Merges what the server reports into the store, and reapplies the pending mutations on top. */
+/**
+ * Merges what the server reports into the store, and reapplies the pending mutations on top. Records
+ * and tables that equal the shown ones keep their identity, so a confirmed edit renders nothing again.
+ */
 export class Reconciler {
   /** Push and pull responses can overtake each other, so an older state of a record is ignored. */
   private readonly sequencesByRecordKey = new Map<string, number>();
@@ -66,23 +76,26 @@ export class Reconciler {
   }
 
   private mergeChanges(tables: Tables, changes: Change[]): Tables {
+    const { records } = this.store.getState();
     const draft = new TablesDraft(tables);
     for (const { entityType, entityId, record, sequence } of changes) {
       const recordKey = `${entityType}:${entityId}`;
       if (sequence > (this.sequencesByRecordKey.get(recordKey) ?? 0)) {
         this.sequencesByRecordKey.set(recordKey, sequence);
-        draft.setRecord(entityType, entityId, record);
+        const shownRecord = records[entityType].get(entityId) ?? null;
+        draft.setRecord(entityType, entityId, shallow(shownRecord, record) ? shownRecord : record);
       }
     }
     return draft.tables;
   }
 
   private commitState(update: Partial<PersistedState>): void {
-    const { confirmedRecords, pendingMutations, userId } = { ...this.store.getState(), ...update };
-    this.store.setState({
+    const { records, confirmedRecords, pendingMutations, userId } = {
+      ...this.store.getState(),
       ...update,
-      records: applyPendingMutations(confirmedRecords, pendingMutations, userId),
-    });
+    };
+    const updatedRecords = applyPendingMutations(confirmedRecords, pendingMutations, userId);
+    this.store.setState({ ...update, records: reuseEqualTables(records, updatedRecords) });
   }
 }
 

@@ -1,4 +1,5 @@
 import { ENTITY_TYPES } from '../../server/src/domain/entity-types';
+import { findChangedKeys } from '../domain/collections';
 import type { PersistedState, WorkspaceStore } from '../store/workspaceStore';
 import { buildShards } from './recordShards';
 import type { WorkspaceStorage } from './WorkspaceStorage';
@@ -74,7 +75,7 @@ export class StatePersister {
 function diffLocalData(savedState: PersistedState, state: PersistedState): StorageChange[] {
   return Object.entries(LOCAL_COLLECTIONS).flatMap(([name, getCollection]) => {
     const collection = getCollection(state);
-    return findChangedIds(getCollection(savedState), collection).map((id): StorageChange => [
+    return findChangedKeys(getCollection(savedState), collection).map((id): StorageChange => [
       `${name}:${id}`,
       collection.get(id),
     ]);
@@ -84,7 +85,7 @@ function diffLocalData(savedState: PersistedState, state: PersistedState): Stora
 function diffRecords(savedState: PersistedState, state: PersistedState): StorageChange[] {
   return ENTITY_TYPES.flatMap(entityType => {
     const table = state.confirmedRecords[entityType];
-    const changedIds = findChangedIds(savedState.confirmedRecords[entityType], table);
+    const changedIds = findChangedKeys(savedState.confirmedRecords[entityType], table);
     return [...buildShards(entityType, table, changedIds)].map(
       ([shardId, records]): StorageChange => [
         `${entityType}:${shardId}`,
@@ -92,15 +93,4 @@ function diffRecords(savedState: PersistedState, state: PersistedState): Storage
       ],
     );
   });
-}
-
-/** The ids that were added, replaced or removed. */
-function findChangedIds(savedCollection: Collection, collection: Collection): string[] {
-  if (collection === savedCollection) {
-    return [];
-  }
-  return [
-    ...[...collection.keys()].filter(id => collection.get(id) !== savedCollection.get(id)),
-    ...[...savedCollection.keys()].filter(id => !collection.has(id)),
-  ];
 }

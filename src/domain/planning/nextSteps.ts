@@ -2,7 +2,7 @@ import { DEFAULT_ESTIMATE_MIN } from '../../../server/src/domain/planning';
 import type { Task } from '../../api/types';
 import { toDateString } from '../dates';
 import { compareByDueTime } from '../tasks/order';
-import { isOverdue } from '../tasks/schedule';
+import { createOverduePredicate } from '../tasks/schedule';
 
 export interface Suggestion {
   task: Task;
@@ -20,6 +20,7 @@ export function rankTasks(
   deletedAgentIds: string[] = [],
 ): Suggestion[] {
   const today = toDateString(now);
+  const isOverdue = createOverduePredicate(now);
   return openTasks
     .filter(task => task.assigneeAgentId === null || deletedAgentIds.includes(task.assigneeAgentId))
     .filter(
@@ -31,23 +32,26 @@ export function rankTasks(
     .map(task => ({
       task,
       estimateMin: task.estimateMin ?? DEFAULT_ESTIMATE_MIN,
-      isOverdue: isOverdue(task, now),
+      isOverdue: isOverdue(task),
       stalledDayCount: stalledDayCountsByProjectId.get(task.projectId) ?? null,
     }))
     .sort(compareSuggestions);
 }
 
 function compareSuggestions(left: Suggestion, right: Suggestion): number {
-  const compareFlag = (getFlag: (suggestion: Suggestion) => boolean): number =>
-    Number(getFlag(right)) - Number(getFlag(left));
   return (
     right.task.priority - left.task.priority ||
-    compareFlag(suggestion => suggestion.isOverdue) ||
-    compareFlag(suggestion => suggestion.stalledDayCount !== null) ||
-    compareFlag(suggestion => suggestion.task.status === 'in_progress') ||
-    compareFlag(suggestion => suggestion.task.dueDate !== null) ||
+    compareFlags(left.isOverdue, right.isOverdue) ||
+    compareFlags(left.stalledDayCount !== null, right.stalledDayCount !== null) ||
+    compareFlags(left.task.status === 'in_progress', right.task.status === 'in_progress') ||
+    compareFlags(left.task.dueDate !== null, right.task.dueDate !== null) ||
     compareByDueTime(left.task, right.task)
   );
+}
+
+/** Sorts true before false. */
+function compareFlags(left: boolean, right: boolean): number {
+  return Number(right) - Number(left);
 }
 
 /** A null `freeMin` means no limit. */

@@ -1,6 +1,6 @@
 import { differenceInDays } from 'date-fns/differenceInDays';
 import type { Task } from '../../api/types';
-import { isOverdue } from '../tasks/schedule';
+import { createOverduePredicate } from '../tasks/schedule';
 
 const STALLED_AFTER_DAYS = 7;
 
@@ -25,7 +25,7 @@ export function getProjectProgress(tasks: Task[], now: Date): ProjectProgress {
   return {
     doneCount: topLevelTasks.filter(task => task.status === 'done').length,
     totalCount: topLevelTasks.length,
-    overdueCount: openTasks.filter(task => isOverdue(task, now)).length,
+    overdueCount: openTasks.filter(createOverduePredicate(now)).length,
     nextDueDate: openTasks.flatMap(task => task.dueDate ?? []).sort()[0] ?? null,
     stalledDayCount: idleDayCount >= STALLED_AFTER_DAYS ? idleDayCount : null,
   };

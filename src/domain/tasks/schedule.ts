@@ -10,15 +10,22 @@ export type Schedule = Pick<Task, 'dueDate' | 'dueTime' | 'repeatRule'>;
 
 export const EMPTY_SCHEDULE: Schedule = { dueDate: null, dueTime: null, repeatRule: null };
 
-/** A task without a time is due at the end of its day. */
-export function isOverdue(task: Pick<Task, 'status' | 'dueDate' | 'dueTime'>, now: Date): boolean {
-  if (task.status === 'done' || task.dueDate === null) {
-    return false;
-  }
+type DueTask = Pick<Task, 'status' | 'dueDate' | 'dueTime'>;
+
+/** Formats `now` once for a whole list. A task without a time is due at the end of its day. */
+export function createOverduePredicate(now: Date): (task: DueTask) => boolean {
   const today = toDateString(now);
-  return task.dueDate === today
-    ? task.dueTime !== null && task.dueTime < toTimeString(now)
-    : task.dueDate < today;
+  const time = toTimeString(now);
+  return ({ status, dueDate, dueTime }) => {
+    if (status === 'done' || dueDate === null) {
+      return false;
+    }
+    return dueDate === today ? dueTime !== null && dueTime < time : dueDate < today;
+  };
+}
+
+export function isOverdue(task: DueTask, now: Date): boolean {
+  return createOverduePredicate(now)(task);
 }
 
 /** The first occurrence of a repeating task that is not overdue at `now`. */

@@ -2,7 +2,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { Task } from '../../api/types';
 import { toDateString } from '../dates';
 import { compareByDueTime, compareByLatestCompletion } from './order';
-import { isOverdue } from './schedule';
+import { createOverduePredicate } from './schedule';
 
 export interface TodaySections {
   overdueTasks: Task[];
@@ -16,11 +16,12 @@ export function getTodaySections(
   now: Date,
 ): TodaySections {
   const today = toDateString(now);
+  const isOverdue = createOverduePredicate(now);
   const dayStart = startOfDay(now).toISOString();
   return {
-    overdueTasks: openTasks.filter(task => isOverdue(task, now)).sort(compareByDueTime),
+    overdueTasks: openTasks.filter(isOverdue).sort(compareByDueTime),
     dueTasks: openTasks
-      .filter(task => task.dueDate === today && !isOverdue(task, now))
+      .filter(task => task.dueDate === today && !isOverdue(task))
       .sort(compareByDueTime),
     doneTasks: completedTasks
       .filter(task => (task.completedAt ?? '') >= dayStart)

@@ -1,5 +1,5 @@
 import type { Task } from '../../api/types';
-import { groupByKey } from '../../domain/collections';
+import { groupByKey, hasSameItems } from '../../domain/collections';
 import { getProjectProgress, type ProjectProgress } from '../../domain/projects/progress';
 import { compareBySortOrder } from '../../domain/tasks/order';
 import { getTodaySections, type TodaySections } from '../../domain/tasks/todaySections';
@@ -25,10 +25,28 @@ function isTaskLive(task: Task, tasks: Tables['task'], projects: Tables['project
   );
 }
 
+const groupsByFirstTask = new WeakMap<Task, Task[]>();
+
+/** Returns the previous array if it has the same tasks, so that an edit recomputes the progress of one project only. */
+function reuseEqualGroup(group: Task[]): Task[] {
+  const [firstTask] = group;
+  if (!firstTask) {
+    return group;
+  }
+  const previousGroup = groupsByFirstTask.get(firstTask);
+  if (previousGroup && hasSameItems(previousGroup, group)) {
+    return previousGroup;
+  }
+  groupsByFirstTask.set(firstTask, group);
+  return group;
+}
+
 const buildTaskIndex = memoizeLatest(
   (tasks: Tables['task'], projects: Tables['project']): TaskIndex => {
     const liveTasks = [...tasks.values()].filter(task => isTaskLive(task, tasks, projects));
     const subtasks = liveTasks.filter(task => task.parentTaskId !== null).sort(compareBySortOrder);
+    const tasksByProjectId = groupByKey(liveTasks, task => task.projectId);
+    tasksByProjectId.forEach((group, id) => tasksByProjectId.set(id, reuseEqualGroup(group)));
     return {
       openTasks: liveTasks.filter(
         task => task.status !== 'done' && projects.get(task.projectId ?? '')?.status !== 'archived',
@@ -36,7 +54,7 @@ const buildTaskIndex = memoizeLatest(
       completedTasks: liveTasks.filter(
         task => task.status === 'done' && task.parentTaskId === null,
       ),
-      tasksByProjectId: groupByKey(liveTasks, task => task.projectId),
+      tasksByProjectId,
       subtasksByParentId: groupByKey(subtasks, task => task.parentTaskId),
     };
   },
