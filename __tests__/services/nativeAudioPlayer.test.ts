@@ -86,3 +86,36 @@ it.each([
 
   expect(player[callbackName]).toHaveBeenCalledTimes(1);
 });
+
+it('reports the end on iOS although scrolling suppressed the last progress events', async () => {
+  Platform.OS = 'ios';
+  const player = startPlayback();
+  await player.finishLoading();
+
+  player.sendProgress({ currentPosition: 50_000, duration: 60_000 });
+  jest.advanceTimersByTime(10_000);
+  player.sendEnd({ currentPosition: 60_000, duration: 60_000 });
+
+  expect(player.onEnd).toHaveBeenCalledTimes(1);
+});
+
+it('reports one error when progress stops on Android', async () => {
+  Platform.OS = 'android';
+  const player = startPlayback();
+  await player.finishLoading();
+
+  jest.advanceTimersByTime(60_000);
+
+  expect(player.onError).toHaveBeenCalledTimes(1);
+});
+
+it('reports no error during a pause on Android', async () => {
+  Platform.OS = 'android';
+  const player = startPlayback();
+  player.playback.pause();
+  await player.finishLoading();
+
+  jest.advanceTimersByTime(60_000);
+
+  expect(player.onError).not.toHaveBeenCalled();
+});

@@ -1,24 +1,25 @@
+import { AppState, Platform } from 'react-native';
 import { startNativeSegment } from '../../src/services/native/startNativeSegment';
+import { fakeBlobUtil } from '../../test-support/fakeBlobUtil';
 
 const mockSound = {
   setSubscriptionDuration: jest.fn(),
-  startRecorder: jest.fn(),
-  stopRecorder: jest.fn(),
+  startRecorder: jest.fn(async path => fakeBlobUtil.fs.addFile(path, 'x'.repeat(8000))),
+  pauseRecorder: jest.fn(),
+  resumeRecorder: jest.fn(),
+  stopRecorder: jest.fn(async () => {}),
   addRecordBackListener: jest.fn(),
   removeRecordBackListener: jest.fn(),
 };
 jest.mock('react-native-nitro-sound', () => ({ createSound: () => mockSound }));
-jest.mock('react-native-blob-util', () => ({
-  fs: {
-    dirs: { DocumentDir: '/documents', CacheDir: '/cache' },
-    exists: async () => true,
-    mv: async () => true,
-    stat: async () => ({ size: '8000' }),
-  },
-}));
+jest.mock('react-native-blob-util', () => require('../../test-support/fakeBlobUtil').fakeBlobUtil);
 
 let listener, segment;
 beforeEach(async () => {
+  jest.clearAllMocks();
+  Platform.OS = 'ios';
+  AppState.currentState = 'active';
+  mockSound.pauseRecorder.mockResolvedValue('Recorder paused');
   listener = { onProgress: jest.fn(), onInterrupt: jest.fn() };
   segment = await startNativeSegment(listener);
 });
@@ -31,24 +32,72 @@ function emitProgress(durationMs, currentMetering) {
   }
 }
 
-it('reports no interruption in a quiet room', () => {
-  emitProgress(60_000, -90);
+function interruptIosRecorder() {
+  mockSound.pauseRecorder.mockRejectedValue(new Error('Recorder is not recording'));
+}
 
-  expect(listener.onInterrupt).not.toHaveBeenCalled();
+it('selects the mono preset as the fallback for its audio settings', () => {
+  expect(mockSound.startRecorder.mock.lastCall[1]).toMatchObject({ AudioQuality: 'low' });
 });
 
-it('reports one interruption when progress stops', () => {
-  emitProgress(2000, -20);
+describe('on Android', () => {
+  beforeEach(() => {
+    Platform.OS = 'android';
+  });
 
-  jest.advanceTimersByTime(60_000);
+  it('reports no interruption in a quiet room', () => {
+    emitProgress(60_000, -90);
 
-  expect(listener.onInterrupt).toHaveBeenCalledTimes(1);
+    expect(listener.onInterrupt).not.toHaveBeenCalled();
+  });
+
+  it('reports one interruption during digital silence', () => {
+    emitProgress(60_000, -160);
+
+    expect(listener.onInterrupt).toHaveBeenCalledTimes(1);
+  });
 });
 
-it('reports one interruption during digital silence', () => {
-  emitProgress(60_000, -160);
+describe('on iOS', () => {
+  it('reports one interruption when the recorder stops', async () => {
+    emitProgress(2000, -20);
 
-  expect(listener.onInterrupt).toHaveBeenCalledTimes(1);
+    interruptIosRecorder();
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(listener.onInterrupt).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports an interruption in the background after 1.5 s', async () => {
+    AppState.currentState = 'background';
+
+    interruptIosRecorder();
+    await jest.advanceTimersByTimeAsync(1500);
+
+    expect(listener.onInterrupt).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports no interruption while scrolling suppresses progress', async () => {
+    emitProgress(2000, -20);
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(listener.onInterrupt).not.toHaveBeenCalled();
+  });
+
+  it('resumes a running recorder after checking its state', async () => {
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(mockSound.resumeRecorder).toHaveBeenCalledTimes(1);
+  });
+
+  it('never resumes an interrupted recorder, which would erase its file', async () => {
+    interruptIosRecorder();
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(mockSound.resumeRecorder).not.toHaveBeenCalled();
+  });
 });
 
 it('returns the file with its size and duration', async () => {

@@ -1,15 +1,24 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import Pdf from 'react-native-pdf';
 import type { PdfViewProps } from '../PdfView';
 import { createCachePath } from './nativeFilePaths';
 
 const FIT_WIDTH = 0;
+/** A document is untrusted, so its links must not reach local files or other apps' URL schemes. */
+const ALLOWED_LINK_PATTERN = /^(https?|mailto):/i;
 
 /** Relative to the system's cache. It puts the download in the directory that signing out clears. */
 function createCacheFileName(): string {
   return `${createCachePath().replace(`${ReactNativeBlobUtil.fs.dirs.CacheDir}/`, '')}.pdf`;
+}
+
+function openLink(url: string): void {
+  if (ALLOWED_LINK_PATTERN.test(url)) {
+    // It rejects if no app handles the link.
+    Promise.allSettled([Linking.openURL(url)]);
+  }
 }
 
 export function NativePdfView({
@@ -26,12 +35,15 @@ export function NativePdfView({
       trustAllCerts={false}
       page={initialPage}
       fitPolicy={FIT_WIDTH}
+      // The library has no default for it, and iOS reads a missing value as false.
+      enableDoubleTapZoom
       // The screen shows its own loading indicator.
       renderActivityIndicator={() => <View />}
       onLoadComplete={pageCount =>
         onPageChange({ page: Math.min(initialPage, pageCount), pageCount })
       }
       onPageChanged={(page, pageCount) => onPageChange({ page, pageCount })}
+      onPressLink={openLink}
       onError={onError}
       style={styles.view}
     />

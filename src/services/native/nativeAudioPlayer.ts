@@ -5,6 +5,8 @@ import type { AudioPlayer, Playback, PlaybackRequest } from '../AudioPlayer';
 const PROGRESS_INTERVAL_SEC = 0.25;
 /** iOS reports an interruption as the end of the file. A real end follows a position this close to it. */
 const END_TOLERANCE_MS = 2000;
+const PROGRESS_CHECK_INTERVAL_MS = 1000;
+const MAX_MISSED_CHECK_COUNT = 5;
 
 export function createNativeAudioPlayer(): AudioPlayer {
   return { startPlayback: request => new NativePlayback(request) };
@@ -15,7 +17,13 @@ class NativePlayback implements Playback {
   private readonly sound = createSound();
   private lastCommand: Promise<unknown> = Promise.resolve();
   private pendingCommandCount = 0;
+  private readonly progressCheck = setInterval(
+    () => this.checkProgress(),
+    PROGRESS_CHECK_INTERVAL_MS,
+  );
+  private missedCheckCount = 0;
   private positionMs = 0;
+  private positionUpdatedAtMs = 0;
   private speed: number;
   private isPaused = false;
   private isStopped = false;
@@ -41,13 +49,14 @@ class NativePlayback implements Playback {
     // On iOS every resumePlayer call starts another progress timer.
     if (this.isPaused) {
       this.isPaused = false;
+      this.setPosition(this.positionMs);
       this.enqueueCommand(() => this.sound.resumePlayer());
       this.setSpeed(this.speed);
     }
   }
 
   seekTo(positionSec: number): void {
-    this.positionMs = positionSec * 1000;
+    this.setPosition(positionSec * 1000);
     this.enqueueCommand(() => this.sound.seekToPlayer(positionSec * 1000));
   }
 
@@ -61,6 +70,7 @@ class NativePlayback implements Playback {
 
   stop(): void {
     this.isStopped = true;
+    clearInterval(this.progressCheck);
     this.sound.removePlayBackListener();
     this.sound.removePlaybackEndListener();
     this.enqueueCommand(() => this.sound.stopPlayer());
@@ -75,10 +85,27 @@ class NativePlayback implements Playback {
       .finally(() => this.pendingCommandCount--);
   }
 
+  private isPlaying(): boolean {
+    return this.pendingCommandCount === 0 && !this.isPaused && !this.isStopped;
+  }
+
+  private setPosition(positionMs: number): void {
+    this.positionMs = positionMs;
+    this.positionUpdatedAtMs = Date.now();
+  }
+
+  /** On Android the library only stops sending progress when a started stream fails. */
+  private checkProgress(): void {
+    this.missedCheckCount = this.isPlaying() ? this.missedCheckCount + 1 : 0;
+    if (Platform.OS === 'android' && this.missedCheckCount === MAX_MISSED_CHECK_COUNT) {
+      this.request.onError();
+    }
+  }
+
   private handleProgress(positionMs: number, durationMs: number): void {
-    const isStale = this.pendingCommandCount > 0 || this.isPaused || this.isStopped;
-    if (!isStale && positionMs !== durationMs) {
-      this.positionMs = positionMs;
+    this.missedCheckCount = 0;
+    if (this.isPlaying() && positionMs !== durationMs) {
+      this.setPosition(positionMs);
       this.request.onProgress(positionMs / 1000, durationMs / 1000);
     }
   }
@@ -87,10 +114,13 @@ class NativePlayback implements Playback {
     if (this.isStopped) {
       return;
     }
-    if (Platform.OS === 'ios' && durationMs - this.positionMs > END_TOLERANCE_MS) {
+    // iOS sends no progress while a list scrolls, so the position is extrapolated.
+    const positionMs = this.positionMs + (Date.now() - this.positionUpdatedAtMs) * this.speed;
+    if (Platform.OS === 'ios' && durationMs - positionMs > END_TOLERANCE_MS) {
       this.isPaused = true;
       this.request.onInterrupt();
     } else {
+      clearInterval(this.progressCheck);
       this.request.onEnd();
     }
   }

@@ -4,10 +4,8 @@ import { openSettings, PERMISSIONS, request, RESULTS } from 'react-native-permis
 import type { AudioRecorder, RecordingNotification } from '../AudioRecorder';
 import { startNativeSegment } from './startNativeSegment';
 
-const IS_ANDROID = Platform.OS === 'android';
-const MICROPHONE_PERMISSION = IS_ANDROID
-  ? PERMISSIONS.ANDROID.RECORD_AUDIO
-  : PERMISSIONS.IOS.MICROPHONE;
+const MICROPHONE_PERMISSION =
+  Platform.OS === 'android' ? PERMISSIONS.ANDROID.RECORD_AUDIO : PERMISSIONS.IOS.MICROPHONE;
 const CHANNEL_ID = 'recording';
 
 /** Without this service Android records silence in the background. iOS needs only its `audio` background mode. */
@@ -15,7 +13,7 @@ async function startForegroundService({
   title,
   channelName,
 }: RecordingNotification): Promise<void> {
-  if (!IS_ANDROID) {
+  if (Platform.OS !== 'android') {
     return;
   }
   await notifee.createChannel({
@@ -38,19 +36,29 @@ async function startForegroundService({
 
 /** Call at start-up: the foreground service's task must be registered outside any component. */
 export function createNativeAudioRecorder(): AudioRecorder {
-  // The service runs until its task settles or stopForegroundService is called.
-  notifee.registerForegroundService(() => new Promise(() => {}));
+  // Android runs JavaScript timers in the background until this task settles, even after its service has stopped.
+  let headlessTask = Promise.resolve();
+  let endHeadlessTask: (() => void) | undefined;
+  notifee.registerForegroundService(() => headlessTask);
   let hasActiveSegment = false;
   const releaseMicrophone = (): void => {
     hasActiveSegment = false;
   };
 
   return {
-    canStartSegment: () => IS_ANDROID || AppState.currentState === 'active',
+    canStartSegment: () => Platform.OS === 'android' || AppState.currentState === 'active',
     requestPermission: async () => (await request(MICROPHONE_PERMISSION)) === RESULTS.GRANTED,
     openSettings: () => openSettings('application'),
-    enableBackgroundRecording: startForegroundService,
-    disableBackgroundRecording: () => notifee.stopForegroundService(),
+
+    enableBackgroundRecording(notification) {
+      headlessTask = new Promise(resolve => (endHeadlessTask = resolve));
+      return startForegroundService(notification);
+    },
+
+    async disableBackgroundRecording() {
+      await notifee.stopForegroundService();
+      endHeadlessTask?.();
+    },
 
     async startSegment(listener) {
       if (hasActiveSegment) {

@@ -11,6 +11,11 @@ export function createCachePath(): string {
   return `${getCacheDirectory()}/${createUuid()}`;
 }
 
+/** Not in the cache, which the system may clear during a long recording. */
+export function getActiveSegmentPath(): string {
+  return `${ReactNativeBlobUtil.fs.dirs.DocumentDir}/active-segment.m4a`;
+}
+
 /** react-native-blob-util takes plain paths, while pickers and views use percent-encoded URIs. */
 export function convertUriToPath(uri: string): string {
   return decodeURIComponent(uri.replace(FILE_SCHEME, ''));

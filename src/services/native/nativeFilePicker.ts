@@ -1,21 +1,14 @@
-import {
-  type DocumentPickerResponse,
-  errorCodes,
-  isErrorWithCode,
-  keepLocalCopy,
-  pick,
-} from '@react-native-documents/picker';
 import { format } from 'date-fns/format';
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import {
+  type Asset,
   type ImagePickerResponse,
   launchCamera,
   launchImageLibrary,
   type OptionsCommon,
 } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
-import { MAX_FILE_BYTES } from '../../../server/src/domain/limits';
 import { BINARY_MIME } from '../../../server/src/domain/media';
 import {
   CameraPermissionError,
@@ -23,9 +16,12 @@ import {
   type FileSource,
   type PickedFile,
 } from '../FilePicker';
-import { convertUriToPath, getExtension } from './nativeFilePaths';
+import { convertPathToUri, convertUriToPath, getExtension } from './nativeFilePaths';
+import { listDirectory, moveToCache, removePath } from './nativeFileSystem';
+import { pickDocuments } from './pickDocuments';
 
 const UNLIMITED_SELECTION = { selectionLimit: 0 };
+const ANDROID_COPY_PREFIX = 'rn_image_picker_lib_temp_';
 
 /** A quality below 1 makes the library re-encode HEIC as JPEG. The size keeps a page legible for OCR. */
 const PHOTO_OPTIONS: OptionsCommon = {
@@ -37,10 +33,8 @@ const PHOTO_OPTIONS: OptionsCommon = {
 const VIDEO_OPTIONS: OptionsCommon = { mediaType: 'video', assetRepresentationMode: 'compatible' };
 
 const PICKERS: Record<FileSource, () => Promise<PickedFile[]>> = {
-  photos: () =>
-    launchImageLibrary({ ...PHOTO_OPTIONS, ...UNLIMITED_SELECTION }).then(convertAssets),
-  videos: () =>
-    launchImageLibrary({ ...VIDEO_OPTIONS, ...UNLIMITED_SELECTION }).then(convertAssets),
+  photos: () => launchImageLibrary({ ...PHOTO_OPTIONS, ...UNLIMITED_SELECTION }).then(importAssets),
+  videos: () => launchImageLibrary({ ...VIDEO_OPTIONS, ...UNLIMITED_SELECTION }).then(importAssets),
   camera: takePhoto,
   documents: pickDocuments,
 };
@@ -54,55 +48,58 @@ async function takePhoto(): Promise<PickedFile[]> {
   if (Platform.OS === 'ios' && (await request(PERMISSIONS.IOS.CAMERA)) !== RESULTS.GRANTED) {
     throw new CameraPermissionError('The camera permission is not granted');
   }
-  return convertAssets(await launchCamera(PHOTO_OPTIONS));
+  return importAssets(await launchCamera(PHOTO_OPTIONS));
 }
 
-function convertAssets({ assets = [], errorCode }: ImagePickerResponse): PickedFile[] {
-  if (errorCode) {
-    throw new Error(`The image picker failed with errorCode ${errorCode}`);
-  }
-  // The library's own file names are random UUIDs.
-  const timestamp = format(new Date(), 'yyyy-MM-dd HH.mm');
-  return assets.map(({ uri, type = BINARY_MIME, fileSize = 0 }, index) => {
-    if (!uri) {
-      throw new Error(`The picked asset at index ${index} has no uri`);
-    }
-    const suffix = index === 0 ? '' : ` (${index + 1})`;
-    return { uri, name: timestamp + suffix + getExtension(uri), mime: type, bytes: fileSize };
-  });
-}
-
-async function pickDocuments(): Promise<PickedFile[]> {
+async function importAssets({
+  assets = [],
+  errorCode,
+}: ImagePickerResponse): Promise<PickedFile[]> {
   try {
-    const documents = await pick({ allowMultiSelection: true });
-    return await Promise.all(documents.map(copyDocument));
-  } catch (error) {
-    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
-      return [];
+    if (errorCode) {
+      throw new Error(`The image picker failed with errorCode ${errorCode}`);
     }
-    throw error;
+    return await Promise.all(assets.map(moveAssetToCache));
+  } finally {
+    await removeUnreportedCopies();
   }
 }
 
-async function copyDocument({
-  uri,
-  name,
-  type,
-  size,
-}: DocumentPickerResponse): Promise<PickedFile> {
-  const file = { uri, name: name ?? 'file', mime: type ?? BINARY_MIME, bytes: size ?? 0 };
-  // The caller refuses an oversized file, so copying it would only fill the device.
-  if (file.bytes > MAX_FILE_BYTES) {
-    return file;
+async function moveAssetToCache(
+  { uri, type, fileSize = 0 }: Asset,
+  index: number,
+): Promise<PickedFile> {
+  if (!uri) {
+    throw new Error(`The picked asset at index ${index} has no uri`);
   }
-  const [copy] = await keepLocalCopy({
-    files: [{ uri, fileName: file.name }],
-    destination: 'cachesDirectory',
-  });
-  if (copy.status === 'error') {
-    throw new Error(`Cannot copy the picked document: ${copy.copyError}`);
-  }
-  // A cloud provider may report no size.
-  const stat = await ReactNativeBlobUtil.fs.stat(convertUriToPath(copy.localUri));
-  return { ...file, uri: copy.localUri, bytes: Number(stat.size) };
+  // Android reports null for an extension that it does not know.
+  const reportedMime = type ?? BINARY_MIME;
+  const [mime, extension] = isEncodedAsJpeg(reportedMime)
+    ? ['image/jpeg', '.jpg']
+    : [reportedMime, getExtension(uri)];
+  const suffix = index === 0 ? '' : ` (${index + 1})`;
+  return {
+    uri: convertPathToUri(await moveToCache(convertUriToPath(uri), extension)),
+    // The library's own file names are random UUIDs.
+    name: format(new Date(), 'yyyy-MM-dd HH.mm') + suffix + extension,
+    mime,
+    bytes: fileSize,
+  };
+}
+
+/** Android reports the original's type and extension for a re-encoded photo, and iOS reports `image/jpg`. */
+function isEncodedAsJpeg(reportedMime: string): boolean {
+  const preservedMimes = Platform.OS === 'ios' ? ['image/png', 'image/gif'] : ['image/png'];
+  return reportedMime.startsWith('image/') && !preservedMimes.includes(reportedMime);
+}
+
+/** On Android the library leaves one more copy of each original photo in the cache, and two of each video. */
+async function removeUnreportedCopies(): Promise<void> {
+  const directory = ReactNativeBlobUtil.fs.dirs.CacheDir;
+  const fileNames = await listDirectory(directory);
+  await Promise.allSettled(
+    fileNames
+      .filter(fileName => fileName.startsWith(ANDROID_COPY_PREFIX))
+      .map(fileName => removePath(`${directory}/${fileName}`)),
+  );
 }

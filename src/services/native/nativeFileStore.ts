@@ -4,9 +4,11 @@ import type { FileStore } from '../FileStore';
 import {
   convertPathToUri,
   convertUriToPath,
+  getActiveSegmentPath,
   getCacheDirectory,
   getExtension,
 } from './nativeFilePaths';
+import { listDirectory, removePath } from './nativeFileSystem';
 
 const { fs, ios } = ReactNativeBlobUtil;
 
@@ -15,20 +17,10 @@ function getAbsolutePath(relativePath: string): string {
   return `${fs.dirs.DocumentDir}/files/${relativePath}`;
 }
 
-async function listDirectory(path: string): Promise<string[]> {
-  return (await fs.exists(path)) ? fs.ls(path) : [];
-}
-
 async function findFilePath(key: string): Promise<string | null> {
   const directory = getAbsolutePath(key);
   const [fileName] = await listDirectory(directory);
   return fileName === undefined ? null : `${directory}/${fileName}`;
-}
-
-async function removePath(path: string): Promise<void> {
-  if (await fs.exists(path)) {
-    await fs.unlink(path);
-  }
 }
 
 /** A key is a directory with one file, which keeps its extension because iOS players and image views need it. */
@@ -63,6 +55,9 @@ export function createNativeFileStore(): FileStore {
     },
     removeFile: key => removePath(getAbsolutePath(key)),
     clearDirectory: directory => removePath(getAbsolutePath(directory)),
-    clearCache: () => removePath(getCacheDirectory()),
+    async clearCache() {
+      await removePath(getActiveSegmentPath());
+      await removePath(getCacheDirectory());
+    },
   };
 }

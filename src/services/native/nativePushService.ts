@@ -18,10 +18,22 @@ function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
+/** On Android the user can also turn off only the reminders' channel. */
+async function hasPermission(): Promise<boolean> {
+  const settings = await notifee.getNotificationSettings();
+  return isAuthorized(settings) && !(await notifee.isChannelBlocked(CHANNEL_ID));
+}
+
 /** Returns null for a notification that is not a reminder. */
 function parseReminder(notification: Notification | undefined): Reminder | null {
   const json = notification?.data?.reminder;
   return typeof json === 'string' ? JSON.parse(json) : null;
+}
+
+async function readLaunchPress(): Promise<Reminder | null> {
+  const initial = await notifee.getInitialNotification();
+  // Without a pressAction it comes from an old intent, which Android delivers again when it restores the activity.
+  return initial?.pressAction ? parseReminder(initial.notification) : null;
 }
 
 /** On Android the library parses titles and bodies as HTML. */
@@ -72,7 +84,7 @@ export function createNativePushService(): PushService {
 
   return {
     register: async () => isAuthorized(await notifee.requestPermission()),
-    hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
+    hasPermission,
     schedule: scheduleReminder,
     cancel: id => notifee.cancelTriggerNotification(id),
     openSettings: () => openSettings('notifications'),
@@ -88,9 +100,7 @@ export function createNativePushService(): PushService {
       // iOS sends the press that launched the app as an event; Android has to be asked for it.
       if (Platform.OS === 'android' && !hasReadInitialNotification) {
         hasReadInitialNotification = true;
-        notifee
-          .getInitialNotification()
-          .then(initial => reportPress(parseReminder(initial?.notification)));
+        readLaunchPress().then(reportPress);
       }
       return () => {
         pressListener = null;
