@@ -19,6 +19,6 @@ export interface FileStore {
   listKeys: (directory: string) => Promise<string[]>;
   removeFile: (key: string) => Promise<void>;
   clearDirectory: (directory: string) => Promise<void>;
-  /** Removes temporary downloads and the copies made for the share sheet. */
+  /** Removes every temporary file: downloads, picked and shared copies, and unsaved audio. Never call it while recording. */
   clearCache: () => Promise<void>;
 }
