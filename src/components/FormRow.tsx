@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZES } from '../theme/tokens';
+import { useHasLargeText } from '../utils/useHasLargeText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -24,6 +25,9 @@ export function FormRowLayout({
   isDestructive,
   children,
 }: FormRowLayoutProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const hasValueBelow = Boolean(value) && hasLargeText;
+  const hasValueBeside = Boolean(value) && !hasLargeText;
   return (
     <View style={styles.row}>
       {icon && (
@@ -34,19 +38,24 @@ export function FormRowLayout({
           tint={iconTint}
         />
       )}
-      <View style={[styles.labels, Boolean(value) && styles.labelsBesideValue]}>
+      <View style={[styles.labels, hasValueBeside && styles.labelsBesideValue]}>
         <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
+        {hasValueBelow && (
+          <Text variant="control" color="mutedText" numberOfLines={2}>
+            {value}
+          </Text>
+        )}
         {description ? (
           <Text variant="subtitle" color="mutedText">
             {description}
           </Text>
         ) : null}
       </View>
-      {value ? (
+      {hasValueBeside && (
         <Text variant="control" color="mutedText" numberOfLines={1} style={styles.value}>
           {value}
         </Text>
-      ) : null}
+      )}
       {children}
     </View>
   );

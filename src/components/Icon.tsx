@@ -12,10 +12,26 @@ interface IconProps {
   color?: ContentColor;
   /** A palette value that has no ContentColor name, such as a hue's accent. */
   tint?: string;
+  /** For an icon inside a Text. It scales with the font, or its line would keep the unscaled height. */
+  isInline?: boolean;
 }
 
 /** Decorative: the control that contains it has the label. */
-export function Icon({ name, size = SIZES.icon, color = 'text', tint }: IconProps): ReactNode {
+export function Icon({
+  name,
+  size = SIZES.icon,
+  color = 'text',
+  tint,
+  isInline,
+}: IconProps): ReactNode {
   const palette = usePalette();
-  return <MaterialDesignIcons name={name} size={size} color={tint ?? palette[color]} aria-hidden />;
+  return (
+    <MaterialDesignIcons
+      name={name}
+      size={size}
+      color={tint ?? palette[color]}
+      allowFontScaling={isInline}
+      aria-hidden
+    />
+  );
 }

@@ -5,6 +5,7 @@ import { Badge, type BadgeProps } from './Badge';
 import { Icon } from './Icon';
 import type { Action } from './IconButton';
 import { getMetaLabel, MetaLine, type MetaPart } from './MetaLine';
+import { RowLabels } from './RowLabels';
 import { getAccessibilityActionProps } from './SwipeRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -40,12 +41,11 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.labels}>
+      <RowLabels badge={badge && <Badge {...badge} />}>
         <Text numberOfLines={2}>{title}</Text>
         <MetaLine parts={meta} />
         {detail}
-      </View>
-      {badge && <Badge {...badge} />}
+      </RowLabels>
       {onPress && !control && <Icon name="chevron-right" color="mutedText" />}
     </>
   );
@@ -80,5 +80,4 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingVertical: 10,
   },
-  labels: { flex: 1, gap: 1 },
 });

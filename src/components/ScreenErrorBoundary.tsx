@@ -2,7 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, use } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { createStyles } from '../theme/createStyles';
 import { EmptyState } from './EmptyState';
 
@@ -12,13 +12,14 @@ export function ScreenErrorBoundary({ children }: PropsWithChildren): ReactNode 
 
 function ErrorFallback({ resetErrorBoundary }: FallbackProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   // The outermost boundary has no navigator around it.
   const navigation = use(NavigationContext);
   const backActions = navigation?.canGoBack()
     ? [{ label: t('common.back'), onPress: navigation.goBack }]
     : [];
   return (
-    <View style={useStyles().screen}>
+    <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
       <EmptyState
         isError
         icon="alert-circle-outline"
@@ -26,10 +27,11 @@ function ErrorFallback({ resetErrorBoundary }: FallbackProps): ReactNode {
         message={t('common.crashMessage')}
         actions={[{ label: t('common.retry'), onPress: resetErrorBoundary }, ...backActions]}
       />
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createStyles(palette => ({
-  screen: { flex: 1, paddingTop: 100, backgroundColor: palette.canvas },
+  screen: { backgroundColor: palette.canvas },
+  content: { paddingTop: 100 },
 }));

@@ -8,6 +8,9 @@ import type { Action } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Wider than any screen. A closed row ignores a swipe to the right, which is Back on iOS. */
+const UNREACHABLE_DRAG_OFFSET = 10_000;
+
 /** Offers `actions` to screen readers, whose users cannot swipe or drag. */
 export function getAccessibilityActionProps(
   actions: Pick<Action, 'label' | 'onPress'>[],
@@ -63,6 +66,7 @@ export function SwipeRow({
     <Swipeable
       renderRightActions={renderTray}
       overshootFriction={8}
+      dragOffsetFromLeft={isOpen ? undefined : UNREACHABLE_DRAG_OFFSET}
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
     >

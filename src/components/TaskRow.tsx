@@ -7,6 +7,7 @@ import { CheckRing } from './CheckRing';
 import { type Highlight, HighlightedText } from './HighlightedText';
 import type { Action } from './IconButton';
 import { MetaLine, type MetaPart } from './MetaLine';
+import { RowLabels } from './RowLabels';
 import { getAccessibilityActionProps, SwipeRow } from './SwipeRow';
 import { Touchable } from './Touchable';
 
@@ -61,7 +62,7 @@ export function TaskRow({
           onLongPress={onLongPress}
           style={styles.content}
         >
-          <View style={styles.labels}>
+          <RowLabels badge={badge}>
             <HighlightedText
               text={title}
               highlights={titleHighlights}
@@ -71,8 +72,7 @@ export function TaskRow({
             />
             {excerpt}
             <MetaLine parts={meta} />
-          </View>
-          {badge}
+          </RowLabels>
         </Touchable>
       </View>
     </SwipeRow>
@@ -95,6 +95,5 @@ const useStyles = createStyles(palette => ({
     gap: 8,
     paddingVertical: 10,
   },
-  labels: { flex: 1, gap: 1 },
   doneTitle: { textDecorationLine: 'line-through' },
 }));

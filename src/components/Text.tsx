@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ContentColor } from '../theme/palette';
 import { usePalette } from '../theme/ThemeProvider';
-import { type TextVariant, TYPOGRAPHY } from '../theme/tokens';
+import { MAX_FONT_SCALE, type TextVariant, TYPOGRAPHY } from '../theme/tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -20,6 +20,7 @@ export function Text({
   const palette = usePalette();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[TYPOGRAPHY[variant], { color: palette[color], textAlign: align }, style]}
     />

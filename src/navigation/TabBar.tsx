@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { FloatingButton } from '../components/FloatingButton';
 import { Icon } from '../components/Icon';
 import { useBottomBarOffset } from '../components/screen/screenInsets';
@@ -20,6 +20,10 @@ const TABS = [
   { name: 'Library', icon: 'bookshelf', labelKey: 'library.title' },
 ] as const;
 
+// VoiceOver announces tabs only inside a `tabbar`; iOS has no trait for `tab` or `tablist`.
+const TAB_LIST_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -37,7 +41,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
   return (
     <View style={[styles.bar, { bottom }]}>
-      <View role="tablist" style={styles.capsule}>
+      <View {...TAB_LIST_PROPS} style={styles.capsule}>
         {TABS.map(({ name, icon, labelKey }) => {
           const isSelected = name === selectedName;
           const color = isSelected ? 'text' : 'mutedText';

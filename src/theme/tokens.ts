@@ -47,5 +47,7 @@ export const SHADOWS = {
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;
 
+/** The largest scale that the layouts hold. iOS offers up to 3.6. */
+export const MAX_FONT_SCALE = 2;
 /** Headers and the tab bar have a fixed height, so their text scales less than content does. */
 export const MAX_BAR_FONT_SCALE = 1.3;

@@ -26,8 +26,12 @@ export function Screen({ header, footer, children, ...headerProps }: ScreenProps
   const footerOffset = useBottomBarOffset() + (hasTabBar ? SIZES.tabBar + FOOTER_GAP : 0);
   const safeAreaTop = useSafeAreaInsets().top;
   const top = safeAreaTop + HEADER_HEIGHT + 8;
-  const bottom = footerOffset + (footer ? footerHeight + FOOTER_GAP : 0) + 8;
-  const contentInsets = useMemo(() => ({ top, bottom }), [top, bottom]);
+  const aboveKeyboard = footer ? footerHeight + FOOTER_GAP : 0;
+  const bottom = footerOffset + aboveKeyboard + 8;
+  const contentInsets = useMemo(
+    () => ({ top, bottom, aboveKeyboard }),
+    [top, bottom, aboveKeyboard],
+  );
 
   return (
     <View style={styles.screen}>

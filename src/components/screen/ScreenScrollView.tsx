@@ -1,19 +1,20 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { type ScrollViewProps, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { GUTTERS, SIZES } from '../../theme/tokens';
+import { GUTTERS } from '../../theme/tokens';
 import { useContentInsets } from './screenInsets';
 
-/** Keeps the caret above a footer that rests on the keyboard. */
-const CARET_CLEARANCE = SIZES.button + 40;
+/** The space that stays visible below the caret: enough for a field's error or the button after it. */
+const CARET_CLEARANCE = 92;
 
 /** Scrolls a focused input into view, and lets a tap reach a control while the keyboard is open. */
 export function KeyboardScrollView(props: ScrollViewProps): ReactNode {
+  const { aboveKeyboard } = useContentInsets();
   return (
     <KeyboardAwareScrollView
       keyboardDismissMode="on-drag"
       {...props}
-      bottomOffset={CARET_CLEARANCE}
+      bottomOffset={aboveKeyboard + CARET_CLEARANCE}
       keyboardShouldPersistTaps="handled"
     />
   );

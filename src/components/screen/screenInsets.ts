@@ -2,9 +2,20 @@ import { createContext, use } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** The space that a screen's floating header and its footer or tab bar cover. */
-export const ContentInsetsContext = createContext({ top: 0, bottom: 0 });
+interface ContentInsets {
+  top: number;
+  bottom: number;
+  /** What the footer covers while it rests on the keyboard. */
+  aboveKeyboard: number;
+}
 
-export function useContentInsets(): { top: number; bottom: number } {
+export const ContentInsetsContext = createContext<ContentInsets>({
+  top: 0,
+  bottom: 0,
+  aboveKeyboard: 0,
+});
+
+export function useContentInsets(): ContentInsets {
   return use(ContentInsetsContext);
 }
 

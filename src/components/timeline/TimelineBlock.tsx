@@ -79,7 +79,7 @@ function FullContent({ position, title, subtitle, hue, icon, lineCount }: Conten
           numberOfLines={hasSubtitle ? lineCount - 1 : 1}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
-          {icon && <Icon name={icon} size={13} color="secondaryText" />}
+          {icon && <Icon name={icon} size={13} color="secondaryText" isInline />}
           {icon ? ` ${title}` : title}
         </Text>
         {hasSubtitle && (

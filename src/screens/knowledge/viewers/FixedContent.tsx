@@ -4,10 +4,10 @@ import { ContentInsetsContext, useContentInsets } from '../../../components/scre
 
 /** Lays a screen's content out below the header, for a native view that cannot scroll under it. */
 export function FixedContent({ children }: PropsWithChildren): ReactNode {
-  const { top, bottom } = useContentInsets();
-  const remainingInsets = useMemo(() => ({ top: 0, bottom }), [bottom]);
+  const insets = useContentInsets();
+  const remainingInsets = useMemo(() => ({ ...insets, top: 0 }), [insets]);
   return (
-    <View style={[styles.content, { paddingTop: top }]}>
+    <View style={[styles.content, { paddingTop: insets.top }]}>
       <ContentInsetsContext value={remainingInsets}>{children}</ContentInsetsContext>
     </View>
   );

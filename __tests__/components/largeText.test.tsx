@@ -1,0 +1,36 @@
+import { render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { FormRow } from '../../src/components/FormRow';
+import { ListRow } from '../../src/components/ListRow';
+import { Text } from '../../src/components/Text';
+
+describe.each([
+  { fontScale: 1, isStacked: false },
+  { fontScale: 2, isStacked: true },
+])('at font scale $fontScale', ({ fontScale, isStacked }) => {
+  const position = isStacked ? 'below' : 'beside';
+
+  beforeEach(() => {
+    jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 360, height: 780, scale: 3, fontScale });
+  });
+
+  it(`shows a form row's value ${position} its label`, async () => {
+    await render(<FormRow label="Due" value="Today" />);
+
+    expect(screen.getByText('Due').parent).toHaveTextContent(isStacked ? 'DueToday' : 'Due');
+  });
+
+  it(`shows a list row's badge ${position} its title`, async () => {
+    await render(<ListRow title="Garden" badge={{ label: 'Paused' }} />);
+
+    expect(screen.getByText('Garden').parent).toHaveTextContent(
+      isStacked ? 'GardenPaused' : 'Garden',
+    );
+  });
+});
+
+it('limits the font scale to 200%', async () => {
+  await render(<Text>Garden</Text>);
+
+  expect(screen.getByText('Garden')).toHaveProp('maxFontSizeMultiplier', 2);
+});
