@@ -59,6 +59,8 @@ it.each([
   ['en', 'Feb 29', '2028-02-29', null],
   ['en', 'the last Tuesday of April', '2027-04-27', null],
   ['en', 'a week from Wednesday', '2027-01-20', null],
+  ['en', 'a week from Monday', '2027-01-25', null],
+  ['en', 'the 5th of the month', '2027-02-05', null],
   ['en', 'end of the month', '2027-01-31', null],
   ['en', '2027-04-09', '2027-04-09', null],
   ['es', 'a las 5 de la tarde', '2027-01-11', '17:00'],
@@ -90,6 +92,9 @@ it.each([
     'Send the Friday report by 5 May.',
     { title: 'Send the Friday report.', dueDate: '2027-05-05' },
   ],
+  ['en', 'Send the quote - tomorrow', { title: 'Send the quote' }],
+  ['ru', '25 января — паспортный стол', { title: 'паспортный стол' }],
+  ['es', 'Fecha límite: 29 de enero', { title: 'Fecha límite' }],
   ['en', 'Read chapter 5 tonight', { title: 'Read chapter 5', dueTime: '21:00' }],
   ['en', '🎂 Movie night (tomorrow)', { title: '🎂 Movie night', dueTime: null }],
   [

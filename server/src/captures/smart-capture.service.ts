@@ -4,6 +4,7 @@ import { AiConsentService, type ConsentScope } from '../ai/ai-consent.service.js
 import { AiGateway } from '../ai/ai.gateway.js';
 import { getZonedDate } from '../common/zoned-time.js';
 import { Database } from '../database/database.js';
+import { getFirstDueDate } from '../domain/repeats.js';
 import type { Project } from '../projects/projects.dto.js';
 import { ProjectsService } from '../projects/projects.service.js';
 import { captureUseCase, type ModelDraft } from './capture.use-case.js';
@@ -64,13 +65,22 @@ function buildDraft(
   projects: Project[],
   today: string,
 ): CaptureDraft {
-  const needsDate = draft.type === 'event' || draft.dueTime !== null || draft.repeatRule !== null;
   return {
     ...draft,
     id: randomUUID(),
     notes: draft.notes || null,
-    dueDate: draft.dueDate ?? (needsDate ? today : null),
+    dueDate: draft.dueDate ?? getDefaultDueDate(draft, today),
     projectId:
       projects.find(({ title }) => title.toLowerCase() === project?.toLowerCase())?.id ?? null,
   };
+}
+
+function getDefaultDueDate(
+  { type, dueTime, repeatRule }: Pick<ModelDraft, 'type' | 'dueTime' | 'repeatRule'>,
+  today: string,
+): string | null {
+  if (repeatRule !== null) {
+    return getFirstDueDate(repeatRule, today);
+  }
+  return type === 'event' || dueTime !== null ? today : null;
 }

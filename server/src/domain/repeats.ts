@@ -38,6 +38,12 @@ export function getNextDueDate(repeatRule: string, dueDate: string): string {
   return formatISO(nextDate, { representation: 'date' });
 }
 
+/** The first occurrence on or after `startDate`. */
+export function getFirstDueDate(repeatRule: string, startDate: string): string {
+  const previousDate = formatISO(addDays(parseISO(startDate), -1), { representation: 'date' });
+  return getNextDueDate(repeatRule, previousDate);
+}
+
 function getNextOccurrence(repeat: Repeat, date: Date): Date {
   switch (repeat.frequency) {
     case 'daily':

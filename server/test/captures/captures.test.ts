@@ -76,6 +76,12 @@ describe('POST /ai/capture', () => {
     expect((await requestDrafts('text')).body.drafts[0].dueDate).toMatch(/^\d{4}-/);
   });
 
+  it('dates a repeating draft on its first occurrence', async () => {
+    scriptDraft({ repeatRule: 'monthly:15' });
+
+    expect((await requestDrafts('text')).body.drafts[0].dueDate).toMatch(/-15$/);
+  });
+
   it('sends nothing without consent', async () => {
     await user.http.patch('/account').send({ aiConsentCategories: [] });
 

@@ -45,8 +45,6 @@ export function createDateMatcher(
     chrono
       .parse(text, now)
       .filter(result => result instanceof FieldsResult)
-      // A rule without fields only keeps other rules away from its words, as in "Black Friday".
-      .filter(({ fields }) => Object.keys(fields).length > 0)
       .map(result => ({
         start: result.index,
         end: getEnd(result),

@@ -22,6 +22,8 @@ export interface DateFields {
   weekdayOrdinal?: number;
   /** Whether `weekday` may be today, as in "this Friday". */
   includesToday?: boolean;
+  /** Whether the day is today unless another is stated, as in "by end of day". */
+  isTodayByDefault?: boolean;
   dayOffset?: number;
   weekOffset?: number;
   monthOffset?: number;
@@ -29,6 +31,8 @@ export interface DateFields {
   offset?: TimeSpan;
   /** Tells "a week from Friday" from "in a week, on Friday". */
   isOffsetAnchored?: boolean;
+  /** Whether the days of `offset` skip Saturday and Sunday. */
+  isBusinessDays?: boolean;
   hour?: number;
   /** Negative in "ten to five". */
   minute?: number;
@@ -43,9 +47,23 @@ export interface DateFields {
   durationMin?: number;
 }
 
+/** The fields of phrases that every language has. */
+export const FIELDS = {
+  daily: { frequency: 'daily' },
+  weekly: { frequency: 'weekly' },
+  monthly: { frequency: 'monthly' },
+  everyWeekday: { frequency: 'weekly', repeatWeekdays: [1, 2, 3, 4, 5] },
+  everyWeekend: { frequency: 'weekly', repeatWeekdays: [6, 7] },
+  endOfWeek: { weekday: 5, includesToday: true },
+  thisWeekend: { weekday: 6, includesToday: true },
+  endOfYear: { month: 12, day: 31 },
+  beforeMidnight: { hour: 23, minute: 59 },
+} satisfies Record<string, DateFields>;
+
 export interface DateRule {
   /** A regular expression over normalized text. `readDateFields` lists the named groups. */
   pattern: string;
+  /** A rule without fields or named groups excludes its words from other rules, as in "Black Friday". */
   fields?: DateFields;
   /** Set for words with another common meaning: they count only alone or beside another match. */
   isAmbiguous?: boolean;
@@ -83,6 +101,8 @@ export interface CaptureLanguage {
   preposition: string;
   /** A lookahead that fails before a noun, which tells "at 5" from "at 5 options". */
   phraseEnd: string;
+  /** Patterns of the words that start a text such as "Dinner at 8" and decide its half of the day. */
+  activities: Record<'morning' | 'evening', string>;
   /** Indexed by priority minus one. */
   priorities: [low: string, medium: string, high: string];
 }

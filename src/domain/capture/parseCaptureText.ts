@@ -8,6 +8,7 @@ import {
   findPriorityMarker,
   findProjectMarker,
 } from './findMarkers';
+import { inferDayPart } from './inferDayPart';
 import type { CaptureLanguage } from './language';
 import { dayFirstEnglish, english } from './languages/english';
 import { russian } from './languages/russian';
@@ -40,6 +41,7 @@ interface ParsedCapture extends CapturedSchedule {
 
 const LANGUAGES: Record<Locale, CaptureLanguage> = { en: english, ru: russian, es: spanish };
 const ADDRESS_PATTERN = raw`(?:https?://|www\.)\S+|(?<!\S)\S+@\S+\.[a-z]\S+`;
+const QUOTATION_PATTERN = raw`(?<!\S)"[^"]*"|“[^”]*”|«[^»]*»`;
 const LAST_SUPPORTED_DATE = '2999-12-31';
 
 /** Filled on first use, so that only the user's language is compiled. */
@@ -53,18 +55,16 @@ export function parseCaptureText(
   const language = locale === 'en' && country !== 'US' ? dayFirstEnglish : LANGUAGES[locale];
   const [firstLine = ''] = /^\s*.*/.exec(text.slice(0, MAX_TITLE_LENGTH)) ?? [];
   const ignoredPatterns = ignoredPhrases.map(phrase => escapePattern(foldText(phrase)) + WORD_END);
-  const foldedText = foldText(firstLine).replace(
-    new RegExp([ADDRESS_PATTERN, ...ignoredPatterns].join('|'), 'g'),
-    match => buildMask(match.length),
+  const foldedText = maskMatches(
+    foldText(firstLine),
+    [ADDRESS_PATTERN, ...ignoredPatterns].join('|'),
   );
 
   const project = findProjectMarker(foldedText, projects);
   const textWithoutProject = maskPhrase(foldedText, project?.phrase);
   const priority = findPriorityMarker(textWithoutProject, Object.values(LANGUAGES));
-  const dates = findSchedule(maskPhrase(textWithoutProject, priority?.phrase), language, {
-    now,
-    defaultDate,
-  });
+  const dateText = maskMatches(maskPhrase(textWithoutProject, priority?.phrase), QUOTATION_PATTERN);
+  const dates = findSchedule(dateText, language, { now, defaultDate });
   const phrases = joinPhrases(
     text,
     [project?.phrase ?? [], priority?.phrase ?? [], dates.phrases].flat(),
@@ -83,6 +83,10 @@ function buildMask(length: number): string {
   return '|'.repeat(length);
 }
 
+function maskMatches(text: string, pattern: string): string {
+  return text.replace(new RegExp(pattern, 'g'), match => buildMask(match.length));
+}
+
 function maskPhrase(text: string, phrase: Phrase | undefined): string {
   return phrase
     ? text.slice(0, phrase.start) + buildMask(phrase.end - phrase.start) + text.slice(phrase.end)
@@ -98,7 +102,8 @@ function findSchedule(
   dateMatchers.set(language, findMatches);
   const { text, sourceIndexes } = normalizeText(foldedText, language.numberWords);
   const matches = selectDateMatches(text, findMatches(text, now), language.preposition);
-  const schedule = resolveSchedule(mergeDateFields(matches), now, defaultDate);
+  const fields = inferDayPart(mergeDateFields(matches), text, language.activities);
+  const schedule = resolveSchedule(fields, now, defaultDate);
   if (!schedule || (schedule.dueDate ?? '') > LAST_SUPPORTED_DATE) {
     return { schedule: { ...EMPTY_SCHEDULE, estimateMin: null }, phrases: [] };
   }

@@ -17,6 +17,10 @@ export const DAY_DIGITS = raw`(?:3[01]|[12]\d|0?[1-9])`;
 export const DAY = `(?<day>${DAY_DIGITS})`;
 export const YEAR = raw`(?<year>(?:19|20)\d\d)`;
 export const DECIMAL = raw`[13]/[24]|\d{1,3}(?:[.,]\d{1,2})?`;
+/** Without a leading zero, which would make "9-05" a time. */
+export const HOUR_RANGE = raw`${HOUR}-(?<endHour>2[0-3]|1\d|[1-9])`;
+/** Products whose version numbers look like dates. */
+export const VERSIONED_PRODUCT = 'ios|android|macos|ubuntu|node|python';
 export const AM = raw`a ?\.? ?m\.?`;
 export const PM = raw`p ?\.? ?m\.?`;
 

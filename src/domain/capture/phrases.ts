@@ -24,15 +24,17 @@ export function joinPhrases(text: string, phrases: Phrase[]): Phrase[] {
   return joinedPhrases;
 }
 
-/** Removes sorted `phrases` with the spaces, commas and brackets that set them apart. */
+/** Removes sorted `phrases` with the spaces, commas, dashes and brackets that set them apart. */
 export function removePhrases(text: string, phrases: Phrase[]): string {
   return phrases
     .reduceRight((remainingText, { start, end }) => {
       const bracketLength = remainingText[start - 1] === '(' && remainingText[end] === ')' ? 1 : 0;
-      const before = remainingText.slice(0, start - bracketLength).replace(/[ ,]+$/, '');
-      const after = remainingText
-        .slice(end + bracketLength)
-        .replace(before ? /^[ ,]+/ : /^[ ,.:;]+/, '');
+      const followingText = remainingText.slice(end + bracketLength);
+      const isLineEnd = /^ *(?:$|\n)/.test(followingText);
+      const before = remainingText
+        .slice(0, start - bracketLength)
+        .replace(isLineEnd ? /[ ,:–—-]+$/ : /[ ,]+$/, '');
+      const after = followingText.replace(before ? /^[ ,]+/ : /^[ ,.:;]+(?:[–—-] )?/, '');
       return /^(?:$|[\n.:;!?)])/.test(after) ? before + after : `${before} ${after}`;
     }, text)
     .trim();

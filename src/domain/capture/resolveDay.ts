@@ -27,7 +27,7 @@ export function resolveDay(fields: DateFields, today: Date): Date | null | undef
     const dayCount = (weekday - getISODay(today) + 7) % 7;
     return addDays(today, dayCount === 0 && !fields.includesToday ? 7 : dayCount);
   }
-  return undefined;
+  return fields.isTodayByDefault ? today : undefined;
 }
 
 function resolveDayOfMonth(fields: DateFields, today: Date): Date | undefined {

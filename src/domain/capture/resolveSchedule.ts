@@ -1,11 +1,12 @@
 import { add } from 'date-fns/add';
+import { addBusinessDays } from 'date-fns/addBusinessDays';
 import { addDays } from 'date-fns/addDays';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 import { setISODay } from 'date-fns/setISODay';
 import { startOfDay } from 'date-fns/startOfDay';
 import { MAX_ESTIMATE_MIN } from '../../../server/src/domain/limits';
-import { getNextDueDate, WEEKDAYS } from '../../../server/src/domain/repeats';
+import { getFirstDueDate, WEEKDAYS } from '../../../server/src/domain/repeats';
 import { formatMinuteOfDay, getMinuteOfDay, toDateString } from '../dates';
 import { buildWeeklyRule, type Schedule } from '../tasks/schedule';
 import type { DateFields, TimeSpan } from './language';
@@ -48,7 +49,7 @@ export function resolveSchedule(
   const firstDay = due.day ?? today;
   const repeatRule = buildRepeatRule(fields, firstDay);
   const dueDate = repeatRule
-    ? getNextDueDate(repeatRule, toDateString(addDays(firstDay, -1)))
+    ? getFirstDueDate(repeatRule, toDateString(firstDay))
     : due.day && toDateString(due.day);
   return {
     dueDate: dueDate ?? null,
@@ -61,9 +62,12 @@ export function resolveSchedule(
 function applyOffset(
   { day, minuteOfDay }: DayAndTime,
   { months, days, minutes }: TimeSpan,
-  { weekday, isOffsetAnchored }: DateFields,
+  { weekday, isOffsetAnchored, isBusinessDays }: DateFields,
   now: Date,
 ): DayAndTime {
+  if (isBusinessDays) {
+    return { day: addBusinessDays(now, days), minuteOfDay };
+  }
   const duration = {
     months: Math.floor(months),
     days: Math.round(days + (months % 1) * DAYS_PER_MONTH),

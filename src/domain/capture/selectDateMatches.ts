@@ -26,22 +26,30 @@ export function mergeDateFields(matches: DateMatch[]): DateFields {
   return Object.assign({}, ...matches.map(match => match.fields));
 }
 
-/** Returns the matches that form one schedule, extended over their prepositions. Of two dates, the last wins. */
+/**
+ * Returns the matches that form one schedule, extended over their prepositions.
+ * Of two dates the last wins, unless the text starts with a word such as "Tomorrow".
+ */
 export function selectDateMatches(
   text: string,
   matches: DateMatch[],
   preposition: string,
 ): DateMatch[] {
-  return groupAdjacentMatches(text, includePrepositions(text, matches, preposition))
-    .filter(
-      run => run.length > 1 || run.every(match => !match.isAmbiguous || isWholeText(text, match)),
-    )
-    .reduceRight<DateMatch[]>(
+  const extendedMatches = includePrepositions(text, matches, preposition).filter(
+    ({ fields }) => Object.keys(fields).length > 0,
+  );
+  const runs = groupAdjacentMatches(text, extendedMatches).filter(
+    run => run.length > 1 || run.every(match => !match.isAmbiguous || isWholeText(text, match)),
+  );
+  const leadingRun = runs.find(([match]) => match?.start === 0 && 'dayOffset' in match.fields);
+  return runs
+    .filter(run => run !== leadingRun)
+    .reduceRight(
       (selected, run) =>
         hasConflict(run, selected, EXCLUSIVE_FIELDS_OF_SEPARATE_RUNS)
           ? selected
           : [...run, ...selected],
-      [],
+      leadingRun ?? [],
     );
 }
 

@@ -1,5 +1,6 @@
-import type { NumberWords, Vocabulary } from '../language';
-import { enumerateWords } from '../normalizeText';
+import type { NumberWords, Vocabulary } from '../../language';
+import { enumerateWords } from '../../normalizeText';
+import { raw } from '../../patterns';
 
 const ORDINAL_ENDINGS = 'ый ой ое ая ую ого ому ом'.split(' ');
 /** Stems that take -ь or -и as cardinals and an adjective's ending as ordinals. */
@@ -37,9 +38,12 @@ export const numberWords: NumberWords = {
 
 /** The ordinals that follow "пол" without a space, as in "полвосьмого". */
 export const HOUR_ORDINALS = ORDINALS.filter(([word, value]) => value <= 12 && word.endsWith('го'));
-export const NEXT = '(?:следующ|будущ)[а-я]{2,3}';
+export const NEXT = raw`(?:следующ|будущ)[а-я]{2,3}|след\.?`;
 export const CURRENT = 'эт(?:от|[аоу]|о[йм]|ого)|текущ[а-я]{2,3}';
 export const LAST = 'последн[а-я]{2,3}';
+export const PERIOD_START = 'начал[еау]';
+export const PERIOD_MIDDLE = 'середин[еыу]';
+export const PERIOD_END = 'конц[еау]';
 export const NOON = 'полдень|полудн[яю]';
 export const MIDNIGHT = 'полночь|полуночи';
 export const MINUTE_UNIT = 'минут[ауы]?|минутку|мин';
@@ -70,10 +74,10 @@ export const vocabulary: Vocabulary = {
     'воскресень(?:ям|[еяю])|вс',
   ],
   dayParts: {
-    morning: 'утр(?:ом|[ао])',
-    midday: 'дня|днем|обед',
+    morning: 'утр(?:[оа]м|[аоу])',
+    midday: 'дня|днем|обед[ау]?',
     afternoon: 'после (?:полудня|обеда)|пополудни',
-    evening: 'вечер(?:а|ом)?',
+    evening: 'вечер(?:[оа]м|[ау])?|после (?:работы|ужина)',
     night: 'ноч(?:ью|[иь])',
   },
   units: [
@@ -86,15 +90,16 @@ export const vocabulary: Vocabulary = {
     ['года?|лет', { months: 12 }],
   ],
   values: [
-    [`${LAST}|конц[еау]`, -1],
+    [`${LAST}|${PERIOD_END}`, -1],
     [`сегодня|${CURRENT}|${MIDNIGHT}`, 0],
     ['четверт[ьи]', 0.25],
     ['пол|половин(?:ой|[аеуы])', 0.5],
-    [`завтра|${NEXT}|часу?`, 1],
+    [`завтра|${NEXT}|${PERIOD_START}|часу?`, 1],
     ['полтор[аы]', 1.5],
     ['пар[уы]|после ?завтра', 2],
     ['несколько|послепослезавтра', 3],
     [NOON, 12],
+    [PERIOD_MIDDLE, 15],
     ...HOUR_ORDINALS,
   ],
 };

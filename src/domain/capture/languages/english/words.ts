@@ -1,6 +1,6 @@
-import type { NumberWords, Vocabulary } from '../language';
-import { enumerateWords } from '../normalizeText';
-import { AM, PM, raw } from '../patterns';
+import type { NumberWords, Vocabulary } from '../../language';
+import { enumerateWords } from '../../normalizeText';
+import { AM, PM, raw } from '../../patterns';
 
 export const numberWords: NumberWords = {
   cardinals: new Map([
@@ -23,6 +23,8 @@ export const NEXT = 'next|following';
 export const CURRENT = 'this|current';
 export const NOON = '(?:12 ?)?(?:noon(?:ish)?|mid[ -]?day)';
 export const MIDNIGHT = '(?:12 ?)?mid[ -]?night';
+export const MONTH_START = 'start|beginning|early';
+export const MONTH_MIDDLE = 'mid(?:dle)?';
 export const FRACTION = '(?:a )?half|(?:a |1 )?quarter|3[ -]quarters?';
 export const MINUTE_UNIT = 'minutes?|mins?|m';
 export const HOUR_UNIT = 'hours?|hrs?|h';
@@ -52,10 +54,10 @@ export const vocabulary: Vocabulary = {
     'sun(?:days?)?',
   ],
   dayParts: {
-    morning: raw`morning|${AM}|a`,
-    midday: 'lunchtime',
-    afternoon: raw`afternoon|${PM}|p`,
-    evening: 'evening',
+    morning: raw`morning|1º thing|${AM}|a`,
+    midday: 'lunchtime|before lunch',
+    afternoon: raw`afternoon|after lunch|${PM}|p`,
+    evening: 'evening|after (?:work|dinner)',
     night: 'night|nite',
   },
   units: [
@@ -70,13 +72,14 @@ export const vocabulary: Vocabulary = {
   ],
   values: [
     ['last|end', -1],
-    [`today|${CURRENT}|the|${MIDNIGHT}`, 0],
+    [`today|${CURRENT}|${MIDNIGHT}`, 0],
     ['(?:a |1 )?quarter', 0.25],
     ['(?:a )?half', 0.5],
     ['3[ -]quarters?', 0.75],
-    [`an?|another|${TOMORROW}|${NEXT}`, 1],
+    [`an?|another|${TOMORROW}|${NEXT}|${MONTH_START}`, 1],
     [`(?:a )?(?:couple|pair)|day after (?:${TOMORROW})`, 2],
     ['(?:a )?few', 3],
     [NOON, 12],
+    [MONTH_MIDDLE, 15],
   ],
 };

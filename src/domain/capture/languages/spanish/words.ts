@@ -1,6 +1,6 @@
-import type { NumberWords, Vocabulary } from '../language';
-import { enumerateWords } from '../normalizeText';
-import { AM, PM, raw } from '../patterns';
+import type { NumberWords, Vocabulary } from '../../language';
+import { enumerateWords } from '../../normalizeText';
+import { AM, PM, raw } from '../../patterns';
 
 export const numberWords: NumberWords = {
   cardinals: new Map([
@@ -19,8 +19,10 @@ export const numberWords: NumberWords = {
   compoundSeparator: /^ y $/,
 };
 
-export const NEXT = 'proxim[oa]|siguiente|que viene|entrante';
+export const NEXT = raw`proxim[oa]|prox\.?|siguiente|que viene|entrante`;
 export const CURRENT = 'est[ea]';
+export const PERIOD_START = 'principios?|primeros|comienzos?|inicios?';
+export const PERIOD_END = 'fin(?:al|ales|es)?';
 export const NOON = 'medio ?dia';
 export const MIDNIGHT = 'media ?noche';
 export const FRACTION = 'medi[oa]|(?:un )?cuarto|3 cuartos';
@@ -52,11 +54,11 @@ export const vocabulary: Vocabulary = {
     'do(?:mingos?|m)?',
   ],
   dayParts: {
-    morning: `manana|madrugada|${AM}`,
-    midday: `dia|${NOON}`,
-    afternoon: `tarde|${PM}`,
-    evening: 'atardecer|anochecer',
-    night: 'noche',
+    morning: `manana|madrugada|primera hora|temprano|${AM}`,
+    midday: `dia|hora de comer|${NOON}`,
+    afternoon: `tarde|despues de (?:comer|almorzar)|${PM}`,
+    evening: 'atardecer|anochecer|ultima hora|despues del trabajo',
+    night: 'noche|despues de cenar',
   },
   units: [
     ['segundos|segs?', { minutes: 1 / 60 }],
@@ -69,15 +71,16 @@ export const vocabulary: Vocabulary = {
     ['anos?', { months: 12 }],
   ],
   values: [
-    ['ultimo|fin(?:al|ales)?', -1],
+    [`ultimo|${PERIOD_END}`, -1],
     [`hoy|${CURRENT}|${MIDNIGHT}`, 0],
     ['(?:un )?cuarto', 0.25],
     ['medi[oa]', 0.5],
     ['3 cuartos', 0.75],
-    [`un|manana|(?:mes |semana )?(?:${NEXT})(?: mes| semana)?`, 1],
-    ['este mes|mes', 0],
+    [`un|manana|${PERIOD_START}|(?:mes |semana )?(?:${NEXT})(?: mes| semana)?`, 1],
+    ['este mes', 0],
     ['un par|pasado ?manana', 2],
     ['un[oa]s(?: poc[oa]s)?', 3],
     [NOON, 12],
+    ['mediados', 15],
   ],
 };
