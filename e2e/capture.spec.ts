@@ -45,3 +45,16 @@ test('dictation puts the transcript into the field', async ({ device, createAcco
 
   await expect(device.getField(INPUT_LABEL)).toHaveValue(/sample transcript/);
 });
+
+test('a toast does not cover the open sheet', async ({ device, createAccount }) => {
+  await device.openApp(await createAccount());
+  await device.pressButton('Capture');
+  await device.getField('What’s on your mind?').fill('Call the bank');
+  await device.setOffline(true);
+
+  await device.pressButton('Smart Capture');
+
+  const toastBox = await device.getText(/^Needs connection/).boundingBox();
+  const fieldBox = await device.getField('What’s on your mind?').boundingBox();
+  expect(toastBox.y + toastBox.height).toBeLessThan(fieldBox.y);
+});

@@ -82,6 +82,32 @@ test.describe('the daily plan', () => {
     await expect(device.getButton('Pay rent, 14:00 – 14:30')).toBeVisible();
   });
 
+  test('keeps the instructions when it is rebuilt', async ({ device }) => {
+    await device.pressButton('Build plan');
+    await device.submitText('Adjust plan', 'writing first, keep lunch free');
+    await expect(device.getButton('Pay rent, 14:00 – 14:30')).toBeVisible();
+    await device.pressButton('Accept');
+
+    await device.pressButton('Rebuild');
+    await device.getButton('Accept').waitFor();
+
+    await expect(device.getButton('Pay rent, 14:00 – 14:30')).toBeVisible();
+  });
+
+  test('offers the last of many tasks by scrolling', async ({ device }) => {
+    for (let number = 1; number <= 120; number++) {
+      await account.createRecord('/tasks', { title: `Invoice ${number}`, priority: 1 });
+    }
+    await account.createRecord('/tasks', { title: 'Sweep the studio' });
+    await device.pressButton('Add a time block');
+    await device.getField('Find by name').click();
+
+    await expect(async () => {
+      await device.page.mouse.wheel(0, 2000);
+      await expect(device.getButton('Sweep the studio')).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [100] });
+  });
+
   test('takes a block at a tapped time while offline', async ({ device }) => {
     await device.pressButton('Add a time block');
     await device.setOffline(true);

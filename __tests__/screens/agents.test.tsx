@@ -168,7 +168,7 @@ describe('assigning a task', () => {
     await pressButton('Researcher');
 
     await pressButton('Assign a task');
-    await pressControl('checkbox', 'Buy milk');
+    await pressButton('Buy milk');
 
     expect(api.listRecords('task')[0].assigneeAgentId).toBe(agent.id);
   });

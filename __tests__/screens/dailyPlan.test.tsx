@@ -100,6 +100,42 @@ describe('an adjustment', () => {
   });
 });
 
+describe('a rebuild', () => {
+  it('sends the saved blocks and constraints', async () => {
+    const { api } = await renderToday({ dailyPlan: [PLAN] });
+
+    await pressButton('Rebuild');
+
+    expect(api.listRequests('POST /ai/daily-plan')[0].body).toEqual(PLAN_FIELDS);
+  });
+
+  it('sends no constraints once the plan has no blocks', async () => {
+    const { api } = await renderToday({ dailyPlan: [{ ...PLAN, blocks: [] }] });
+
+    await pressButton('Build plan');
+
+    expect(api.listRequests('POST /ai/daily-plan')[0].body).toEqual({ date: DATE });
+  });
+});
+
+describe('the task picker with 200 tasks', () => {
+  beforeEach(async () => {
+    const urgentTasks = Array.from({ length: 199 }, () => buildTask({ priority: 3 }));
+    await renderToday({ task: [...urgentTasks, buildTask({ title: 'Renew the café lease' })] });
+    await pressButton('Add a time block');
+  });
+
+  it('mounts only the first rows', () => {
+    expect(screen.getAllByRole('button', { name: 'Buy milk' })).toHaveLength(18);
+  });
+
+  it('finds the last task by its title', async () => {
+    await enterText('Find by name', 'cafe');
+
+    expect(screen.getByRole('button', { name: 'Renew the café lease' })).toBeOnTheScreen();
+  });
+});
+
 describe('by hand', () => {
   it('adds a block at the first free time', async () => {
     const { api } = await renderToday({ user: { aiEnabled: false }, event: [buildEvent()] });
@@ -111,14 +147,6 @@ describe('by hand', () => {
     expect(api.listRecords('dailyPlan')).toMatchObject([
       { id: PLAN.id, blocks: [{ start: '11:00', end: '11:30' }] },
     ]);
-  });
-
-  it('says when the task picker omits tasks', async () => {
-    await renderToday({ task: Array.from({ length: 31 }, () => buildTask()) });
-
-    await pressButton('Add a time block');
-
-    expect(screen.getByText(/^Showing 30 of 31/)).toBeOnTheScreen();
   });
 
   it('moves a block and records its time as a constraint', async () => {

@@ -75,6 +75,17 @@ it('keeps the audio of a failed transcription for Retry', async () => {
   expect(screen.getByLabelText(INPUT_LABEL)).toHaveDisplayValue('call the bank');
 });
 
+it('dictates again after a clip without speech', async () => {
+  const { services } = await openCapture();
+  services.fileTransfer.uploadResponseBody = { text: '' };
+  await dictateClip(services);
+
+  services.fileTransfer.uploadResponseBody = { text: 'buy stamps' };
+  await dictateClip(services);
+
+  expect(screen.getByLabelText(INPUT_LABEL)).toHaveDisplayValue('buy stamps');
+});
+
 it('sends nothing when consent is declined', async () => {
   const { services } = await openCapture({ aiConsentCategories: [] });
   await dictateClip(services);

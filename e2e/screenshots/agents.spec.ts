@@ -98,7 +98,8 @@ test('A first agent', async ({ device, createAccount, t, translateText, saveScre
   await saveScreenshot('agent-assign-task');
 
   await device.setOffline(true);
-  await device.getControl('checkbox', translateText(NEW_TASK)).click();
+  await device.pressButton(translateText(NEW_TASK));
+  await device.page.getByRole('dialog').waitFor({ state: 'hidden' });
   await device.pressButton(translateText(NEW_TASK));
   await saveScreenshot('agent-run-offline');
   await device.setOffline(false);

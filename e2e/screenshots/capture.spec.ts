@@ -1,8 +1,5 @@
 import { expect, test } from '../support/fixtures';
-
-function holdRequest(device, path) {
-  return new Promise(resolve => device.page.route(`**${path}`, resolve, { times: 1 }));
-}
+import { holdNextRequest } from '../support/holdNextRequest';
 
 async function startDictation(device, t) {
   await device.page.context().grantPermissions(['microphone']);
@@ -41,6 +38,11 @@ test('capture', async ({ device, createAccount, t, translateText, saveScreenshot
       ]),
     );
   await saveScreenshot('capture-event');
+
+  await device.setOffline(true);
+  await device.pressButton(t('capture.smartCapture'));
+  await device.getText(t('errors.network_error')).waitFor();
+  await saveScreenshot('capture-offline');
 });
 
 test('Smart Capture', async ({ device, createAccount, t, translateText, saveScreenshot }) => {
@@ -56,7 +58,7 @@ test('Smart Capture', async ({ device, createAccount, t, translateText, saveScre
         'Llamar al fontanero mañana, comida con la imprenta el viernes a las 13:00 y anotar que el presupuesto es 4200',
       ]),
     );
-  const heldRoute = holdRequest(device, '/ai/capture');
+  const heldRoute = holdNextRequest(device, '/ai/capture');
   await device.pressButton(t('capture.smartCapture'));
   await saveScreenshot('capture-consent');
 
@@ -92,7 +94,7 @@ test('voice', async ({ device, createAccount, t, saveScreenshot }) => {
   await startDictation(device, t);
   await saveScreenshot('capture-listening');
 
-  const heldRoute = holdRequest(device, '/ai/transcription');
+  const heldRoute = holdNextRequest(device, '/ai/transcription');
   await device.pressButton(t('common.done'));
   await saveScreenshot('capture-transcribing');
   await (await heldRoute).abort();

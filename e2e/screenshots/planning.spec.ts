@@ -1,11 +1,9 @@
 import { WEBSITE_PROJECT } from '../../server/dev/seed/demo-projects';
 import { createTodayEvent } from '../support/createTodayEvent';
 import { test } from '../support/fixtures';
+import { holdNextRequest } from '../support/holdNextRequest';
 
 const DEMO_ACCOUNT = { hasDemoData: true, aiConsentCategories: ['tasks'] };
-
-const holdNextRequest = (device, path) =>
-  new Promise(resolve => device.page.route(`**${path}`, resolve, { times: 1 }));
 
 function scrollBelowHeader(locator) {
   return locator.evaluate(element => {
@@ -25,7 +23,10 @@ test('Next steps', async ({ device, createAccount, t, translateText, saveScreens
   await device.getControl('radio', t('dates.hours', { hours: 1 })).click();
   await saveScreenshot('next-steps-card');
   await device.pressButton(t('nextSteps.title'));
+  const heldRoute = holdNextRequest(device, '/ai/next-step');
   await device.pressButton(t('nextSteps.askAi'));
+  await saveScreenshot('next-steps-choosing');
+  await (await heldRoute).continue();
   await device.getText(t('nextSteps.choosing')).waitFor({ state: 'hidden' });
   await saveScreenshot('next-steps-ai-choice');
   await device.dismissSheet();

@@ -33,6 +33,11 @@ export function RowCard({ isMuted, children }: CardProps): ReactNode {
   );
 }
 
+/** The line between two rows of a list that is one child of a RowCard. */
+export function Divider(): ReactNode {
+  return <View style={useStyles().divider} />;
+}
+
 /** The grey line of text above or below a card. */
 export function Caption({ children }: PropsWithChildren): ReactNode {
   return (

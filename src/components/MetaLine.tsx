@@ -21,19 +21,25 @@ export function getMetaLabel(parts: MetaPart[]): string {
     .join(', ');
 }
 
+interface MetaLineProps {
+  parts: MetaPart[];
+  /** The colour of every part on a muted fill, where grey and red text have too little contrast. */
+  color?: 'secondaryText';
+}
+
 /** The grey line under a row's title. */
-export function MetaLine({ parts }: { parts: MetaPart[] }): ReactNode {
+export function MetaLine({ parts, color }: MetaLineProps): ReactNode {
   const visibleParts = parts.filter(isVisible);
   if (visibleParts.length === 0) {
     return null;
   }
   return (
-    <Text variant="subtitle" color="mutedText" numberOfLines={2}>
+    <Text variant="subtitle" color={color ?? 'mutedText'} numberOfLines={2}>
       {visibleParts.map(({ text, icon, iconTint, isDanger }, index) => (
         <Fragment key={index}>
           {index > 0 && ' · '}
           {icon && <Icon name={icon} size={13} color="mutedText" tint={iconTint} />}
-          <Text variant="subtitle" color={isDanger ? 'danger' : 'mutedText'}>
+          <Text variant="subtitle" color={color ?? (isDanger ? 'danger' : 'mutedText')}>
             {icon ? `\u00a0${text}` : text}
           </Text>
         </Fragment>

@@ -1,7 +1,17 @@
-import { createContext, type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import {
+  createContext,
+  type Dispatch,
+  type PropsWithChildren,
+  type ReactNode,
+  type SetStateAction,
+  useEffect,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DeviceSettings } from '../services/DeviceSettings';
 import { createStyles } from '../theme/createStyles';
 import { GUTTERS, RADII, SHADOWS, SIZES } from '../theme/tokens';
@@ -21,9 +31,21 @@ export interface Toast {
 }
 
 const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
+const SetOpenSheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
 export function useShowToast(): (toast: Toast) => void {
   return useRequiredContext(ShowToastContext, 'ToastProvider');
+}
+
+/** Moves the toast to the top of the screen while `isSheetOpen`, so that it does not cover the sheet. */
+export function useToastAtTop(isSheetOpen: boolean): void {
+  const setOpenSheetCount = useRequiredContext(SetOpenSheetCountContext, 'ToastProvider');
+  useLayoutEffect(() => {
+    if (isSheetOpen) {
+      setOpenSheetCount(count => count + 1);
+      return () => setOpenSheetCount(count => count - 1);
+    }
+  }, [isSheetOpen, setOpenSheetCount]);
 }
 
 /** Shows one toast at a time, above the tab bar. */
@@ -32,6 +54,7 @@ export function ToastProvider({
   children,
 }: PropsWithChildren<{ deviceSettings: DeviceSettings }>): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [openSheetCount, setOpenSheetCount] = useState(0);
   const [durationMs, setDurationMs] = useState(TOAST_DURATION_MS);
   useEffect(() => {
     if (toast) {
@@ -47,8 +70,10 @@ export function ToastProvider({
 
   return (
     <ShowToastContext value={setToast}>
-      {children}
-      {toast && <ToastView {...toast} onDismiss={() => setToast(null)} />}
+      <SetOpenSheetCountContext value={setOpenSheetCount}>{children}</SetOpenSheetCountContext>
+      {toast && (
+        <ToastView {...toast} isAtTop={openSheetCount > 0} onDismiss={() => setToast(null)} />
+      )}
     </ShowToastContext>
   );
 }
@@ -56,13 +81,18 @@ export function ToastProvider({
 function ToastView({
   message,
   actions = [],
+  isAtTop,
   onDismiss,
-}: Toast & { onDismiss: () => void }): ReactNode {
+}: Toast & { isAtTop: boolean; onDismiss: () => void }): ReactNode {
   const styles = useStyles();
+  const top = useSafeAreaInsets().top + 8;
   const bottom = useBottomBarOffset() + SIZES.tabBar + 12;
   useAnnouncement(message);
   return (
-    <KeyboardStickyView style={[styles.container, { bottom }]}>
+    <KeyboardStickyView
+      enabled={!isAtTop}
+      style={[styles.container, isAtTop ? { top } : { bottom }]}
+    >
       <Animated.View entering={FadeInDown.duration(180)} style={styles.toast}>
         <Text role="status" variant="control" color="onPrimary" style={styles.message}>
           {message}

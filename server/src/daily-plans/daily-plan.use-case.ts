@@ -49,11 +49,11 @@ export type DailyPlanResult = z.infer<typeof resultSchema>;
 export const dailyPlanUseCase: AiUseCase<DailyPlanInput, DailyPlanResult> = {
   name: 'daily_plan',
   instructions: [
-    'Order `tasks` for one day, and turn the wishes in `instruction` into constraints. A scheduler assigns the times and avoids `events`.',
+    'Order `tasks` for one day, and convert `instruction` into constraints. A scheduler assigns the times and avoids `events`.',
     'tasks: the refs in the order in which to do them. List every task with isRequired; on a light day add up to 3 others.',
-    'Put overdue, high-priority (3 is highest) and soon-due tasks early. If tasks have plannedStart, keep their order and add none, unless `instruction` says otherwise.',
+    'Put overdue, high-priority (3 is highest) and soon-due tasks early. Keep the order of the tasks that have plannedStart, and add no task without isRequired to them, unless `instruction` says otherwise.',
     'Set a constraint only if `instruction` asks for it. null keeps its current value. Times are 24-hour HH:mm.',
-    'dayStart, dayEnd: when the user starts and leaves. addedBreaks: times to keep free; lunch is 13:00 to 14:00 unless stated. removedBreakRefs: `breaks` that are no longer wanted.',
+    'dayStart, dayEnd: when the user starts and leaves. addedBreaks: times to keep free; lunch is 13:00 to 14:00 unless stated. removedBreakRefs: `breaks` that are to be removed.',
     'notBefore: the earliest start of a task, or 00:00 to lift it. durationMin: the time to spend on it. isSkipped: true leaves it out, false brings it back.',
   ].join('\n'),
   resultSchema,

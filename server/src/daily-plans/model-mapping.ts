@@ -16,7 +16,7 @@ import type { SchedulerTask } from './schedule-day.js';
 const MAX_PROMPT_TITLE_LENGTH = 120;
 const LIFTED_NOT_BEFORE = '00:00';
 
-/** The plan before the request, which is empty unless it is being adjusted. */
+/** The plan before the request, which is empty unless it is being adjusted or rebuilt. */
 export interface PlanState {
   candidates: PlanCandidate[];
   /** A task whose owner has not consented has no reference: it is scheduled without reaching the model. */

@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  BottomSheetScrollView,
+  BottomSheetFlatList,
 } from '@gorhom/bottom-sheet';
 import {
   type PropsWithChildren,
@@ -20,6 +20,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme/createStyles';
 import { GUTTERS, RADII } from '../../theme/tokens';
 import { useBottomBarOffset } from '../screen/screenInsets';
+import { useToastAtTop } from '../ToastProvider';
 import { CloseSheetContext } from './sheetContexts';
 import { useRouteChange } from './useRouteChange';
 
@@ -52,6 +53,7 @@ export function SheetFrame({ isCovered, onClosed, children }: SheetFrameProps): 
   }, [startClosing]);
   // The sheet would cover the new screen, which may have opened the keyboard for its own input.
   useRouteChange(startClosing);
+  useToastAtTop(!isClosing);
 
   useEffect(() => {
     if (Platform.OS === 'android' && !isCovered) {
@@ -62,6 +64,13 @@ export function SheetFrame({ isCovered, onClosed, children }: SheetFrameProps): 
       return () => subscription.remove();
     }
   }, [closeSheet, isCovered]);
+
+  // A closing sheet ignores touches, so that a double tap cannot run its action twice.
+  const content = (
+    <View style={[styles.content, { paddingBottom }, isClosing && touchStyles.ignored]}>
+      <CloseSheetContext value={closeSheet}>{children}</CloseSheetContext>
+    </View>
+  );
 
   return (
     <View
@@ -87,12 +96,14 @@ export function SheetFrame({ isCovered, onClosed, children }: SheetFrameProps): 
         accessibilityRole={null}
         accessibilityLabel={null}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          {/* A closing sheet ignores touches, so that a double tap cannot run its action twice. */}
-          <View style={[styles.content, { paddingBottom }, isClosing && touchStyles.ignored]}>
-            <CloseSheetContext value={closeSheet}>{children}</CloseSheetContext>
-          </View>
-        </BottomSheetScrollView>
+        {/* Unlike a scroll view, an empty list passes its viewport to a virtualized list in `content`. */}
+        <BottomSheetFlatList
+          data={[]}
+          renderItem={() => null}
+          ListHeaderComponent={content}
+          removeClippedSubviews={false}
+          keyboardShouldPersistTaps="handled"
+        />
       </BottomSheet>
     </View>
   );

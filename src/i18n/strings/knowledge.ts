@@ -44,8 +44,6 @@ export const knowledge = {
     linkAddress: 'Web address',
     invalidLink: 'Enter a web address, such as example.com/page.',
     add: 'Add',
-    filter: 'Find by name',
-    filterForMore: 'Type a name to find the rest.',
     types: {
       note: 'Note',
       document: 'Document',
@@ -124,8 +122,6 @@ export const knowledge = {
     linkAddress: 'Адрес страницы',
     invalidLink: 'Введите адрес, например example.com/page.',
     add: 'Добавить',
-    filter: 'Найти по названию',
-    filterForMore: 'Остальное можно найти по названию.',
     types: {
       note: 'Заметка',
       document: 'Документ',
@@ -200,8 +196,6 @@ export const knowledge = {
     linkAddress: 'Dirección web',
     invalidLink: 'Escribe una dirección como example.com/pagina.',
     add: 'Añadir',
-    filter: 'Buscar por nombre',
-    filterForMore: 'Escribe un nombre para encontrar el resto.',
     types: {
       note: 'Nota',
       document: 'Documento',

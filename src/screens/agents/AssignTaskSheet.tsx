@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCloseSheet } from '../../components/sheet/sheetContexts';
 import { useSelector } from '../../context/WorkspaceProvider';
 import { compareStrings } from '../../domain/collections';
 import { selectRole } from '../../store/access';
 import { selectHasAgent } from '../../store/agents/assignmentSelectors';
 import { selectOpenTasks } from '../../store/tasks/taskSelectors';
-import { SelectionSheet } from '../knowledge/sheets/SelectionSheet';
+import { TaskPickerSheet } from '../tasks/pickers/TaskPickerSheet';
 import { useAssignTask } from './useAssignTask';
 
 export function AssignTaskSheet({ agentId }: { agentId: string }): ReactNode {
   const { t } = useTranslation();
-  const closeSheet = useCloseSheet();
   const assignTask = useAssignTask();
   const tasks = useSelector(state =>
     selectOpenTasks(state)
@@ -19,19 +17,11 @@ export function AssignTaskSheet({ agentId }: { agentId: string }): ReactNode {
       .sort((left, right) => compareStrings(right.updatedAt, left.updatedAt)),
   );
   return (
-    <SelectionSheet
+    <TaskPickerSheet
       title={t('agents.assignTask')}
       emptyMessage={t('agents.noOpenTasks')}
-      options={tasks.map(task => ({
-        id: task.id,
-        icon: task.projectId ? 'folder-outline' : 'inbox-outline',
-        label: task.title,
-        isSelected: false,
-        onChange() {
-          closeSheet();
-          assignTask(task, agentId);
-        },
-      }))}
+      tasks={tasks}
+      onSelect={task => assignTask(task, agentId)}
     />
   );
 }

@@ -45,13 +45,20 @@ export function CaptureInput({ value, phrases, ...fieldProps }: CaptureInputProp
   );
 }
 
-const useStyles = createStyles(({ hues }) => ({
+const useStyles = createStyles(({ hues, colorScheme }) => ({
   text: { fontSize: 18, lineHeight: 26 },
   input: { minHeight: 52 },
-  copy: { position: 'absolute', top: 0, left: 0, right: 0, color: 'transparent' },
-  due: { backgroundColor: hues.blue.fill, borderRadius: 4 },
-  repeat: { backgroundColor: hues.blue.fill, borderRadius: 4 },
-  estimate: { backgroundColor: hues.green.fill, borderRadius: 4 },
-  project: { backgroundColor: hues.violet.fill, borderRadius: 4 },
-  priority: { backgroundColor: hues.amber.fill, borderRadius: 4 },
+  copy: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    color: 'transparent',
+    opacity: colorScheme === 'dark' ? 0.3 : 0.18,
+  },
+  due: { backgroundColor: hues.blue.accent, borderRadius: 4 },
+  repeat: { backgroundColor: hues.blue.accent, borderRadius: 4 },
+  estimate: { backgroundColor: hues.green.accent, borderRadius: 4 },
+  project: { backgroundColor: hues.violet.accent, borderRadius: 4 },
+  priority: { backgroundColor: hues.amber.accent, borderRadius: 4 },
 }));

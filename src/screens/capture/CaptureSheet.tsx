@@ -67,7 +67,7 @@ export function CaptureSheet({ defaults }: { defaults: CaptureDefaults }): React
     return (
       <CaptureToolbar
         hasText={text !== ''}
-        canDictate={!voice.audio}
+        canDictate={!voice.audio || voice.isSilent}
         onDictate={voice.recorder.start}
         onRecordMeeting={() =>
           navigation.navigate('Recorder', { projectId: meetingProjectId ?? undefined })

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../../../server/src/domain/limits';
 import { Card } from '../../components/Card';
-import { ChipScrollView } from '../../components/ChipScrollView';
+import { ChipRow } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { TextField, WRAPPING_LINE_PROPS } from '../../components/TextField';
 import type { DraftFields } from '../../domain/capture/drafts';
-import { GUTTERS } from '../../theme/tokens';
 import { DraftFieldChips, DraftTypeChips } from './DraftChips';
 
 interface DraftCardProps {
@@ -49,9 +48,9 @@ export function DraftCard({ draft, onChange, onRemove }: DraftCardProps): ReactN
           style={styles.notes}
         />
       )}
-      <ChipScrollView parentPadding={GUTTERS.list}>
+      <ChipRow>
         <DraftFieldChips draft={draft} onChange={onChange} />
-      </ChipScrollView>
+      </ChipRow>
     </Card>
   );
 }

@@ -1,97 +1,71 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Schemas } from '../../api/types';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { ProgressRow } from '../../components/ProgressRow';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { useWorkspace } from '../../context/WorkspaceProvider';
-import type { PlanEdit } from '../../domain/planning/planEdits';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useSendAiRequest } from '../../hooks/useSendAiRequest';
 import type { ScreenProps } from '../../navigation/routes';
-import { editDailyPlan, selectDailyPlan } from '../../store/dailyPlans';
-import { setLocalValue } from '../../store/localValues';
-import { useToday } from '../../utils/useNow';
-import { INSTRUCTION_DRAFT, InstructionField } from './InstructionField';
+import { editDailyPlan } from '../../store/dailyPlans';
+import { InstructionField } from './InstructionField';
 import { ProposalList } from './ProposalList';
 import { usePlanAccess } from './usePlanAccess';
+import { usePlanProposal } from './usePlanProposal';
 
 /** Builds a plan, or with `instruction` adjusts the saved one. Nothing is saved before Accept. */
 export function DailyPlanReviewScreen({
   route,
   navigation,
 }: ScreenProps<'DailyPlanReview'>): ReactNode {
+  const firstInstruction = route.params.instruction;
   const { t } = useTranslation();
   const { store } = useWorkspace();
-  const today = useToday();
   const requestAccess = usePlanAccess();
-  const sendAiRequest = useSendAiRequest();
-  const [proposal, setProposal] = useState<Schemas['DailyPlanProposal'] | null>(null);
-  const [isEdited, setIsEdited] = useState(false);
+  const { proposal, isEdited, request, editProposal } = usePlanProposal(firstInstruction);
   const allowLeaving = useDiscardGuard(isEdited);
+  const headerProps = { title: t('dailyPlan.reviewTitle'), leading: 'close' } as const;
 
-  const request = useAsyncAction(async (cancelSignal, instruction?: string) => {
-    const { date, blocks, constraints } = proposal ?? selectDailyPlan(store.getState(), today);
-    const body = instruction ? { date, instruction, blocks, constraints } : { date };
-    setProposal(
-      await sendAiRequest(
-        (client, signal) => client.POST('/ai/daily-plan', { body, signal }),
-        cancelSignal,
-      ),
-    );
-    if (instruction) {
-      setIsEdited(true);
-      setLocalValue(store, INSTRUCTION_DRAFT, '');
-    }
-  });
-  const sendFirstRequest = (): void => {
-    request.run(route.params.instruction);
-  };
-  const sendOnMount = useEffectEvent(sendFirstRequest);
-  useEffect(() => sendOnMount(), []);
-
-  if (!proposal || request.isRunning) {
-    const cancelRequest = proposal ? request.cancel : navigation.goBack;
+  if (!proposal && request.errorMessage !== null) {
     return (
-      <Screen
-        title={t('dailyPlan.reviewTitle')}
-        leading="close"
-        footer={
-          request.errorMessage === null ? (
-            <ProgressRow
-              variant="floating"
-              message={t('dailyPlan.building')}
-              onCancel={cancelRequest}
-            />
-          ) : (
-            <Button label={t('common.cancel')} variant="secondary" isWide onPress={cancelRequest} />
-          )
-        }
-      >
+      <Screen {...headerProps}>
         <ScreenScrollView>
-          {request.errorMessage === null ? (
-            <SkeletonRows isFlush />
-          ) : (
-            <Notice
-              message={request.errorMessage}
-              action={{ label: t('common.retry'), onPress: sendFirstRequest }}
-            />
-          )}
+          <EmptyState
+            isError
+            icon="alert-circle-outline"
+            title={t('dailyPlan.failed')}
+            message={request.errorMessage}
+            actions={[
+              { label: t('common.retry'), onPress: () => request.run(firstInstruction) },
+              { label: t('common.cancel'), onPress: navigation.goBack },
+            ]}
+          />
+        </ScreenScrollView>
+      </Screen>
+    );
+  }
+  if (!proposal || request.isRunning) {
+    const progress = (
+      <ProgressRow
+        variant="floating"
+        message={t('dailyPlan.building')}
+        onCancel={proposal ? request.cancel : navigation.goBack}
+      />
+    );
+    return (
+      <Screen {...headerProps} footer={progress}>
+        <ScreenScrollView>
+          <SkeletonRows isFlush />
         </ScreenScrollView>
       </Screen>
     );
   }
 
   const hasBlocks = proposal.blocks.length > 0;
-  const editProposal = (edit: PlanEdit): void => {
-    setIsEdited(true);
-    setProposal(current => current && { ...current, ...edit(current) });
-  };
   const adjustProposal = async (instruction: string): Promise<void> => {
     if (await requestAccess()) {
       await request.run(instruction);
@@ -123,9 +97,8 @@ export function DailyPlanReviewScreen({
 
   return (
     <Screen
-      title={t('dailyPlan.reviewTitle')}
+      {...headerProps}
       subtitle={hasBlocks ? t('dailyPlan.notSaved') : undefined}
-      leading="close"
       footer={footer}
     >
       <ProposalList proposal={proposal} onEdit={editProposal} />

@@ -15,7 +15,7 @@ import {
 } from '../../domain/planning/planEdits';
 import { selectUser } from '../../store/account';
 import { BlockSheet } from './BlockSheet';
-import { TaskPickerSheet } from './TaskPickerSheet';
+import { UnplannedTasksSheet } from './UnplannedTasksSheet';
 import { useBusyIntervals } from './useBusyIntervals';
 
 /** A saved plan or a proposal, with the way to change it. */
@@ -55,7 +55,7 @@ export function useBlockEditor({ plan, onEdit }: EditablePlan): BlockEditor {
     if (plan.blocks.length >= MAX_PLAN_TASK_COUNT) {
       showToast({ message: t('dailyPlan.full', { limit: MAX_PLAN_TASK_COUNT }) });
     } else {
-      openSheet(<TaskPickerSheet plan={plan} onSelect={task => addBlock(task, startMinute)} />);
+      openSheet(<UnplannedTasksSheet plan={plan} onSelect={task => addBlock(task, startMinute)} />);
     }
   };
 

@@ -17,16 +17,15 @@ import type { VoiceInput } from './useVoiceInput';
 /** Explains why speech did not become text, and offers what can be done about it. */
 export function VoiceNotice({ voice }: { voice: VoiceInput }): ReactNode {
   const { t } = useTranslation();
-  const { problem } = voice.recorder;
+  const { problem, progress } = voice.recorder;
   if (problem === 'microphoneDenied') {
     return <MicrophoneDeniedNotice />;
   }
   if (problem) {
     return <Notice hue="amber" icon="microphone-off" message={t(`capture.voice.${problem}`)} />;
   }
-  return (
-    voice.audio && !voice.transcription.isRunning && <ClipCard voice={voice} audio={voice.audio} />
-  );
+  const isBusy = voice.transcription.isRunning || progress !== null;
+  return voice.audio && !isBusy && <ClipCard voice={voice} audio={voice.audio} />;
 }
 
 function ClipCard({ voice, audio }: { voice: VoiceInput; audio: RecordedAudio }): ReactNode {
