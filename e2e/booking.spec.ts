@@ -67,6 +67,51 @@ test('the guest page keeps typed text when the week changes', async ({ page, cre
   await expect(page.getByLabel('Your name')).toHaveValue('Ada');
 });
 
+test('the guest page keeps typed text when another week fails to load', async ({
+  page,
+  createAccount,
+}) => {
+  await page.goto((await createBookingLink(await createAccount())).url);
+  await page.getByLabel('Your name').fill('Ada');
+  await page.route('**/booking/*?date=*', route => route.fulfill({ status: 429 }));
+
+  await page.getByRole('link', { name: 'Next week' }).click();
+
+  await page.getByText('Couldn’t load the free times.').waitFor();
+  await expect(page.getByLabel('Your name')).toHaveValue('Ada');
+});
+
+test('a guest whose slot was taken meanwhile books another without retyping', async ({
+  page,
+  secondDevice,
+  createAccount,
+}) => {
+  const link = await createBookingLink(await createAccount());
+  await page.goto(link.url);
+  await fillGuestForm(page, { time: '11:30' });
+  await secondDevice.page.goto(link.url);
+  await fillGuestForm(secondDevice.page, { time: '11:30', name: 'Ben', contact: '555 0100' });
+  await submitForm(secondDevice.page);
+  await secondDevice.page.waitForURL('**/manage/*');
+
+  await submitForm(page);
+  await page.getByText('slot is no longer available').waitFor();
+  await page.getByRole('radio', { name: '11:00' }).check();
+  await submitForm(page);
+
+  await expect(page.getByText('ada@example.test')).toBeVisible();
+});
+
+test.describe('a guest in a zone that is not listed', () => {
+  test.use({ timezoneId: 'Asia/Qatar' });
+
+  test('sees it selected under its generic name', async ({ page, createAccount }) => {
+    await page.goto((await createBookingLink(await createAccount({ tz: 'UTC' }))).url);
+
+    await expect(page.locator('option:checked')).toHaveText('Arabian Standard Time (GMT+3)');
+  });
+});
+
 test.describe('a guest in another time zone', () => {
   test.use({ timezoneId: 'Asia/Tokyo' });
   test.beforeEach(async ({ page, createAccount }) => {

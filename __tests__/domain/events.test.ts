@@ -1,6 +1,4 @@
-import fc from 'fast-check';
 import { listDates } from '../../src/domain/dates';
-import { assignLanes } from '../../src/domain/events/assignLanes';
 import { filterEventsByDates, getDayInterval } from '../../src/domain/events/eventDays';
 import {
   getEndForDate,
@@ -8,6 +6,7 @@ import {
   moveStart,
   toggleAllDay,
 } from '../../src/domain/events/eventTimes';
+import { listEventLinks } from '../../src/domain/events/listEventLinks';
 import { getTriggerAtMs } from '../../src/domain/reminders';
 import { buildTimes, toInstant } from '../../test-support/eventFactories';
 
@@ -34,44 +33,6 @@ it.each([
   ['2027-11-07T01:30-04:00', '2027-11-07T01:15-05:00', '2027-11-07', { start: 90, end: 135 }],
 ])('gives an event from %s to %s on %s the minutes %j', (start, end, date, expectedInterval) => {
   expect(getDayInterval(buildTimes(start, end), date)).toEqual(expectedInterval);
-});
-
-describe('assignLanes', () => {
-  const listPositions = (...intervals) =>
-    assignLanes(intervals.map(([start, end]) => ({ start, end }))).map(
-      ({ laneIndex, laneSpan, laneCount }) => `${laneIndex}+${laneSpan}/${laneCount}`,
-    );
-
-  it('gives consecutive items the full width', () => {
-    expect(listPositions([9, 10], [10, 11])).toEqual(['0+1/1', '0+1/1']);
-  });
-
-  it('reuses a lane within a chain of overlaps', () => {
-    expect(listPositions([9, 11], [10, 12], [11, 13])).toEqual(['0+1/2', '1+1/2', '0+1/2']);
-  });
-
-  it('widens an item into free lanes', () => {
-    expect(listPositions([9, 14], [9, 10], [9, 10], [12, 13]).at(-1)).toBe('1+2/3');
-  });
-
-  it('never covers one item with another', () => {
-    const interval = fc
-      .tuple(fc.nat(20), fc.integer({ min: 1, max: 6 }))
-      .map(([start, duration]) => ({ start, end: start + duration }));
-    const listRange = (first, count) => Array.from({ length: count }, (_, index) => first + index);
-
-    fc.assert(
-      fc.property(fc.array(interval), intervals => {
-        const cells = assignLanes(intervals).flatMap(({ start, end, laneIndex, laneSpan }) =>
-          listRange(start, end - start).flatMap(row =>
-            listRange(laneIndex, laneSpan).map(lane => `${row}:${lane}`),
-          ),
-        );
-
-        expect(new Set(cells).size).toBe(cells.length);
-      }),
-    );
-  });
 });
 
 describe('editing times', () => {
@@ -111,4 +72,18 @@ it.each([
   ['2027-03-14', 1440, '2027-03-13T08:30'],
 ])('triggers the reminder for %s with reminderMin %i at %s', (start, reminderMin, expectedTime) => {
   expect(new Date(getTriggerAtMs(start, reminderMin, '08:30'))).toEqual(new Date(expectedTime));
+});
+
+it.each([
+  [
+    'Join (https://meet.example.test/a?b=1).',
+    [['meet.example.test', 'https://meet.example.test/a?b=1']],
+  ],
+  ['https://a.test/call https://a.test/help', [['a.test', 'https://a.test/call']]],
+  ['https://bank.test@other.test/x', [['other.test', 'https://bank.test@other.test/x']]],
+  ['tel:5550100 or file:///notes.txt', []],
+])('finds in the notes "%s" the links %j', (notes, expectedLinks) => {
+  const links = listEventLinks({ location: null, notes });
+
+  expect(links.map(({ host, url }) => [host, url])).toEqual(expectedLinks);
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { buildRecord } from '../../test-support/factories';
 import {
   advanceTime,
@@ -51,6 +52,14 @@ beforeEach(async () => {
 });
 
 const disconnectDevice = () => act(() => services.connectivity.setOnline(false));
+
+it("copies a link's URL from the menu of its row", async () => {
+  await fireEvent(screen.getByRole('button', { name: 'Intro call' }), 'longPress');
+
+  await pressButton('Copy link');
+
+  expect(services.clipboard.text).toBe(LINK_URL);
+});
 
 describe('the editor of a new link', () => {
   beforeEach(async () => {
@@ -129,6 +138,18 @@ describe('a link', () => {
     await pressButton('Share');
 
     expect(services.shareSheet.sharedTexts).toEqual([LINK_URL]);
+  });
+
+  it('opens its guest page', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+
+    await pressButton('View as a guest');
+
+    expect(openUrl).toHaveBeenCalledWith(LINK_URL);
+  });
+
+  it("names its time zone when that is not the user's", () => {
+    expect(screen.getByText('Time zone: Fiji')).toBeOnTheScreen();
   });
 
   it('can be paused', async () => {

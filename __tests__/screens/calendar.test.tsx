@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildProblemResponse } from '../../dev/fakes/FakeApi';
+import { DAILY_PLAN_DEFAULTS } from '../../server/src/domain/planning';
 import { createFakeApi } from '../../test-support/createFakeApi';
 import { buildEvent, buildTimes } from '../../test-support/eventFactories';
 import { buildRecord, buildTask } from '../../test-support/factories';
@@ -35,6 +36,24 @@ describe('the day view', () => {
     await renderCalendar({ records: { event: [buildEvent()], task: [task] } });
 
     expect(getButton('Buy milk, 10:30 · Task')).toHaveStyle({ left: '50%', width: '50%' });
+  });
+
+  it("shows a task of today's plan once, at its planned time", async () => {
+    const task = buildTask({ dueDate: '2027-01-12', dueTime: '17:00' });
+    const blocks = [{ start: '14:00', end: '14:45', taskId: task.id }];
+    const plan = buildRecord({ ...DAILY_PLAN_DEFAULTS, date: '2027-01-12', blocks });
+
+    await renderCalendar({ records: { task: [task], dailyPlan: [plan] } });
+
+    expect(getButton(/^Buy milk/)).toHaveAccessibleName('Buy milk, 14:00 – 14:45 · Planned');
+  });
+
+  it('ends the block of a long task at midnight', async () => {
+    const task = buildTask({ dueDate: '2027-01-12', dueTime: '23:00', estimateMin: 240 });
+
+    await renderCalendar({ records: { task: [task] } });
+
+    expect(getButton('Buy milk, 23:00 · Task')).toHaveStyle({ height: 66 });
   });
 
   it("marks the reminder of tomorrow's task", async () => {
@@ -96,6 +115,29 @@ describe('the day view', () => {
 
 describe('the week view', () => {
   const listBars = text => screen.getAllByText(text, { includeHiddenElements: true });
+
+  it('puts two overlapping events side by side', async () => {
+    const call = buildEvent({
+      ...buildTimes('2027-01-12T10:30', '2027-01-12T11:30'),
+      title: 'Call',
+    });
+    await renderCalendar({ records: { event: [buildEvent(), call] } });
+
+    await pressButton('Week view');
+
+    expect(getButton('Call, 10:30 – 11:30')).toHaveStyle({ left: '50%', width: '50%' });
+  });
+
+  it('opens an overlapping event that does not fit from the list behind its count', async () => {
+    const event = ['Review', 'Call', 'Lunch'].map(title => buildEvent({ title }));
+    await renderCalendar({ records: { event } });
+    await pressButton('Week view');
+
+    await pressButton('2 more from 10:00');
+    await pressButton('Lunch');
+
+    expect(screen.getByDisplayValue('Lunch')).toBeOnTheScreen();
+  });
 
   it('draws one bar for a multi-day event', async () => {
     await renderCalendar({

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { buildEvent, buildTimes } from '../../test-support/eventFactories';
 import {
   advanceTime,
@@ -41,6 +42,17 @@ describe('a new event', () => {
         isBusy: false,
       },
     ]);
+  });
+
+  it('is shown in the calendar when it was moved to another day', async () => {
+    await openNewEvent();
+    await enterText('Title', 'Dentist');
+    await pressButton('Start date: Today');
+    await pressControl('radio', 'Friday, 29 January');
+
+    await pressButton('Add event');
+
+    expect(screen.getByRole('button', { name: /^Dentist/ })).toBeOnTheScreen();
   });
 
   it('requires a title', async () => {
@@ -89,6 +101,15 @@ describe('a saved event', () => {
     await pressControl('radio', 'Monday, 11 January');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/can’t end before it starts/);
+  });
+
+  it('opens a link from its notes', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+    await openEvent({ notes: 'Join at https://meet.example.test/abc' });
+
+    await pressButton('Open link: meet.example.test');
+
+    expect(openUrl).toHaveBeenCalledWith('https://meet.example.test/abc');
   });
 
   it('leaves Today when it is deleted', async () => {

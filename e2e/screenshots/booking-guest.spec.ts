@@ -23,7 +23,7 @@ test('a guest books and cancels', async ({ page, language, saveScreenshot }) => 
   await page.getByRole('radio', { name: '11:30' }).check();
   await saveScreenshot('guest-slots');
 
-  await fillGuestForm(page, { ...guest, time: '11:30', name: ' ' });
+  await fillGuestForm(page, { ...guest, time: '11:30', name: ' ', contact: 'hello@papermill' });
   await page.getByRole('button').click();
   await page.getByText(strings.fields.guestName.error).waitFor();
   await saveScreenshot('guest-invalid');
@@ -81,6 +81,14 @@ test('a link that cannot be booked', async ({ page, saveScreenshot }) => {
     await page.reload();
     await saveScreenshot(`guest-${state}`);
   }
+});
+
+test('a request that the server does not handle', async ({ page, saveScreenshot }) => {
+  await page.goto(`${process.env.E2E_CONTROL_URL}/guest-messages/rateLimited`);
+  await saveScreenshot('guest-rate-limited');
+
+  await page.goto(`${process.env.E2E_CONTROL_URL}/guest-messages/failed`);
+  await saveScreenshot('guest-server-error');
 });
 
 test('the guest page on a desktop', async ({ page, saveScreenshot }) => {

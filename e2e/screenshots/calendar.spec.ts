@@ -39,11 +39,13 @@ test('the calendar with data', async ({
 });
 
 test('an empty calendar', async ({ device, createAccount, t, saveScreenshot }) => {
-  await device.page.route('**/sync?*', () => undefined);
+  const heldRoute = new Promise(resolve => device.page.route('**/sync?*', resolve, { times: 1 }));
   await device.openApp(await createAccount());
   await device.openTab(t('calendar.title'));
   await saveScreenshot('calendar-loading');
 
+  await (await heldRoute).continue();
+  await device.getText(t('calendar.emptyDay')).waitFor();
   await device.setOffline(true);
   await findButton(device, t('calendar.goToDate')).click();
   await device.pressButton(t('dates.nextWeek'));
@@ -120,6 +122,7 @@ test('a read-only event', async ({ device, createAccount, translateText, saveScr
   const { title } = await account.createRecord('/events', {
     title: translateText(DESIGN_REVIEW_EVENT.title),
     location: translateText(DESIGN_REVIEW_EVENT.location),
+    notes: 'https://meet.example.test/abc-defg',
   });
   const markAsReadOnly = async route => {
     const response = await route.fetch();

@@ -56,3 +56,40 @@ test('a server without Google', async ({ device, page, createAccount, t, saveScr
   await device.getText(t('google.notConfigured')).waitFor();
   await saveScreenshot('google-not-configured');
 });
+
+test('the first Google sync', async ({ device, page, createAccount, t, saveScreenshot }) => {
+  const account = await createAccount({ name: 'Alex Rivera' });
+  // The fake answers at once, so the real first sync ends before a screenshot can be taken.
+  const addUnsyncedConnection = async route => {
+    const response = await route.fetch();
+    const json = await response.json();
+    const record = {
+      id: account.id,
+      email: 'alex@daykeel.test',
+      status: 'connected',
+      lastSyncedAt: null,
+      updatedAt: new Date(),
+    };
+    json.changes.push({ entityType: 'googleConnection', entityId: account.id, record });
+    await route.fulfill({ response, json });
+  };
+  await page.route('**/sync?*', addUnsyncedConnection, { times: 1 });
+  await device.openApp(account);
+  await device.pressButton(t('settings.title'));
+  await device.getText(t('google.firstSync')).scrollIntoViewIfNeeded();
+  await saveScreenshot('google-first-sync');
+});
+
+test('an iOS build without a Google client', async ({
+  device,
+  page,
+  createAccount,
+  t,
+  saveScreenshot,
+}) => {
+  await device.openApp(await createAccount({ name: 'Alex Rivera' }));
+  await page.evaluate(() => (window.services.googleSignIn.isSupported = false));
+  await device.pressButton(t('settings.title'));
+  await device.getText(t('google.notSupported')).scrollIntoViewIfNeeded();
+  await saveScreenshot('google-not-supported');
+});

@@ -1,14 +1,8 @@
-import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
 import { createStyles } from '../theme/createStyles';
 import { GUTTERS, RADII, SIZES } from '../theme/tokens';
+import { SkeletonFrame } from './SkeletonFrame';
 
 const TITLE_WIDTHS = ['72%', '48%', '86%', '60%'] as const;
 
@@ -19,19 +13,9 @@ interface SkeletonRowsProps {
 
 /** Placeholders in the shape of list rows. */
 export function SkeletonRows({ isFlush }: SkeletonRowsProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const opacity = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 700 }), -1, true)), [opacity]);
-
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={pulseStyle}
-    >
+    <SkeletonFrame>
       {TITLE_WIDTHS.map(width => (
         <View key={width} style={[styles.row, isFlush && styles.flushRow]}>
           <View style={[styles.shape, styles.ring]} />
@@ -41,7 +25,7 @@ export function SkeletonRows({ isFlush }: SkeletonRowsProps): ReactNode {
           </View>
         </View>
       ))}
-    </Animated.View>
+    </SkeletonFrame>
   );
 }
 

@@ -24,7 +24,7 @@ export function ValueChip({ label, value, onPress }: ValueChipProps): ReactNode 
       style={styles.target}
     >
       <View style={styles.chip}>
-        <Text variant="control" numberOfLines={1}>
+        <Text variant="control" numberOfLines={1} style={styles.value}>
           {value}
         </Text>
       </View>
@@ -40,4 +40,6 @@ const useStyles = createStyles(palette => ({
     borderRadius: RADII.valueChip,
     backgroundColor: palette.mutedSurface,
   },
+  // Digits of equal width keep the chips of adjacent rows aligned.
+  value: { fontVariant: ['tabular-nums'] },
 }));

@@ -1,4 +1,5 @@
-import type { Booking, BookingLink } from '../api/types';
+import { findCityName } from '../../server/src/domain/time-zone-cities';
+import type { Booking, BookingLink, Locale } from '../api/types';
 
 export type BookingStatus = 'upcoming' | 'past' | 'cancelled';
 
@@ -14,4 +15,11 @@ export function getBookingStatus(booking: Booking, now: Date): BookingStatus {
     return 'cancelled';
   }
   return Date.parse(booking.end) > now.getTime() ? 'upcoming' : 'past';
+}
+
+/** A zone without a translated city is named by the city in its identifier. */
+export function getTimeZoneName(timeZone: string, locale: Locale): string {
+  return (
+    findCityName(timeZone, locale) ?? timeZone.replace(/^(?!Etc).*\//, '').replaceAll('_', ' ')
+  );
 }

@@ -1,146 +1,68 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Interval, LanePosition } from '../../domain/events/assignLanes';
-import type { Hue } from '../../theme/palette';
-import { usePalette } from '../../theme/ThemeProvider';
-import { MAX_BAR_FONT_SCALE, SIZES, TYPOGRAPHY } from '../../theme/tokens';
-import { Icon, type IconName } from '../Icon';
-import { Text } from '../Text';
+import { StyleSheet } from 'react-native';
+import { SIZES } from '../../theme/tokens';
 import { Touchable } from '../Touchable';
+import {
+  type BlockContentProps,
+  CompactContent,
+  FullContent,
+  RotatedContent,
+} from './BlockContent';
 import { getTimelineHeight, toPercentage } from './timelineLayout';
 
-const VERTICAL_PADDING = 4;
-/** A shorter block has a smaller title. */
-const MIN_FULL_TITLE_DURATION_MIN = 25;
-/** A narrow column has no room for two titles, so its blocks extend over this many further lanes. */
-const COMPACT_OVERLAP_LANE_COUNT = 3;
+/** The least share of the timeline's width that each kind of content needs. */
+const MIN_FULL_WIDTH_RATIO = 1 / 2;
+const MIN_COMPACT_WIDTH_RATIO = 1 / 7;
 
-interface TimelineBlockProps {
-  /** From `layOutBlocks`. */
-  position: Interval & LanePosition;
-  title: string;
-  subtitle: string;
-  hue: Hue;
-  icon?: IconName;
-  /** For a narrow column: a small title alone, under the accent bar. */
-  isCompact?: boolean;
+interface TimelineBlockProps extends BlockContentProps {
+  /** The number of day columns that share the timeline's width. */
+  columnCount?: number;
+  /** Replaces the title and the subtitle for screen readers. */
+  accessibilityLabel?: string;
   accessibilityHint?: string;
   onPress: () => void;
 }
 
 /** A tinted block with an accent bar, for use inside a TimelineGrid. */
 export function TimelineBlock({
-  isCompact,
+  columnCount = 1,
+  accessibilityLabel,
   accessibilityHint,
   onPress,
   ...content
 }: TimelineBlockProps): ReactNode {
-  const { position, title, subtitle } = content;
-  const height = getTimelineHeight(position.end - position.start);
-  const overlapLaneCount = isCompact ? COMPACT_OVERLAP_LANE_COUNT : 0;
-  const laneCount = position.laneCount + overlapLaneCount;
+  const { start, end, laneIndex, laneSpan, laneCount } = content.position;
   const frame = {
-    height,
-    top: getTimelineHeight(position.start),
-    left: toPercentage(position.laneIndex, laneCount),
-    width: toPercentage(position.laneSpan + overlapLaneCount, laneCount),
+    top: getTimelineHeight(start),
+    height: getTimelineHeight(end - start),
+    left: toPercentage(laneIndex, laneCount),
+    width: toPercentage(laneSpan, laneCount),
   };
-  const hitSlop = Math.max((SIZES.touchTarget - height) / 2, 0);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_BAR_FONT_SCALE);
-  const lineHeight = TYPOGRAPHY[isCompact ? 'tab' : 'chip'].lineHeight * fontScale;
-  const lineCount = Math.max(Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight), 1);
-  const Content = isCompact ? CompactContent : FullContent;
+  const hitSlop = Math.max((SIZES.touchTarget - frame.height) / 2, 0);
+
+  const renderContent = (): ReactNode => {
+    const widthRatio = laneSpan / (laneCount * columnCount);
+    if (widthRatio >= MIN_FULL_WIDTH_RATIO) {
+      return <FullContent {...content} />;
+    }
+    return widthRatio >= MIN_COMPACT_WIDTH_RATIO ? (
+      <CompactContent {...content} variant={columnCount === 1 ? 'subtitle' : 'tab'} />
+    ) : (
+      <RotatedContent {...content} />
+    );
+  };
 
   return (
     <Touchable
-      aria-label={`${title}, ${subtitle}`}
+      aria-label={accessibilityLabel ?? `${content.title}, ${content.subtitle}`}
       accessibilityHint={accessibilityHint}
       hitSlop={{ top: hitSlop, bottom: hitSlop }}
       onPress={onPress}
       style={[styles.frame, frame]}
     >
-      <Content {...content} lineCount={lineCount} />
+      {renderContent()}
     </Touchable>
   );
 }
 
-type ContentProps = Omit<TimelineBlockProps, 'onPress'> & { lineCount: number };
-
-function FullContent({ position, title, subtitle, hue, icon, lineCount }: ContentProps): ReactNode {
-  const { fill, accent } = usePalette().hues[hue];
-  const hasSubtitle = lineCount > 1;
-  const isShort = position.end - position.start < MIN_FULL_TITLE_DURATION_MIN;
-  return (
-    <View style={[styles.block, { backgroundColor: fill }]}>
-      <View style={[styles.sideBar, { backgroundColor: accent }]} />
-      <View style={[styles.labels, hasSubtitle ? styles.topAligned : styles.centered]}>
-        <Text
-          variant={isShort ? 'badge' : 'chip'}
-          numberOfLines={hasSubtitle ? lineCount - 1 : 1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
-          {icon && <Icon name={icon} size={13} color="secondaryText" isInline />}
-          {icon ? ` ${title}` : title}
-        </Text>
-        {hasSubtitle && (
-          <Text
-            variant="subtitle"
-            color="secondaryText"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
-            {subtitle}
-          </Text>
-        )}
-      </View>
-    </View>
-  );
-}
-
-/** One word a line, so that a long word is clipped instead of broken. */
-function CompactContent({ title, hue, icon, lineCount }: ContentProps): ReactNode {
-  const { canvas, hues } = usePalette();
-  const { fill, accent } = hues[hue];
-  const words = title.split(/\s+/, lineCount);
-  return (
-    <View style={[styles.compactBlock, { backgroundColor: fill, outlineColor: canvas }]}>
-      <View style={[styles.topBar, { backgroundColor: accent }]} />
-      {words.map((word, index) => (
-        <Text
-          key={index}
-          variant="tab"
-          numberOfLines={1}
-          ellipsizeMode="clip"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.word}
-        >
-          {word}
-        </Text>
-      ))}
-      {icon && words.length < lineCount && (
-        <View style={styles.compactIcon}>
-          <Icon name={icon} size={11} color="secondaryText" />
-        </View>
-      )}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  frame: { position: 'absolute', padding: 1 },
-  block: { flex: 1, flexDirection: 'row', borderRadius: 10, overflow: 'hidden' },
-  sideBar: { width: 3, margin: 5, borderRadius: 2 },
-  labels: { flex: 1, paddingLeft: 3, paddingRight: 4 },
-  topAligned: { paddingTop: VERTICAL_PADDING },
-  centered: { justifyContent: 'center' },
-  compactBlock: {
-    flex: 1,
-    borderRadius: 6,
-    outlineWidth: 1,
-    outlineStyle: 'solid',
-    overflow: 'hidden',
-  },
-  compactIcon: { padding: 2 },
-  topBar: { height: 3, marginBottom: 2 },
-  word: { paddingLeft: 3, fontWeight: '500', letterSpacing: -0.3 },
-});
+const styles = StyleSheet.create({ frame: { position: 'absolute', padding: 1 } });

@@ -2,21 +2,23 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { createStyles } from '../../theme/createStyles';
-import { GUTTERS, MAX_BAR_FONT_SCALE } from '../../theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
 import { Text } from '../Text';
-import { getTimelineHeight, TIMELINE_INSETS } from './timelineLayout';
+import { DAY_INSETS, getTimelineHeight, type TimelineInsets } from './timelineLayout';
 
 const HOUR_ROW_HEIGHT = 20;
 
 interface TimelineGridProps extends PropsWithChildren {
   startHour?: number;
   endHour?: number;
+  insets?: TimelineInsets;
 }
 
 /** Hour lines with their labels. `children` position themselves by minute of the day. */
 export function TimelineGrid({
   startHour = 0,
   endHour = 24,
+  insets = DAY_INSETS,
   children,
 }: TimelineGridProps): ReactNode {
   const styles = useStyles();
@@ -30,16 +32,17 @@ export function TimelineGrid({
           <Text
             variant="badge"
             color="mutedText"
+            align="center"
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            style={styles.label}
+            style={[styles.label, { width: insets.marginLeft }]}
           >
             {formatHour(hour % 24)}
           </Text>
-          <View style={styles.line} />
+          <View style={[styles.line, { marginRight: insets.marginRight }]} />
         </View>
       ))}
-      <View style={[styles.content, { top: getOffset(0) }]}>{children}</View>
+      <View style={[styles.content, insets, { top: getOffset(0) }]}>{children}</View>
     </View>
   );
 }
@@ -48,17 +51,16 @@ const useStyles = createStyles(palette => ({
   grid: { marginVertical: HOUR_ROW_HEIGHT / 2 },
   hour: {
     position: 'absolute',
-    left: GUTTERS.card,
-    right: TIMELINE_INSETS.marginRight,
+    left: 0,
+    right: 0,
     height: HOUR_ROW_HEIGHT,
     marginTop: -HOUR_ROW_HEIGHT / 2,
     flexDirection: 'row',
     alignItems: 'center',
   },
-  label: { width: TIMELINE_INSETS.marginLeft - GUTTERS.card, fontWeight: '400' },
+  label: { fontWeight: '400' },
   line: { flex: 1, height: 1, backgroundColor: palette.border },
   content: {
-    ...TIMELINE_INSETS,
     position: 'absolute',
     left: 0,
     right: 0,

@@ -7,7 +7,14 @@ const HOUR_HEIGHT = 66;
 const MIN_BLOCK_DURATION_MIN = 20;
 
 /** The hour labels are in the left inset. */
-export const TIMELINE_INSETS = { marginLeft: 58, marginRight: GUTTERS.card };
+export interface TimelineInsets {
+  marginLeft: number;
+  marginRight: number;
+}
+
+export const DAY_INSETS: TimelineInsets = { marginLeft: 58, marginRight: GUTTERS.card };
+/** Leaves each of seven columns a full touch target on a 360-wide phone. */
+export const WEEK_INSETS: TimelineInsets = { marginLeft: 46, marginRight: 4 };
 
 /** The height of `minutes`, which is also the offset of that minute of the day. */
 export function getTimelineHeight(minutes: number): number {
@@ -23,7 +30,8 @@ export function layOutBlocks<Block extends Interval>(blocks: Block[]): (Block & 
   return assignLanes(
     blocks.map(block => {
       const start = Math.min(block.start, MINUTES_PER_DAY - MIN_BLOCK_DURATION_MIN);
-      return { ...block, start, end: Math.max(block.end, start + MIN_BLOCK_DURATION_MIN) };
+      const end = Math.max(block.end, start + MIN_BLOCK_DURATION_MIN);
+      return { ...block, start, end: Math.min(end, MINUTES_PER_DAY) };
     }),
   );
 }

@@ -18,7 +18,8 @@ export function assignLanes<Item extends Interval>(items: Item[]): (Item & LaneP
   return splitIntoGroups(sortedItems).flatMap(assignGroupLanes);
 }
 
-function splitIntoGroups<Item extends Interval>(sortedItems: Item[]): Item[][] {
+/** Splits items that are ordered by start into runs of transitively overlapping ones. */
+export function splitIntoGroups<Item extends Interval>(sortedItems: Item[]): Item[][] {
   const groups: Item[][] = [];
   let groupEnd = -Infinity;
   for (const item of sortedItems) {

@@ -8,6 +8,8 @@ export const events = {
     titleRequired: 'Give the event a title.',
     location: 'Location',
     notes: 'Notes',
+    openLink: 'Open link',
+    openLinkFailed: 'Couldn’t open the link',
     allDay: 'All day',
     until: 'Until',
     start: 'Starts',
@@ -24,7 +26,8 @@ export const events = {
     freeOption: 'Free: guests can book this time',
     noProject: 'No project',
     booked: 'Booked through your link',
-    bookedHint: 'Moving this event moves the guest’s booking. Deleting it cancels the booking.',
+    bookedHint:
+      'A guest booked this through your link. Moving the event moves the booking, and deleting it cancels it.',
     google: 'Google Calendar',
   },
   ru: {
@@ -36,6 +39,8 @@ export const events = {
     titleRequired: 'Укажите название события.',
     location: 'Место',
     notes: 'Описание',
+    openLink: 'Ссылка',
+    openLinkFailed: 'Не удалось открыть ссылку',
     allDay: 'Весь день',
     until: 'До',
     start: 'Начало',
@@ -53,7 +58,8 @@ export const events = {
     freeOption: 'Свободно: гости смогут записаться',
     noProject: 'Без проекта',
     booked: 'Запись по вашей ссылке',
-    bookedHint: 'Если перенести или удалить событие, запись гостя тоже перенесётся или отменится.',
+    bookedHint:
+      'Гость записался по вашей ссылке. Если перенести или удалить событие, запись тоже перенесётся или отменится.',
     google: 'Google Календарь',
   },
   es: {
@@ -65,6 +71,8 @@ export const events = {
     titleRequired: 'Ponle un título al evento.',
     location: 'Lugar',
     notes: 'Notas',
+    openLink: 'Abrir enlace',
+    openLinkFailed: 'No se pudo abrir el enlace',
     allDay: 'Todo el día',
     until: 'Hasta',
     start: 'Inicio',
@@ -81,7 +89,8 @@ export const events = {
     freeOption: 'Libre: admite reservas',
     noProject: 'Sin proyecto',
     booked: 'Reservado con tu enlace',
-    bookedHint: 'Si mueves o eliminas este evento, la reserva también se mueve o se cancela.',
+    bookedHint:
+      'Reservado con tu enlace. Si mueves o eliminas el evento, la reserva también se mueve o se cancela.',
     google: 'Google Calendar',
   },
 };

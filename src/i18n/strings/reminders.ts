@@ -23,7 +23,7 @@ export const reminders = {
     row: 'Напомнить',
     none: 'Нет',
     needsDate: 'Нужна дата',
-    onTime: 'В то же время',
+    onTime: 'Вовремя',
     onTheDay: 'В тот день',
     before: 'За {{duration}}',
     daysBefore_one: 'За {{count}} день',

@@ -13,6 +13,7 @@ import { ValueChip } from '../../components/ValueChip';
 import { WeekdayPicker } from '../../components/WeekdayPicker';
 import { useServices } from '../../context/ServicesContext';
 import { useSelector } from '../../context/WorkspaceProvider';
+import { getTimeZoneName } from '../../domain/booking';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { selectUser } from '../../store/account';
 import type { BookingLinkForm } from './bookingLinkForm';
@@ -21,6 +22,7 @@ import { MinutesRow } from './MinutesRow';
 /** The fields that determine a link's slots. */
 export function AvailabilityCard({ control }: { control: Control<BookingLinkForm> }): ReactNode {
   const { t } = useTranslation();
+  const { locale } = useFormatters();
   const userTimeZone = useSelector(state => selectUser(state).tz);
   const { field: weekdaysField } = useController({ control, name: 'weekdays' });
   const { field: timeZoneField } = useController({ control, name: 'tz' });
@@ -40,7 +42,11 @@ export function AvailabilityCard({ control }: { control: Control<BookingLinkForm
         rules={{ validate: (_, values) => canFitSlot(values) || t('booking.invalidHours') }}
       />
       {timeZoneField.value !== userTimeZone && (
-        <FormRowLayout icon="earth" label={t('booking.timeZone')} description={timeZoneField.value}>
+        <FormRowLayout
+          icon="earth"
+          label={t('booking.timeZone')}
+          description={getTimeZoneName(timeZoneField.value, locale)}
+        >
           <TextButton
             label={t('booking.useCurrentZone')}
             onPress={() => timeZoneField.onChange(userTimeZone)}

@@ -7,7 +7,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useSelector } from '../../context/WorkspaceProvider';
-import { getLinkStatus } from '../../domain/booking';
+import { getLinkStatus, getTimeZoneName } from '../../domain/booking';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { selectUser } from '../../store/account';
 import { GUTTERS } from '../../theme/tokens';
@@ -23,7 +23,7 @@ export function BookingLinkSummary({
   onEdit: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatDuration, formatRepeatRule, formatShortDate, formatTime } = useFormatters();
+  const { locale, formatDuration, formatRepeatRule, formatShortDate, formatTime } = useFormatters();
   const userTimeZone = useSelector(state => selectUser(state).tz);
   const isExpired = getLinkStatus(link, useToday()) === 'expired';
   const weekdays = WEEKDAYS.filter(weekday => link.weekdays.includes(weekday));
@@ -45,7 +45,12 @@ export function BookingLinkSummary({
           icon="calendar-blank-outline"
           text={`${dateWindow} · ${formatRepeatRule(repeatRule)}`}
         />
-        {link.tz !== userTimeZone && <DetailLine icon="earth" text={link.tz} />}
+        {link.tz !== userTimeZone && (
+          <DetailLine
+            icon="earth"
+            text={t('booking.zoneTime', { zone: getTimeZoneName(link.tz, locale) })}
+          />
+        )}
       </View>
       {isExpired ? (
         <Notice

@@ -5,10 +5,11 @@ import { Badge } from '../../components/Badge';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useSelector } from '../../context/WorkspaceProvider';
 import { SIZES } from '../../theme/tokens';
 import { useOpenTarget } from '../reminders/useOpenTarget';
-import { AllDaySheet } from './AllDaySheet';
-import type { CalendarDay } from './calendarDay';
+import { type CalendarDay, listUntimedEntries } from './calendarDay';
+import { EntryListSheet } from './EntryListSheet';
 
 const MAX_VISIBLE_ENTRY_COUNT = 2;
 
@@ -17,10 +18,12 @@ export function AllDayChips({ day }: { day: CalendarDay }): ReactNode {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const openTarget = useOpenTarget();
+  const hasSynced = useSelector(state => state.cursor !== null);
   const { allDayEntries, taskEntries, timedEntries } = day;
   const hiddenCount = allDayEntries.length - MAX_VISIBLE_ENTRY_COUNT;
   const tasksLabel = t('calendar.tasksDue', { count: taskEntries.length });
-  const openList = (): Promise<void> => openSheet(<AllDaySheet day={day} />);
+  const openList = (): Promise<void> =>
+    openSheet(<EntryListSheet date={day.date} entries={listUntimedEntries(day)} />);
 
   return (
     <View style={styles.row}>
@@ -44,7 +47,7 @@ export function AllDayChips({ day }: { day: CalendarDay }): ReactNode {
           <Badge label={tasksLabel} />
         </Touchable>
       )}
-      {allDayEntries.length + taskEntries.length + timedEntries.length === 0 && (
+      {hasSynced && listUntimedEntries(day).length + timedEntries.length === 0 && (
         <Text variant="subtitle" color="mutedText" style={styles.shrinkable}>
           {t('calendar.emptyDay')}
         </Text>

@@ -9,8 +9,8 @@ import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { usePalette } from '../../theme/ThemeProvider';
 import { MAX_BAR_FONT_SCALE, SIZES } from '../../theme/tokens';
-import { AllDaySheet } from './AllDaySheet';
-import type { CalendarDay } from './calendarDay';
+import { type CalendarDay, listUntimedEntries } from './calendarDay';
+import { EntryListSheet } from './EntryListSheet';
 import { layOutAllDayBars } from './layOutAllDayBars';
 
 const LANE_HEIGHT = SIZES.touchTarget / 2;
@@ -49,11 +49,13 @@ export function AllDayLanes({ days }: { days: CalendarDay[] }): ReactNode {
         );
       })}
       {days.map(day =>
-        day.allDayEntries.length + day.taskEntries.length > 0 ? (
+        listUntimedEntries(day).length > 0 ? (
           <Touchable
             key={day.date}
             aria-label={`${t('events.allDay')}: ${formatLongDate(day.date)}`}
-            onPress={() => openSheet(<AllDaySheet day={day} />)}
+            onPress={() =>
+              openSheet(<EntryListSheet date={day.date} entries={listUntimedEntries(day)} />)
+            }
             style={styles.day}
           />
         ) : (

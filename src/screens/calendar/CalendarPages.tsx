@@ -5,8 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { Button } from '../../components/Button';
 import { PagerTrack } from '../../components/pager/PagerTrack';
 import { useContentInsets } from '../../components/screen/screenInsets';
-import { SkeletonRows } from '../../components/SkeletonRows';
-import { TIMELINE_INSETS } from '../../components/timeline/timelineLayout';
+import { DAY_INSETS, WEEK_INSETS } from '../../components/timeline/timelineLayout';
 import { useSelector } from '../../context/WorkspaceProvider';
 import { addDaysToDate } from '../../domain/dates';
 import { SIZES } from '../../theme/tokens';
@@ -18,6 +17,7 @@ import { AllDayLanes } from './AllDayLanes';
 import type { CalendarDay } from './calendarDay';
 import { DayColumns } from './DayColumns';
 import { TimelineScrollView } from './TimelineScrollView';
+import { TimelineSkeleton } from './TimelineSkeleton';
 import { useCalendarDays } from './useCalendarDays';
 import { type DateSelection, type PageDayCount, useDatePager } from './useDatePager';
 import { WeekDays, WeekStrip } from './WeekStrip';
@@ -40,7 +40,8 @@ export function CalendarPages({
   // The recording indicator floats in the same position as the Today button.
   const hasIndicator = useSessionState(state => state.status !== 'idle');
   const todayButtonOffset = bottom + (hasIndicator ? SIZES.chip : 0);
-  const pager = useDatePager(selection, dayCount, TIMELINE_INSETS);
+  const insets = dayCount === 1 ? DAY_INSETS : WEEK_INSETS;
+  const pager = useDatePager(selection, dayCount, insets);
   const days = useCalendarDays(addDaysToDate(pager.firstDate, -dayCount), 3 * dayCount);
   const getPageDays = (pageOffset: number): CalendarDay[] =>
     days.slice((pageOffset + 1) * dayCount, (pageOffset + 2) * dayCount);
@@ -59,21 +60,21 @@ export function CalendarPages({
     <View style={[styles.fill, { paddingTop: top }]}>
       <SyncStatus />
       {dayCount === 1 && <WeekStrip {...selection} />}
-      {isLoading ? (
-        <SkeletonRows />
-      ) : (
-        <GestureDetector gesture={pager.gesture} touchAction="pan-y">
-          <View collapsable={false} style={styles.fill}>
-            <PagerTrack pager={pager} renderPage={renderHeader} style={TIMELINE_INSETS} />
-            <TimelineScrollView>
+      <GestureDetector gesture={pager.gesture} touchAction="pan-y">
+        <View collapsable={false} style={styles.fill}>
+          <PagerTrack pager={pager} renderPage={renderHeader} style={insets} />
+          <TimelineScrollView insets={insets}>
+            {isLoading ? (
+              <TimelineSkeleton />
+            ) : (
               <PagerTrack
                 pager={pager}
                 renderPage={pageOffset => <DayColumns days={getPageDays(pageOffset)} />}
               />
-            </TimelineScrollView>
-          </View>
-        </GestureDetector>
-      )}
+            )}
+          </TimelineScrollView>
+        </View>
+      </GestureDetector>
       {!pager.listPageDates(0).includes(today) && (
         <View style={[styles.todayButton, { bottom: todayButtonOffset }]}>
           <Button

@@ -93,13 +93,13 @@ export function HolidayCountryScreen({ navigation }: ScreenProps<'HolidayCountry
   const countryItems = countries.length > 0 ? buildCountryItems() : [];
   const searchItem = buildInsetItem(
     'search',
-    <>
-      <SearchField label={t('calendar.searchCountries')} text={query} onChangeText={setQuery} />
-      <Caption>{t('calendar.holidayCredit')}</Caption>
-    </>,
+    <SearchField label={t('calendar.searchCountries')} text={query} onChangeText={setQuery} />,
   );
+  const creditItem = buildInsetItem('credit', <Caption>{t('calendar.holidayCredit')}</Caption>);
   const listItems =
-    countryItems.length > 0 ? countryItems : [{ key: 'placeholder', element: renderPlaceholder() }];
+    countryItems.length > 0
+      ? [...countryItems, creditItem]
+      : [{ key: 'placeholder', element: renderPlaceholder() }];
 
   return (
     <Screen title={t('calendar.holidays')}>

@@ -2,10 +2,13 @@ import { type PropsWithChildren, type ReactNode, useRef } from 'react';
 import { ScrollView, type ScrollViewInstance } from 'react-native';
 import { useContentInsets } from '../../components/screen/screenInsets';
 import { TimelineGrid } from '../../components/timeline/TimelineGrid';
-import { getTimelineHeight } from '../../components/timeline/timelineLayout';
+import { getTimelineHeight, type TimelineInsets } from '../../components/timeline/timelineLayout';
 
 /** A 24-hour grid that opens scrolled to the hour before the current one. */
-export function TimelineScrollView({ children }: PropsWithChildren): ReactNode {
+export function TimelineScrollView({
+  insets,
+  children,
+}: PropsWithChildren<{ insets: TimelineInsets }>): ReactNode {
   const { bottom } = useContentInsets();
   const scrollView = useRef<ScrollViewInstance>(null);
   const hasScrolled = useRef(false);
@@ -25,7 +28,7 @@ export function TimelineScrollView({ children }: PropsWithChildren): ReactNode {
       contentContainerStyle={{ paddingBottom: bottom }}
       showsVerticalScrollIndicator={false}
     >
-      <TimelineGrid>{children}</TimelineGrid>
+      <TimelineGrid insets={insets}>{children}</TimelineGrid>
     </ScrollView>
   );
 }

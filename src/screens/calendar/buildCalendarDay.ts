@@ -1,14 +1,11 @@
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
+import { parseMinuteOfDay, toInterval } from '../../../server/src/domain/day-intervals';
 import type { CalendarEvent, Schemas, Task } from '../../api/types';
-import {
-  addDaysToDate,
-  combineDateAndTime,
-  getMinuteOfDay,
-  toTimeString,
-} from '../../domain/dates';
+import { addDaysToDate, getMinuteOfDay, toTimeString } from '../../domain/dates';
 import { filterEventsByDates, getDayInterval } from '../../domain/events/eventDays';
 import { getWallClockTimes } from '../../domain/events/eventTimes';
+import type { Plan, PlanBlock } from '../../domain/planning/planEdits';
 import { hasTime, type ItemReminder } from '../../domain/reminders';
 import type { Formatters } from '../../i18n/createFormatters';
 import type { CalendarDay, CalendarEntry, TimedEntry } from './calendarDay';
@@ -22,6 +19,8 @@ interface CalendarRecords {
   tasks: Task[];
   reminders: ItemReminder[];
   holidays: Schemas['Holiday'][];
+  /** On the plan's date, its tasks are shown at their planned times instead of their due times. */
+  plan?: Plan;
 }
 
 interface EntryContext {
@@ -33,7 +32,7 @@ interface EntryContext {
 type RecordEntry = Omit<TimedEntry, 'start' | 'end'>;
 
 export function filterRecordsByDates(
-  { events, tasks, reminders, holidays }: CalendarRecords,
+  { events, tasks, reminders, holidays, plan }: CalendarRecords,
   firstDate: string,
   lastDate: string,
 ): CalendarRecords {
@@ -41,12 +40,18 @@ export function filterRecordsByDates(
   const toMs = parseISO(addDaysToDate(lastDate, 1)).getTime();
   const isInRange = (date: string | null): boolean =>
     date !== null && date >= firstDate && date <= lastDate;
+  const planInRange = plan && isInRange(plan.date) ? plan : undefined;
   return {
     events: filterEventsByDates(events, firstDate, lastDate),
-    tasks: tasks.filter(task => isInRange(task.dueDate)),
+    tasks: tasks.filter(task => isInRange(task.dueDate) || findPlanBlock(planInRange, task)),
     reminders: reminders.filter(({ triggerAtMs }) => triggerAtMs >= fromMs && triggerAtMs < toMs),
     holidays: holidays.filter(holiday => isInRange(holiday.date)),
+    plan: planInRange,
   };
+}
+
+function findPlanBlock(plan: Plan | undefined, task: Task): PlanBlock | undefined {
+  return plan?.blocks.find(block => block.taskId === task.id);
 }
 
 export function buildCalendarDay(
@@ -54,7 +59,7 @@ export function buildCalendarDay(
   records: CalendarRecords,
   context: EntryContext,
 ): CalendarDay {
-  const { events, tasks, reminders, holidays } = filterRecordsByDates(records, date, date);
+  const { events, tasks, reminders, holidays, plan } = filterRecordsByDates(records, date, date);
   const day: CalendarDay = {
     date,
     allDayEntries: holidays.map(holiday => buildHolidayEntry(holiday, context)),
@@ -73,9 +78,12 @@ export function buildCalendarDay(
     }
   }
   for (const task of tasks) {
-    const entry = buildTaskEntry(task, context);
-    if (task.dueTime) {
-      const start = getMinuteOfDay(combineDateAndTime(date, task.dueTime));
+    const planBlock = findPlanBlock(plan, task);
+    const entry = buildTaskEntry(task, planBlock, context);
+    if (planBlock) {
+      day.timedEntries.push({ ...entry, ...toInterval(planBlock) });
+    } else if (task.dueTime) {
+      const start = parseMinuteOfDay(task.dueTime);
       const end = start + (task.estimateMin ?? DEFAULT_TASK_DURATION_MIN);
       day.timedEntries.push({ ...entry, start, end });
     } else {
@@ -119,11 +127,19 @@ function buildEventEntry(
   };
 }
 
-function buildTaskEntry(task: Task, { t, formatters }: EntryContext): RecordEntry {
+function buildTaskEntry(
+  task: Task,
+  planBlock: PlanBlock | undefined,
+  { t, formatters: { formatTime } }: EntryContext,
+): RecordEntry {
   return {
     key: task.id,
     title: task.title || t('common.untitled'),
-    subtitle: joinParts([task.dueTime && formatters.formatTime(task.dueTime), t('tasks.task')]),
+    subtitle: joinParts(
+      planBlock
+        ? [`${formatTime(planBlock.start)} – ${formatTime(planBlock.end)}`, t('calendar.planned')]
+        : [task.dueTime && formatTime(task.dueTime), t('tasks.task')],
+    ),
     hue: 'amber',
     icon: task.reminderMin === null ? 'check-circle-outline' : 'bell-outline',
     target: { entityType: 'task', id: task.id },

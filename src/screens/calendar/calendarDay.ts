@@ -26,3 +26,7 @@ export interface CalendarDay {
   taskEntries: CalendarEntry[];
   timedEntries: TimedEntry[];
 }
+
+export function listUntimedEntries(day: CalendarDay): CalendarEntry[] {
+  return [...day.allDayEntries, ...day.taskEntries];
+}

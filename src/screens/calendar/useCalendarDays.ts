@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from '../../context/WorkspaceProvider';
 import { addDaysToDate, listDates } from '../../domain/dates';
 import { useFormatters } from '../../i18n/LocaleProvider';
+import { selectDailyPlan } from '../../store/dailyPlans';
 import { selectBookedEventIds, selectEvents } from '../../store/events/eventSelectors';
 import { selectReminders } from '../../store/reminders';
 import { selectOpenTasks } from '../../store/tasks/taskSelectors';
@@ -31,6 +32,7 @@ export function useCalendarDays(firstDate: string, dayCount: number): CalendarDa
           events: selectEvents(state),
           tasks: selectOpenTasks(state),
           reminders: selectReminders(state, today),
+          plan: selectDailyPlan(state, today),
         }
       : NO_RECORDS,
   );

@@ -7,6 +7,7 @@ import { ErrorText } from '../../components/ErrorText';
 import { Icon } from '../../components/Icon';
 import { type TextFieldProps, WRAPPING_LINE_PROPS } from '../../components/TextField';
 import { PermissionNotice } from '../reminders/PermissionNotice';
+import { EventLinksCard } from './EventLinksCard';
 import { EventOptionsCard, type EventValuesProps } from './EventOptionsCard';
 import { EventTimesCard } from './EventTimesCard';
 
@@ -69,6 +70,7 @@ export function EventForm({ renderField, titleError, ...valuesProps }: EventForm
           })}
         </RowCard>
       )}
+      <EventLinksCard values={values} />
     </>
   );
 }

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AutosaveField } from '../../components/AutosaveField';
 import { Badge } from '../../components/Badge';
-import { Caption } from '../../components/Card';
 import { ChipRow } from '../../components/Chip';
 import { DeleteCard } from '../../components/DeleteCard';
+import { Notice } from '../../components/Notice';
 import { MissingRecordScreen } from '../../components/screen/MissingRecordScreen';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
@@ -42,14 +42,13 @@ export function EventScreen({ route, navigation }: ScreenProps<'Event'>): ReactN
     <Screen title={t('events.event')}>
       <ScreenScrollView>
         <SyncStatus />
-        {(event.isReadOnly || isImported || isBooked) && (
+        {(event.isReadOnly || isImported) && (
           <ChipRow>
             {event.isReadOnly && <ViewOnlyBadge />}
             {isImported && <Badge icon="google" label={t('events.google')} hue="blue" />}
-            {isBooked && <Badge icon="link-variant" label={t('events.booked')} hue="green" />}
           </ChipRow>
         )}
-        {isBooked && <Caption>{t('events.bookedHint')}</Caption>}
+        {isBooked && <Notice hue="green" icon="link-variant" message={t('events.bookedHint')} />}
         <EventForm
           values={event}
           isReadOnly={event.isReadOnly}

@@ -6,7 +6,7 @@ import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { TextField, type TextFieldProps } from '../../components/TextField';
 import { useWorkspace } from '../../context/WorkspaceProvider';
-import { buildEventTimes } from '../../domain/events/eventTimes';
+import { buildEventTimes, getWallClockTimes } from '../../domain/events/eventTimes';
 import { getDefaultDueTime } from '../../domain/tasks/schedule';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
@@ -39,7 +39,12 @@ export function NewEventScreen({ route, navigation }: ScreenProps<'NewEvent'>): 
       notes: notes?.trim() || null,
     });
     allowLeaving();
-    navigation.goBack();
+    const { startDate } = getWallClockTimes(fields);
+    if (startDate === date) {
+      navigation.goBack();
+    } else {
+      navigation.popTo('Tabs', { screen: 'Calendar', params: { date: startDate } });
+    }
   });
 
   const validateTitle = (title: string | null): true | string =>
@@ -66,14 +71,7 @@ export function NewEventScreen({ route, navigation }: ScreenProps<'NewEvent'>): 
     <Screen
       title={t('events.new')}
       leading="close"
-      footer={
-        <Button
-          label={t('events.add')}
-          isWide
-
-          onPress={submitForm}
-        />
-      }
+      footer={<Button label={t('events.add')} isWide onPress={submitForm} />}
     >
       <ScreenScrollView>
         <EventForm

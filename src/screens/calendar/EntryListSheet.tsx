@@ -7,10 +7,15 @@ import type { ReminderTarget } from '../../domain/reminders';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { usePalette } from '../../theme/ThemeProvider';
 import { useOpenTarget } from '../reminders/useOpenTarget';
-import type { CalendarDay } from './calendarDay';
+import type { CalendarEntry } from './calendarDay';
 
-/** Lists a day's holidays, all-day events and tasks without a time. */
-export function AllDaySheet({ day }: { day: CalendarDay }): ReactNode {
+interface EntryListSheetProps {
+  date: string;
+  entries: CalendarEntry[];
+}
+
+/** Lists entries of `date` that the calendar has no room to show in full. */
+export function EntryListSheet({ date, entries }: EntryListSheetProps): ReactNode {
   const { hues } = usePalette();
   const { formatDay } = useFormatters();
   const closeSheet = useCloseSheet();
@@ -21,14 +26,15 @@ export function AllDaySheet({ day }: { day: CalendarDay }): ReactNode {
   };
   return (
     <>
-      <SheetHeader title={formatDay(day.date)} />
+      <SheetHeader title={formatDay(date)} />
       <RowCard isMuted>
-        {[...day.allDayEntries, ...day.taskEntries].map(({ key, title, hue, icon, target }) => (
+        {entries.map(({ key, title, subtitle, hue, icon, target }) => (
           <FormRow
             key={key}
             icon={icon ?? 'calendar-blank-outline'}
             iconTint={hues[hue].accent}
             label={title}
+            description={subtitle}
             onPress={target && (() => selectTarget(target))}
           />
         ))}
