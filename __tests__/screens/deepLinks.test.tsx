@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { FakeServices } from '../../dev/fakes/FakeServices';
 import { buildTask } from '../../test-support/factories';
-import { pressButton, renderApp } from '../../test-support/renderApp';
+import { advanceTime, pressButton, renderApp } from '../../test-support/renderApp';
 
 const TASK_ID = '7b1f4c1e-52a7-4c0b-9d55-0c7a1f6e2a01';
 const UNKNOWN_ID = '7b1f4c1e-52a7-4c0b-9d55-0c7a1f6e2a02';
@@ -17,6 +17,12 @@ function launchWithLink(url) {
   });
 }
 
+async function receiveLink(url) {
+  const [, handleUrl] = Linking.addEventListener.mock.lastCall;
+  await act(() => handleUrl({ url }));
+  await advanceTime();
+}
+
 it('opens the task that the link names', async () => {
   await launchWithLink(`daykeel://tasks/${TASK_ID}`);
 
@@ -26,6 +32,17 @@ it('opens the task that the link names', async () => {
 it('returns from a linked screen to the tabs', async () => {
   await launchWithLink(`daykeel://tasks/${TASK_ID}`);
 
+  await pressButton('Back');
+
+  expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+});
+
+it('returns to a linked screen that is already in the stack', async () => {
+  await launchWithLink(`daykeel://tasks/${TASK_ID}`);
+  await receiveLink(`daykeel://projects/${UNKNOWN_ID}`);
+  await screen.findByText('This is no longer here');
+
+  await receiveLink(`daykeel://tasks/${TASK_ID}`);
   await pressButton('Back');
 
   expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();

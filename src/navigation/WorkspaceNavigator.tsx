@@ -34,7 +34,6 @@ import { InboxScreen } from '../screens/task-lists/InboxScreen';
 import { ReorderTasksScreen } from '../screens/task-lists/ReorderTasksScreen';
 import { UpcomingScreen } from '../screens/task-lists/UpcomingScreen';
 import { TaskScreen } from '../screens/tasks/TaskScreen';
-import { createRecordRouter } from './createRecordRouter';
 import { NavigationRoot, renderInErrorBoundary } from './NavigationRoot';
 import type { WorkspaceRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -49,7 +48,6 @@ export function WorkspaceNavigator(): ReactNode {
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
         screenLayout={renderInErrorBoundary}
-        UNSTABLE_router={createRecordRouter}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Task" component={TaskScreen} getId={({ params }) => params.taskId} />
@@ -68,7 +66,11 @@ export function WorkspaceNavigator(): ReactNode {
         <Stack.Screen name="Note" component={NoteScreen} getId={({ params }) => params.noteId} />
         <Stack.Screen name="Event" component={EventScreen} getId={({ params }) => params.eventId} />
         <Stack.Screen name="HolidayCountry" component={HolidayCountryScreen} />
-        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen
+          name="Search"
+          component={SearchScreen}
+          getId={({ params }) => params.baseId ?? 'workspace'}
+        />
         <Stack.Screen
           name="KnowledgeBase"
           component={KnowledgeBaseScreen}
@@ -80,7 +82,11 @@ export function WorkspaceNavigator(): ReactNode {
           getId={({ params }) => params.itemId}
         />
         <Stack.Screen name="BookingLinks" component={BookingLinksScreen} />
-        <Stack.Screen name="BookingLink" component={BookingLinkScreen} />
+        <Stack.Screen
+          name="BookingLink"
+          component={BookingLinkScreen}
+          getId={({ params }) => params.linkId}
+        />
         <Stack.Screen
           name="Recording"
           component={RecordingScreen}

@@ -1,8 +1,6 @@
-import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
-import type {
-  NativeStackNavigationProp,
-  NativeStackScreenProps,
-} from '@react-navigation/native-stack';
+import { CommonActions, type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
 import type { LimitName } from '../../server/src/domain/tiers';
 
 export type SignInRoutes = {
@@ -61,10 +59,39 @@ export type ScreenProps<Name extends keyof WorkspaceRoutes> = NativeStackScreenP
   Name
 >;
 
+type NavigateArguments<Name extends keyof WorkspaceRoutes> = undefined extends WorkspaceRoutes[Name]
+  ? [params?: WorkspaceRoutes[Name], options?: { merge: boolean }]
+  : [params: WorkspaceRoutes[Name], options?: { merge: boolean }];
+
 /** Inside a sheet there is no enclosing screen, so only these methods are available everywhere. */
-export function useWorkspaceNavigation(): Pick<
-  NativeStackNavigationProp<WorkspaceRoutes>,
-  'navigate' | 'goBack'
-> {
-  return useNavigation<NativeStackNavigationProp<WorkspaceRoutes>>();
+interface WorkspaceNavigation {
+  navigate: <Name extends keyof WorkspaceRoutes>(
+    name: Name,
+    ...rest: NavigateArguments<Name>
+  ) => void;
+  goBack: () => void;
+}
+
+/**
+ * `pop` returns to a screen that is already in the stack. Without it that screen would move to the
+ * top, and Back would no longer retrace the user's path.
+ */
+export function buildNavigateAction(
+  name: string,
+  params?: object,
+  options?: { merge: boolean },
+): CommonActions.Action {
+  return CommonActions.navigate(name, params, { ...options, pop: true });
+}
+
+export function useWorkspaceNavigation(): WorkspaceNavigation {
+  const navigation = useNavigation();
+  return useMemo(
+    () => ({
+      navigate: (name, ...[params, options]) =>
+        navigation.dispatch(buildNavigateAction(name, params, options)),
+      goBack: () => navigation.goBack(),
+    }),
+    [navigation],
+  );
 }

@@ -2,7 +2,7 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionProvider';
-import type { WorkspaceRoutes } from './routes';
+import { buildNavigateAction, type WorkspaceRoutes } from './routes';
 
 /** Any app can send a link, and a query string would set route parameters other than the id. */
 const RECORD_LINK_PATTERN = /^[a-z]+:\/\/[a-z]+\/[\da-f-]{36}$/;
@@ -16,6 +16,10 @@ export function useWorkspaceLinking(): LinkingOptions<WorkspaceRoutes> {
       enabled: isSignedIn && linkPrefixes.length > 0,
       prefixes: linkPrefixes,
       filter: url => RECORD_LINK_PATTERN.test(url),
+      getActionFromState: ({ routes }) => {
+        const route = routes.at(-1);
+        return route && buildNavigateAction(route.name, route.params);
+      },
       config: {
         initialRouteName: 'Tabs',
         screens: {

@@ -34,7 +34,7 @@ function IndicatorCapsule({ status }: { status: 'recording' | 'paused' }): React
     <Touchable
       aria-label={`${statusText} ${time}`}
       accessibilityHint={t('recordings.openRecorder')}
-      onPress={() => navigation.navigate('Recorder', {}, { pop: true })}
+      onPress={() => navigation.navigate('Recorder', {})}
       style={[styles.target, { bottom }]}
     >
       <View style={styles.capsule}>
