@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { getISODay } from 'date-fns/getISODay';
@@ -101,11 +102,18 @@ export function buildSuccessorTasks<Task extends RepeatableTask>(
   if (repeatRule === null || dueDate === null) {
     return [];
   }
+  // Every date moves by the same number of days, so a subtask keeps its offset from the parent.
+  const dayCount = differenceInCalendarDays(
+    parseISO(getNextDueDate(repeatRule, dueDate)),
+    parseISO(dueDate),
+  );
+  const shiftDate = (date: string): string =>
+    formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });
   const buildOpenCopy = (source: Task, parentTaskId: string | null): Task => ({
     ...source,
     id: getSuccessorId(source.id),
     parentTaskId,
-    dueDate: source.dueDate && getNextDueDate(repeatRule, source.dueDate),
+    dueDate: source.dueDate && shiftDate(source.dueDate),
     status: 'todo',
     completedAt: null,
     // An assignment starts a paid agent run, so only the user makes one.

@@ -94,6 +94,17 @@ describe('completing a repeating task', () => {
     ]);
   });
 
+  it("keeps a subtask's offset from the due date", async () => {
+    await user.createRecord('/tasks', { parentTaskId: task.id, dueDate: '2027-01-29' });
+
+    await setStatus(task.id, 'done');
+
+    expect((await listOpenTasks()).map(openTask => openTask.dueDate).sort()).toEqual([
+      '2027-02-05',
+      '2027-02-08',
+    ]);
+  });
+
   it("keeps device A's renamed successor when device B completes the same task", async () => {
     await setStatus(task.id, 'done');
     const [successor] = await listOpenTasks();
