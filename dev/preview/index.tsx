@@ -12,6 +12,14 @@ Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentl
 Object.assign(HTMLTextAreaElement.prototype, {
   setSelection: HTMLTextAreaElement.prototype.setSelectionRange,
 });
+// react-native-web has no findNodeHandle, so the bottom sheet identifies its inputs with this method.
+for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+  Object.assign(prototype, {
+    getScrollableNode(this: HTMLElement): HTMLElement {
+      return this;
+    },
+  });
+}
 
 suppressClickAfterDrag();
 
