@@ -61,6 +61,18 @@ describe('the review', () => {
     expect(screen.getByRole('button', { name: 'Book a venue' })).toHaveTextContent(/Start here/);
   });
 
+  it('restores a removed task at its index on Undo', async () => {
+    await renderWithConsent();
+    await draftPlan();
+    await pressButton('Remove Book a venue');
+
+    await pressButton('Undo');
+
+    expect(
+      screen.getAllByLabelText(/^Reorder /).map(handle => handle.props.accessibilityLabel),
+    ).toEqual(['Reorder Book a venue', 'Reorder Invite guests']);
+  });
+
   it('saves nothing on Cancel', async () => {
     const { api } = await renderWithConsent();
     await draftPlan();

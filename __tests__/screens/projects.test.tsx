@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildProject, buildTask } from '../../test-support/factories';
 import {
   enterText,
@@ -7,6 +7,7 @@ import {
   renderApp,
   submitText,
 } from '../../test-support/renderApp';
+import { runAccessibilityAction } from '../../test-support/runAccessibilityAction';
 
 const project = buildProject();
 const tasks = [
@@ -73,12 +74,23 @@ it('adds a task inline', async () => {
   expect(api.listRecords('task')[3]).toMatchObject({ title: 'Third', projectId: project.id });
 });
 
+it.each([
+  ['Website', { projectId: project.id, dueDate: null }],
+  ['Inbox', { projectId: null, dueDate: null }],
+  ['Upcoming', { projectId: null, dueDate: '2027-01-13' }],
+])('captures a task into the open list %s', async (listName, expectedFields) => {
+  await pressButton(listName);
+
+  await pressButton('Capture');
+  await submitText('What’s on your mind?', 'Call Maya');
+
+  expect(api.listRecords('task')[3]).toMatchObject({ title: 'Call Maya', ...expectedFields });
+});
+
 it('reorders tasks with an accessibility action', async () => {
   await chooseMenuAction('Reorder tasks');
 
-  await fireEvent(screen.getByLabelText('Reorder Second'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'Move up' },
-  });
+  await runAccessibilityAction('Reorder Second', 'Move up');
   await pressButton('Done');
 
   expect(screen.getAllByRole('checkbox').map(ring => ring.props.accessibilityLabel)).toEqual([
@@ -91,6 +103,20 @@ it('moves an archived project to the Archived section', async () => {
   await chooseMenuAction('Archive project');
 
   expect(screen.getByText('Archived · 1')).toBeOnTheScreen();
+});
+
+it("archives a project with its row's action", async () => {
+  await runAccessibilityAction('Website', 'Archive');
+
+  expect(api.listRecords('project')).toMatchObject([{ status: 'archived' }]);
+});
+
+it("shows a deleted record's type and remaining days", async () => {
+  await runAccessibilityAction('Website', 'Delete');
+
+  await pressButton('Recently deleted');
+
+  expect(screen.getByText('Project · 30 days left')).toBeOnTheScreen();
 });
 
 it('restores a deleted project with its tasks', async () => {

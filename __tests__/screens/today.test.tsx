@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { FakeServices } from '../../dev/fakes/FakeServices';
 import { createFakeApi } from '../../test-support/createFakeApi';
 import { buildProject, buildTask, OTHER_USER_ID } from '../../test-support/factories';
 import { advanceTime, pressButton, pressControl, renderApp } from '../../test-support/renderApp';
+import { runAccessibilityAction } from '../../test-support/runAccessibilityAction';
 
 const renderTasks = (...tasks) => renderApp({ records: { task: tasks.map(buildTask) } });
 const DUE_TODAY = { dueDate: '2027-01-12' };
@@ -40,11 +42,27 @@ describe('the list', () => {
     ]);
   });
 
+  it('names the new day after a reschedule', async () => {
+    await renderTasks({ dueDate: '2027-01-10' });
+
+    await pressButton('Reschedule');
+    await pressButton('Next week');
+
+    expect(screen.getByText('Task rescheduled · Tue 19 Jan')).toBeOnTheScreen();
+  });
+
+  it('scrolls to the top when its tab is pressed again', async () => {
+    const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+    await renderTasks(DUE_TODAY);
+
+    await pressControl('tab', 'Today');
+
+    expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: true });
+  });
+
   it('restores a deleted task on Undo', async () => {
     await renderTasks(DUE_TODAY);
-    await fireEvent(screen.getByRole('button', { name: 'Buy milk' }), 'accessibilityAction', {
-      nativeEvent: { actionName: 'Delete' },
-    });
+    await runAccessibilityAction('Buy milk', 'Delete');
 
     await pressButton('Undo');
 

@@ -1,4 +1,4 @@
-import { WEBSITE_PROJECT } from '../../server/dev/seed/demo-projects';
+import { WEBSITE_PROJECT, WORKSHOP_PROJECT } from '../../server/dev/seed/demo-projects';
 import { test } from '../support/fixtures';
 
 for (const hasDemoData of [true, false]) {
@@ -25,6 +25,10 @@ test('a project', async ({ device, createAccount, t, translateText, saveScreensh
   await device.pressButton(translateText(WEBSITE_PROJECT.title));
   await saveScreenshot('project');
 
+  await device.pressButton(t('common.show'));
+  await device.page.mouse.wheel(0, 300);
+  await saveScreenshot('project-scrolled');
+
   await device.pressButton(t('common.more'));
   await saveScreenshot('project-menu');
   await device.pressButton(t('projects.reorder'));
@@ -35,6 +39,10 @@ test('a project', async ({ device, createAccount, t, translateText, saveScreensh
   await device.pressButton(t('projects.delete'));
   await device.pressButton(t('projects.deleted'));
   await saveScreenshot('list-deleted');
+
+  await device.pressButton(t('common.back'));
+  await device.dragBy(device.getButton(translateText(WORKSHOP_PROJECT.title)), -160, 0);
+  await saveScreenshot('projects-swipe');
 });
 
 test('a new project', async ({ device, createAccount, t, translateText, saveScreenshot }) => {
@@ -53,24 +61,4 @@ test('a new project', async ({ device, createAccount, t, translateText, saveScre
   await device.pressButton(t('common.show'));
   await device.pressButton(title);
   await saveScreenshot('project-archived');
-});
-
-test('a task', async ({ device, createAccount, t, translateText, saveScreenshot }) => {
-  const [task] = WEBSITE_PROJECT.tasks;
-  await device.openApp(await createAccount({ hasDemoData: true }));
-  await device.pressButton(translateText(task.title));
-  await saveScreenshot('task');
-
-  for (const field of ['due', 'status', 'priority', 'estimate', 'project']) {
-    await device.pressButton(new RegExp(`^${t(`tasks.${field}`)}:`));
-    await saveScreenshot(`task-${field}`);
-    await device.dismissSheet();
-  }
-  await device.pressButton(new RegExp(`^${t('tasks.repeat')}:`));
-  await device.getControl('radio', t('dates.weekly')).click();
-  await saveScreenshot('task-repeat');
-  await device.dismissSheet();
-
-  await device.pressButton(translateText(task.subtasks[1].title));
-  await saveScreenshot('task-subtask');
 });

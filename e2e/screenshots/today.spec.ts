@@ -76,4 +76,25 @@ test('a rejected change', async ({ device, createAccount, t, translateText, save
   await device.pressButton(t('common.back'));
   await device.pressButton(`${t('sync.rejectedTitle')} · 1`);
   await saveScreenshot('sync-rejected');
+
+  await device.pressButton(t('sync.discard'));
+  await saveScreenshot('sync-rejected-discard');
+  await device.pressButton(t('sync.discard'));
+  await saveScreenshot('sync-rejected-empty');
+});
+
+test('an unreachable server', async ({
+  device,
+  createAccount,
+  t,
+  translateText,
+  saveScreenshot,
+}) => {
+  await device.openApp(await createAccount());
+  await device.pressButton(t('tasks.add'));
+  await device.page.route('**/sync', route => route.abort());
+  await device.page.getByRole('textbox').fill(translateText(WEBSITE_PROJECT.tasks[1].title));
+  await device.page.keyboard.press('Enter');
+  await device.getText(t('sync.unreachableWithQueue', { count: 1 })).waitFor();
+  await saveScreenshot('today-unreachable');
 });

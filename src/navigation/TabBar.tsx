@@ -7,7 +7,7 @@ import { Icon } from '../components/Icon';
 import { useBottomBarOffset } from '../components/screen/screenInsets';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { useOpenCapture } from '../screens/capture/useOpenCapture';
+import { useCaptureAction } from '../screens/capture/useCaptureAction';
 import { createStyles } from '../theme/createStyles';
 import { GUTTERS, RADII, SHADOWS, SIZES } from '../theme/tokens';
 import { useToday } from '../utils/useNow';
@@ -29,15 +29,20 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const bottom = useBottomBarOffset();
   const today = useToday();
-  const openCapture = useOpenCapture();
   const selectedName = state.routeNames[state.index];
   const calendarParams: TabRoutes['Calendar'] = state.routes[state.index]?.params;
   const hasDay = selectedName === 'Today' || selectedName === 'Calendar';
-  const captureDate = hasDay ? (calendarParams?.date ?? today) : null;
+  const captureAction = useCaptureAction({
+    dueDate: hasDay ? (calendarParams?.date ?? today) : null,
+  });
 
-  // A tab keeps its params until it is pressed again, which returns the calendar to today.
-  const openTab = (name: keyof TabRoutes): void =>
+  const openTab = (name: keyof TabRoutes): void => {
+    const target = state.routes.find(route => route.name === name)?.key;
+    // The list of the selected tab scrolls to the top on this event.
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    // A tab keeps its params until it is pressed again, which returns the calendar to today.
     navigation.navigate(name, undefined, { merge: name !== selectedName });
+  };
 
   return (
     <View style={[styles.bar, { bottom }]}>
@@ -71,12 +76,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
           );
         })}
       </View>
-      <FloatingButton
-        icon="plus"
-        label={t('capture.title')}
-        size={SIZES.tabBar}
-        onPress={() => openCapture({ dueDate: captureDate })}
-      />
+      <FloatingButton {...captureAction} size={SIZES.tabBar} />
     </View>
   );
 }

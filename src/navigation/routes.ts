@@ -24,7 +24,8 @@ export type WorkspaceRoutes = {
   Project: { projectId: string; highlightedTaskId?: string };
   NewProject: undefined;
   ProjectPlan: { projectId?: string };
-  ReorderTasks: { projectId: string | null };
+  /** A null `projectId` is the Inbox. */
+  ReorderTasks: { projectId: string | null } | { parentTaskId: string };
   Inbox: undefined;
   Upcoming: undefined;
   Completed: undefined;

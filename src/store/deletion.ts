@@ -7,7 +7,7 @@ import { getRecordTitle } from './recordText';
 import type { WorkspaceState, WorkspaceStore } from './workspaceStore';
 
 /** The types that appear in Recently deleted. */
-const RESTORABLE_TYPES = [
+export const RESTORABLE_TYPES = [
   'project',
   'task',
   'note',

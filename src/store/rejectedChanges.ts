@@ -1,7 +1,7 @@
 import type { WorkspaceStore } from './workspaceStore';
 
-export function discardRejectedChange(store: WorkspaceStore, id: string): void {
+export function discardRejectedChanges(store: WorkspaceStore, ids: string[]): void {
   store.setState(state => ({
-    rejectedChanges: state.rejectedChanges.filter(change => change.id !== id),
+    rejectedChanges: state.rejectedChanges.filter(change => !ids.includes(change.id)),
   }));
 }

@@ -1,33 +1,37 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
+import ReorderableList from 'react-native-reorderable-list';
 import { createStyles } from '../../theme/createStyles';
-import { GUTTERS, RADII, SHADOWS, SIZES } from '../../theme/tokens';
-import { Icon } from '../Icon';
-import { getAccessibilityActionProps } from '../SwipeRow';
-import { Touchable } from '../Touchable';
+import { GUTTERS, RADII } from '../../theme/tokens';
+import { ReorderableRow } from './ReorderableRow';
 import { useContentInsets } from './screenInsets';
+
+/** The library's default makes the dragged row translucent. */
+const CELL_ANIMATIONS = { opacity: 1 };
 
 interface ReorderableScreenListProps<Item> {
   items: Item[];
-  renderContent: (item: Item) => ReactNode;
+  /** Pass `startDrag` as the content's `onLongPress`. */
+  renderContent: (item: Item, startDrag: () => void) => ReactNode;
+  onDragStart: () => void;
   onReorder: (fromIndex: number, toIndex: number) => void;
   header?: ReactElement;
-  footer?: ReactElement;
+  /** A fixed last row of the card. */
+  footerRow?: ReactElement;
 }
 
-/** The content of a screen whose rows the user orders by dragging their handles. */
+/** The content of a screen whose rows the user orders by dragging. */
 export function ReorderableScreenList<Item extends { id: string; title: string }>({
   items,
   renderContent,
+  onDragStart,
   onReorder,
   header,
-  footer,
+  footerRow,
 }: ReorderableScreenListProps<Item>): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useContentInsets();
+  const lastIndex = items.length - 1;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <ReorderableList
@@ -36,16 +40,21 @@ export function ReorderableScreenList<Item extends { id: string; title: string }
         renderItem={({ item, index }) => (
           <ReorderableRow
             title={item.title}
-            onMove={offset =>
-              onReorder(index, Math.min(Math.max(index + offset, 0), items.length - 1))
-            }
-          >
-            {renderContent(item)}
-          </ReorderableRow>
+            isFirst={index === 0}
+            isLast={index === lastIndex && !footerRow}
+            onDragStart={onDragStart}
+            onMove={offset => onReorder(index, Math.min(Math.max(index + offset, 0), lastIndex))}
+            renderContent={startDrag => renderContent(item, startDrag)}
+          />
         )}
         onReorder={({ from, to }) => onReorder(from, to)}
+        shouldUpdateActiveItem
+        cellAnimations={CELL_ANIMATIONS}
+        // Without the offset, autoscroll would start only under the screen's header and footer.
+        autoscrollThresholdOffset={{ start: top, end: bottom }}
         ListHeaderComponent={header}
-        ListFooterComponent={footer}
+        ListFooterComponent={footerRow}
+        ListFooterComponentStyle={[styles.footerRow, items.length === 0 && styles.onlyRow]}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingTop: top, paddingBottom: bottom }]}
       />
@@ -53,50 +62,14 @@ export function ReorderableScreenList<Item extends { id: string; title: string }
   );
 }
 
-function ReorderableRow({
-  title,
-  onMove,
-  children,
-}: PropsWithChildren<{ title: string; onMove: (offset: number) => void }>): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const startDrag = useReorderableDrag();
-  const moveActions = [
-    { label: t('common.moveUp'), onPress: () => onMove(-1) },
-    { label: t('common.moveDown'), onPress: () => onMove(1) },
-  ];
-  return (
-    <View style={styles.row}>
-      <Touchable
-        aria-label={t('common.reorderItem', { title })}
-        {...getAccessibilityActionProps(moveActions)}
-        onPressIn={startDrag}
-        style={styles.handle}
-      >
-        <Icon name="drag-vertical" size={22} color="mutedText" />
-      </Touchable>
-      {children}
-    </View>
-  );
-}
-
 const useStyles = createStyles(palette => ({
   container: { flex: 1 },
   content: { paddingHorizontal: GUTTERS.card },
-  row: {
-    minHeight: SIZES.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginBottom: 6,
-    paddingHorizontal: 4,
-    borderRadius: RADII.smallCard,
+  footerRow: {
+    paddingVertical: 4,
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
     backgroundColor: palette.surface,
-    boxShadow: SHADOWS.card,
   },
-  handle: {
-    width: SIZES.touchTarget,
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  onlyRow: { borderRadius: RADII.card },
 }));

@@ -5,6 +5,8 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme/createStyles';
 import { GUTTERS, SIZES } from '../../theme/tokens';
+import { FloatingButton } from '../FloatingButton';
+import type { Action } from '../IconButton';
 import { CanvasFade } from './CanvasFade';
 import { HEADER_HEIGHT, ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ContentInsetsContext, useBottomBarOffset } from './screenInsets';
@@ -14,16 +16,25 @@ interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
   header?: ReactNode;
   /** A row of controls that floats at the bottom and rises with the keyboard. */
   footer?: ReactNode;
+  /** A round button in the bottom corner, for a screen without a footer. */
+  floatingAction?: Action;
 }
 
 const FOOTER_GAP = 12;
 
 /** The frame of every screen. Its child is a ScreenList or a ScreenScrollView. */
-export function Screen({ header, footer, children, ...headerProps }: ScreenProps): ReactNode {
+export function Screen({
+  header,
+  footer,
+  floatingAction,
+  children,
+  ...headerProps
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   const [footerHeight, setFooterHeight] = useState(SIZES.button);
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
-  const footerOffset = useBottomBarOffset() + (hasTabBar ? SIZES.tabBar + FOOTER_GAP : 0);
+  const barOffset = useBottomBarOffset();
+  const footerOffset = barOffset + (hasTabBar || floatingAction ? SIZES.tabBar + FOOTER_GAP : 0);
   const safeAreaTop = useSafeAreaInsets().top;
   const top = safeAreaTop + HEADER_HEIGHT + 8;
   const aboveKeyboard = footer ? footerHeight + FOOTER_GAP : 0;
@@ -43,6 +54,11 @@ export function Screen({ header, footer, children, ...headerProps }: ScreenProps
       <ContentInsetsContext value={contentInsets}>{children}</ContentInsetsContext>
       <CanvasFade edge="top" height={top} />
       {hasTabBar || footer ? <CanvasFade edge="bottom" height={bottom} /> : null}
+      {floatingAction && (
+        <View style={[styles.floatingButton, { bottom: barOffset }]}>
+          <FloatingButton {...floatingAction} size={SIZES.tabBar} />
+        </View>
+      )}
       {footer ? (
         <KeyboardStickyView
           offset={{ opened: footerOffset - FOOTER_GAP }}
@@ -70,6 +86,7 @@ const useStyles = createStyles(palette => ({
     height: HEADER_HEIGHT,
     justifyContent: 'flex-end',
   },
+  floatingButton: { position: 'absolute', right: GUTTERS.card },
   footerContainer: { position: 'absolute', left: GUTTERS.card, right: GUTTERS.card },
   footer: { flexDirection: 'row', alignItems: 'center', gap: 10 },
 }));

@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { FlatList, RefreshControl, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { GUTTERS } from '../../theme/tokens';
 import { SectionHeader, type SectionHeaderProps } from '../SectionHeader';
@@ -42,11 +43,15 @@ const MOUNTED_WINDOW_SIZE = 5;
 export function ScreenList({
   items,
   onRefresh,
+  onScroll,
 }: {
   items: ListItem[];
   onRefresh?: () => Promise<void>;
+  onScroll?: ScrollViewProps['onScroll'];
 }): ReactNode {
   const { top, bottom } = useContentInsets();
+  const list = useRef<FlatList<ListItem>>(null);
+  useScrollToTop(list);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const refreshList = (): void => {
     setIsRefreshing(true);
@@ -54,7 +59,9 @@ export function ScreenList({
   };
   return (
     <FlatList
+      ref={list}
       data={items}
+      onScroll={onScroll}
       renderItem={renderItem}
       renderScrollComponent={renderScrollView}
       initialNumToRender={INITIAL_ITEM_COUNT}

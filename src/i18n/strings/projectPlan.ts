@@ -16,6 +16,7 @@ export const projectPlan = {
     aboutDuration: 'about {{duration}}',
     notSaved: 'not saved yet',
     accept: 'Accept',
+    removed: 'Removed from the plan',
     editTask: 'Proposed task',
   },
   ru: {
@@ -37,6 +38,7 @@ export const projectPlan = {
     aboutDuration: 'около {{duration}}',
     notSaved: 'не сохранено',
     accept: 'Принять',
+    removed: 'Задача убрана из плана',
     editTask: 'Задача из плана',
   },
   es: {
@@ -57,6 +59,7 @@ export const projectPlan = {
     aboutDuration: 'aprox. {{duration}}',
     notSaved: 'sin guardar',
     accept: 'Aceptar',
+    removed: 'Tarea quitada del plan',
     editTask: 'Tarea propuesta',
   },
 };

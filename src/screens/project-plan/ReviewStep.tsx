@@ -6,6 +6,8 @@ import { Button } from '../../components/Button';
 import { ReorderableScreenList } from '../../components/screen/ReorderableScreenList';
 import { Screen } from '../../components/screen/Screen';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
+import { useShowToast } from '../../components/ToastProvider';
+import { useServices } from '../../context/ServicesContext';
 import { useConfirmDiscard, useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useWorkspaceNavigation } from '../../navigation/routes';
 import { buildTaskDraft, type PlanDraft, removeBlankDrafts, type TaskDraft } from './planDraft';
@@ -31,7 +33,9 @@ export function ReviewStep({
 }: ReviewStepProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useWorkspaceNavigation();
+  const { haptics } = useServices();
   const openSheet = useOpenSheet();
+  const showToast = useShowToast();
   const confirmDiscard = useConfirmDiscard();
   const [title, setTitle] = useState(proposal.title);
   const [tasks, setTasks] = useState(proposal.tasks);
@@ -53,6 +57,16 @@ export function ReviewStep({
     const task = buildTaskDraft();
     setTasks([...tasks, task]);
     editTask(task);
+  };
+  const removeTask = (task: TaskDraft): void => {
+    const index = tasks.indexOf(task);
+    const restoreTask = (): void =>
+      setTasks(current => [...current.slice(0, index), task, ...current.slice(index)]);
+    setTasks(current => current.filter(other => other.id !== task.id));
+    showToast({
+      message: t('projectPlan.removed'),
+      actions: [{ label: t('common.undo'), onPress: restoreTask }],
+    });
   };
   const changeGoal = async (): Promise<void> => {
     if (!isEdited || (await confirmDiscard())) {
@@ -83,14 +97,16 @@ export function ReviewStep({
     >
       <ReorderableScreenList
         items={tasks}
+        onDragStart={() => haptics.playHaptic('impact')}
         onReorder={(fromIndex, toIndex) =>
           setTasks(current => reorderItems(current, fromIndex, toIndex))
         }
-        renderContent={task => (
+        renderContent={(task, startDrag) => (
           <TaskDraftRow
             draft={task}
             onEdit={() => editTask(task)}
-            onRemove={() => setTasks(current => current.filter(other => other.id !== task.id))}
+            onLongPress={startDrag}
+            onRemove={() => removeTask(task)}
           />
         )}
         header={
@@ -101,7 +117,7 @@ export function ReviewStep({
             tasks={tasks}
           />
         }
-        footer={<AddRow label={t('tasks.add')} alignment="task" onPress={addTask} />}
+        footerRow={<AddRow label={t('tasks.add')} alignment="task" onPress={addTask} />}
       />
     </Screen>
   );

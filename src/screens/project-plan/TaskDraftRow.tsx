@@ -9,18 +9,22 @@ import { useFormatters } from '../../i18n/LocaleProvider';
 import { useDescribePriority } from '../tasks/pickers/useDescribePriority';
 import type { TaskDraft } from './planDraft';
 
+interface TaskDraftRowProps {
+  draft: TaskDraft;
+  onEdit: () => void;
+  onLongPress: () => void;
+  onRemove: () => void;
+}
+
 export function TaskDraftRow({
   draft,
   onEdit,
+  onLongPress,
   onRemove,
-}: {
-  draft: TaskDraft;
-  onEdit: () => void;
-  onRemove: () => void;
-}): ReactNode {
+}: TaskDraftRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDue, formatDuration } = useFormatters();
-  const { icon, iconTint } = useDescribePriority()(draft.priority ?? 0);
+  const { icon, iconTint, label: priorityLabel } = useDescribePriority()(draft.priority ?? 0);
   const title = draft.title || t('common.untitled');
   const meta: MetaPart[] = [
     { icon, iconTint, text: formatDue(draft) },
@@ -33,8 +37,12 @@ export function TaskDraftRow({
     <>
       <Touchable
         aria-label={title}
-        accessibilityHint={getMetaLabel(meta)}
+        accessibilityHint={getMetaLabel([
+          { text: `${t('tasks.priority')}: ${priorityLabel}` },
+          ...meta,
+        ])}
         onPress={onEdit}
+        onLongPress={onLongPress}
         style={styles.content}
       >
         <Text numberOfLines={2}>{title}</Text>

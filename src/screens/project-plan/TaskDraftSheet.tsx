@@ -2,13 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_TITLE_LENGTH } from '../../../server/src/domain/limits';
-import { ChipScrollView } from '../../components/ChipScrollView';
+import { ChipRow } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { InlineAddRow } from '../../components/InlineAddRow';
 import { SheetHeader } from '../../components/sheet/SheetHeader';
 import { TextField, WRAPPING_LINE_PROPS } from '../../components/TextField';
-import { GUTTERS, SIZES } from '../../theme/tokens';
+import { SIZES } from '../../theme/tokens';
 import { TaskFieldChips } from '../tasks/pickers/TaskFieldChips';
 import type { TaskDraft } from './planDraft';
 
@@ -44,13 +44,13 @@ export function TaskDraftSheet({
         onChangeText={title => changeDraft({ title })}
         style={styles.title}
       />
-      <ChipScrollView parentPadding={GUTTERS.sheet}>
+      <ChipRow>
         <TaskFieldChips
           names={['due', 'priority', 'estimate']}
           fields={draft}
           onChange={changeDraft}
         />
-      </ChipScrollView>
+      </ChipRow>
       <View>
         {draft.subtaskTitles.map((title, index) => (
           <View key={index} style={styles.subtask}>

@@ -1,22 +1,22 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Project } from '../../api/types';
 import { MissingRecordScreen } from '../../components/screen/MissingRecordScreen';
 import { Screen } from '../../components/screen/Screen';
-import { useSectionItems } from '../../components/screen/useSectionItems';
 import { useSelector } from '../../context/WorkspaceProvider';
-import type { ScreenProps } from '../../navigation/routes';
+import { useMenuAction } from '../../hooks/useMenuAction';
+import { type ScreenProps, useWorkspaceNavigation } from '../../navigation/routes';
 import { selectRole } from '../../store/access';
 import { selectProject } from '../../store/projects/projectSelectors';
-import { selectOrderedOpenTasks } from '../../store/tasks/taskSelectors';
-import { useAttachedBasesSection } from '../knowledge/knowledgeSections';
-import { useProjectNotesSection } from '../notes/noteSections';
+import { useCaptureAction } from '../capture/useCaptureAction';
 import { useShareAction } from '../sharing/useShareAction';
-import { useRecordingsSection } from '../recordings/useRecordingsSection';
 import { SyncedList } from '../sync/SyncedList';
 import { ProjectSummary } from './ProjectSummary';
-import { useProjectMenuActions } from './useProjectMenuActions';
-import { useProjectTaskItems } from './useProjectTaskItems';
+import { useProjectActions } from './useProjectActions';
+import { useProjectSectionItems } from './useProjectSectionItems';
+
+/** Past this scroll offset the page title is under the header, which then repeats it. */
+const HEADER_TITLE_OFFSET = 64;
 
 export function ProjectScreen({ route }: ScreenProps<'Project'>): ReactNode {
   const project = useSelector(state => selectProject(state, route.params.projectId));
@@ -35,27 +35,30 @@ function ProjectContent({
   highlightedTaskId?: string;
 }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useWorkspaceNavigation();
+  const [hasHeaderTitle, setHasHeaderTitle] = useState(false);
+  const title = project.title || t('common.untitled');
   const role = useSelector(state => selectRole(state, project));
   const canEdit = role !== 'viewer';
   const shareAction = useShareAction('project', project.id);
-  const menuActions = useProjectMenuActions(project, role);
-  const taskItems = useProjectTaskItems(project.id, canEdit, highlightedTaskId);
-  const openTaskCount = useSelector(state => selectOrderedOpenTasks(state, project.id).length);
-  const notesSection = useProjectNotesSection(project.id, canEdit);
-  const knowledgeSection = useAttachedBasesSection({ targetType: 'project', targetId: project.id });
-  const recordingsSection = useRecordingsSection(project.id);
-  const sectionItems = useSectionItems([
-    { key: 'tasks', label: t('projects.tasks'), count: openTaskCount, items: taskItems },
-    notesSection,
-    ...(role === 'owner' ? [knowledgeSection, recordingsSection] : []),
-  ]);
+  const { menuActions } = useProjectActions(project, role, navigation.goBack);
+  const menuAction = useMenuAction(title, menuActions);
+  const captureAction = useCaptureAction({ projectId: project.id });
+  const sectionItems = useProjectSectionItems(project.id, role, highlightedTaskId);
   return (
-    <Screen actions={[shareAction, ...menuActions]}>
+    <Screen
+      title={hasHeaderTitle ? title : undefined}
+      actions={canEdit ? [shareAction, menuAction] : [shareAction]}
+      floatingAction={canEdit && project.status === 'active' ? captureAction : undefined}
+    >
       <SyncedList
         items={[
           { key: 'summary', element: <ProjectSummary project={project} role={role} /> },
           ...sectionItems,
         ]}
+        onScroll={event =>
+          setHasHeaderTitle(event.nativeEvent.contentOffset.y > HEADER_TITLE_OFFSET)
+        }
       />
     </Screen>
   );

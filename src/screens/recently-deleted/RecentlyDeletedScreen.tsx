@@ -71,7 +71,10 @@ function DeletedRecordRow({
     <ListRow
       leading={<IconTile icon={TYPE_ICONS[entityType]} hue="gray" />}
       title={title || t('common.untitled')}
-      meta={[{ text: t('projects.daysLeft', { count: remainingDayCount }) }]}
+      meta={[
+        { text: t(`sync.types.${entityType}`) },
+        { text: t('projects.daysLeft', { count: remainingDayCount }) },
+      ]}
       control={
         <Button
           label={t('projects.restore')}

@@ -1,102 +1,75 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { ChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/screen/Screen';
 import { buildInsetItem, ScreenList } from '../../components/screen/ScreenList';
 import { useConfirm } from '../../components/sheet/useConfirm';
 import { Text } from '../../components/Text';
 import { useSelector, useWorkspace } from '../../context/WorkspaceProvider';
-import { useCopyText } from '../../hooks/useCopyText';
-import { discardRejectedChange } from '../../store/rejectedChanges';
+import { discardRejectedChanges } from '../../store/rejectedChanges';
 import type { RejectedChange } from '../../store/workspaceStore';
+import { RejectedChangeCard } from './RejectedChangeCard';
 
 export function RejectedChangesScreen(): ReactNode {
   const { t } = useTranslation();
-  const changes = useSelector(state => state.rejectedChanges);
-  const introduction =
-    changes.length > 0 ? (
-      <Text variant="control" color="secondaryText">
+  const { store } = useWorkspace();
+  const confirm = useConfirm();
+  const allChanges = useSelector(state => state.rejectedChanges);
+
+  const discardChanges = async (changes: RejectedChange[]): Promise<void> => {
+    const isSingle = changes.length === 1;
+    const confirmation = {
+      title: t(isSingle ? 'sync.discardTitle' : 'sync.discardAllTitle'),
+      message: t(isSingle ? 'sync.discardMessage' : 'sync.discardAllMessage'),
+      confirmLabel: t('sync.discard'),
+      isDestructive: true,
+    };
+    if (changes.every(change => change.text === '') || (await confirm(confirmation))) {
+      discardRejectedChanges(
+        store,
+        changes.map(change => change.id),
+      );
+    }
+  };
+
+  const changeItems = [
+    buildInsetItem(
+      'introduction',
+      <Text variant="subtitle" color="mutedText" style={styles.introduction}>
         {t('sync.rejectedIntro')}
-      </Text>
-    ) : (
-      <EmptyState
-        icon="cloud-check-outline"
-        title={t('sync.noRejectedTitle')}
-        message={t('sync.noRejectedMessage')}
-      />
-    );
+      </Text>,
+    ),
+    ...allChanges.map(change =>
+      buildInsetItem(
+        change.id,
+        <RejectedChangeCard change={change} onDiscard={() => discardChanges([change])} />,
+      ),
+    ),
+  ];
+  const emptyState = (
+    <EmptyState
+      icon="cloud-check-outline"
+      title={t('sync.noRejectedTitle')}
+      message={t('sync.noRejectedMessage')}
+    />
+  );
+  const discardAllButton = (
+    <Button
+      label={t('sync.discardAll')}
+      variant="secondary"
+      isWide
+      onPress={() => discardChanges(allChanges)}
+    />
+  );
   return (
-    <Screen title={t('sync.rejectedTitle')}>
+    <Screen title={t('sync.rejectedTitle')} footer={allChanges.length > 1 && discardAllButton}>
       <ScreenList
-        items={[
-          buildInsetItem('introduction', introduction),
-          ...changes.map(change =>
-            buildInsetItem(change.id, <RejectedChangeCard change={change} />),
-          ),
-        ]}
+        items={allChanges.length > 0 ? changeItems : [{ key: 'empty', element: emptyState }]}
       />
     </Screen>
   );
 }
 
-function RejectedChangeCard({
-  change: { id, recordTitle, text, reason },
-}: {
-  change: RejectedChange;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { store } = useWorkspace();
-  const copyText = useCopyText();
-  const confirm = useConfirm();
-
-  const discardChange = async (): Promise<void> => {
-    const confirmation = {
-      title: t('sync.discardTitle'),
-      message: t('sync.discardMessage'),
-      confirmLabel: t('sync.discard'),
-      isDestructive: true,
-    };
-    if (text === '' || (await confirm(confirmation))) {
-      discardRejectedChange(store, id);
-    }
-  };
-
-  return (
-    <Card>
-      <Text variant="cardTitle" numberOfLines={2}>
-        {recordTitle || t('common.untitled')}
-      </Text>
-      <Text variant="subtitle" color="danger">
-        {reason === 'server_restored' || reason === 'unreadable'
-          ? t(`sync.${reason}`)
-          : t(`errors.${reason}`)}
-      </Text>
-      {text !== '' && (
-        <Card isMuted>
-          <Text selectable variant="control" numberOfLines={12}>
-            {text}
-          </Text>
-        </Card>
-      )}
-      <ChipRow>
-        {text !== '' && (
-          <Button
-            label={t('common.copy')}
-            icon="content-copy"
-            size="small"
-            onPress={() => copyText(text)}
-          />
-        )}
-        <Button
-          label={t('sync.discard')}
-          size="small"
-          variant="secondary"
-          onPress={discardChange}
-        />
-      </ChipRow>
-    </Card>
-  );
-}
+const styles = StyleSheet.create({ introduction: { paddingHorizontal: 12 } });

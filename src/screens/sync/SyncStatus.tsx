@@ -8,8 +8,8 @@ import { useWorkspaceNavigation } from '../../navigation/routes';
 import { usePalette } from '../../theme/ThemeProvider';
 import { GUTTERS } from '../../theme/tokens';
 
-/** Renders nothing while everything syncs. */
-export function SyncStatus(): ReactNode {
+/** Renders nothing while everything syncs. `isFlush` is for a parent that has its own padding. */
+export function SyncStatus({ isFlush }: { isFlush?: boolean }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useWorkspaceNavigation();
@@ -25,7 +25,7 @@ export function SyncStatus(): ReactNode {
     return null;
   }
   return (
-    <View style={styles.status}>
+    <View style={!isFlush && styles.status}>
       {hasStorageError && (
         <Notice
           message={t('sync.storageError')}
@@ -38,7 +38,7 @@ export function SyncStatus(): ReactNode {
             icon="cloud-off-outline"
             label={
               queuedCount > 0
-                ? `${t(`sync.${connection}`)} · ${t('sync.queued', { count: queuedCount })}`
+                ? t(`sync.${connection}WithQueue`, { count: queuedCount })
                 : t(`sync.${connection}`)
             }
             onPress={() => syncEngine.syncNow()}

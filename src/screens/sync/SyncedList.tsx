@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollViewProps } from 'react-native';
 import { EmptyState, type EmptyStateProps } from '../../components/EmptyState';
 import { type ListItem, ScreenList } from '../../components/screen/ScreenList';
 import { SkeletonRows } from '../../components/SkeletonRows';
@@ -8,10 +9,20 @@ import { SyncStatus } from './SyncStatus';
 
 const STATUS_ITEM: ListItem = { key: 'sync-status', element: <SyncStatus /> };
 
+interface SyncedListProps extends Pick<ScrollViewProps, 'onScroll'> {
+  items: ListItem[];
+}
+
 /** A list of synced records, with the sync status on top and pull to refresh. */
-export function SyncedList({ items }: { items: ListItem[] }): ReactNode {
+export function SyncedList({ items, onScroll }: SyncedListProps): ReactNode {
   const { syncEngine } = useWorkspace();
-  return <ScreenList items={[STATUS_ITEM, ...items]} onRefresh={() => syncEngine.syncNow()} />;
+  return (
+    <ScreenList
+      items={[STATUS_ITEM, ...items]}
+      onRefresh={() => syncEngine.syncNow()}
+      onScroll={onScroll}
+    />
+  );
 }
 
 /** The item that stands in for an empty list of synced records. */

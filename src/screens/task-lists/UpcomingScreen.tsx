@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Action } from '../../components/IconButton';
 import { Screen } from '../../components/screen/Screen';
 import { useSelector } from '../../context/WorkspaceProvider';
 import { addDaysToDate } from '../../domain/dates';
@@ -8,7 +7,7 @@ import { getUpcomingTasks } from '../../domain/tasks/todaySections';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { selectOpenTasks } from '../../store/tasks/taskSelectors';
 import { useToday } from '../../utils/useNow';
-import { useOpenCapture } from '../capture/useOpenCapture';
+import { useCaptureAction } from '../capture/useCaptureAction';
 import { buildEmptyItem, SyncedList } from '../sync/SyncedList';
 import { buildDaySections } from './buildDaySections';
 
@@ -16,22 +15,17 @@ export function UpcomingScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const today = useToday();
-  const openCapture = useOpenCapture();
+  const captureAction = useCaptureAction({ dueDate: addDaysToDate(today, 1) });
   const tasks = getUpcomingTasks(useSelector(selectOpenTasks), today);
-  const addAction: Action = {
-    icon: 'plus',
-    label: t('tasks.add'),
-    onPress: () => openCapture({ dueDate: addDaysToDate(today, 1) }),
-  };
   const emptyItem = buildEmptyItem({
     icon: 'calendar-arrow-right',
     title: t('projects.upcomingEmptyTitle'),
     message: t('projects.upcomingEmptyMessage'),
-    actions: [addAction],
+    actions: [{ ...captureAction, label: t('tasks.add') }],
   });
 
   return (
-    <Screen title={t('projects.upcoming')} actions={tasks.length > 0 ? [addAction] : []}>
+    <Screen title={t('projects.upcoming')} floatingAction={captureAction}>
       <SyncedList
         items={
           tasks.length > 0

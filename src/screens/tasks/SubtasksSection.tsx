@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Role } from '../../../server/src/domain/roles';
 import type { Task } from '../../api/types';
 import { Caption, RowCard } from '../../components/Card';
 import { InlineAddRow } from '../../components/InlineAddRow';
 import { MetaLine } from '../../components/MetaLine';
+import { getAccessibilityActionProps } from '../../components/SwipeRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useSelector, useWorkspace } from '../../context/WorkspaceProvider';
@@ -14,17 +16,13 @@ import { selectSubtasks } from '../../store/tasks/taskSelectors';
 import { SIZES } from '../../theme/tokens';
 import { TaskCheckRing } from './TaskCheckRing';
 import { useTaskMeta } from './useTaskMeta';
+import { useTaskRowActions } from './useTaskRowActions';
 
-export function SubtasksSection({
-  parent,
-  canEdit,
-}: {
-  parent: Task;
-  canEdit: boolean;
-}): ReactNode {
+export function SubtasksSection({ parent, role }: { parent: Task; role: Role }): ReactNode {
   const { t } = useTranslation();
   const { store } = useWorkspace();
   const subtasks = useSelector(state => selectSubtasks(state, parent.id));
+  const canEdit = role !== 'viewer';
   if (subtasks.length === 0 && !canEdit) {
     return null;
   }
@@ -35,12 +33,10 @@ export function SubtasksSection({
 
   return (
     <>
-      <Caption>
-        {subtasks.length > 0 ? `${t('tasks.subtasks')} · ${progress}` : t('tasks.subtasks')}
-      </Caption>
+      {subtasks.length > 0 && <Caption>{`${t('tasks.subtasks')} · ${progress}`}</Caption>}
       <RowCard>
         {subtasks.map(subtask => (
-          <SubtaskRow key={subtask.id} subtask={subtask} canEdit={canEdit} />
+          <SubtaskRow key={subtask.id} subtask={subtask} role={role} />
         ))}
         {canEdit && (
           <InlineAddRow
@@ -53,16 +49,19 @@ export function SubtasksSection({
   );
 }
 
-function SubtaskRow({ subtask, canEdit }: { subtask: Task; canEdit: boolean }): ReactNode {
+function SubtaskRow({ subtask, role }: { subtask: Task; role: Role }): ReactNode {
   const { t } = useTranslation();
   const navigation = useWorkspaceNavigation();
   const meta = useTaskMeta(subtask, { isProjectList: true });
+  const { swipeActions, openMenu } = useTaskRowActions(subtask, role);
   const isDone = subtask.status === 'done';
   return (
     <View style={styles.row}>
-      <TaskCheckRing task={subtask} canEdit={canEdit} />
+      <TaskCheckRing task={subtask} canEdit={role !== 'viewer'} />
       <Touchable
+        {...getAccessibilityActionProps(swipeActions)}
         onPress={() => navigation.navigate('Task', { taskId: subtask.id })}
+        onLongPress={openMenu}
         style={styles.content}
       >
         <Text color={isDone ? 'mutedText' : 'text'} style={isDone && styles.doneTitle}>

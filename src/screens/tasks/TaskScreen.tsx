@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeleteCard } from '../../components/DeleteCard';
+import type { Task } from '../../api/types';
 import { MissingRecordScreen } from '../../components/screen/MissingRecordScreen';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { ViewOnlyBadge } from '../../components/ViewOnlyBadge';
 import { useSelector } from '../../context/WorkspaceProvider';
-import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectRole } from '../../store/access';
 import { selectIsAiAvailable } from '../../store/account';
@@ -16,39 +15,38 @@ import { SyncStatus } from '../sync/SyncStatus';
 import { HelpMeStartButton } from '../task-steps/HelpMeStartButton';
 import { SubtasksSection } from './SubtasksSection';
 import { TaskFieldsCard } from './TaskFieldsCard';
+import { TaskScheduleCard } from './TaskScheduleCard';
 import { TaskTitleCard } from './TaskTitleCard';
+import { useTaskHeaderActions } from './useTaskHeaderActions';
 
-export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactNode {
-  const { t } = useTranslation();
-  const deleteRecord = useDeleteRecord();
+export function TaskScreen({ route }: ScreenProps<'Task'>): ReactNode {
   const task = useSelector(state => selectTask(state, route.params.taskId));
-  const role = useSelector(state => task && selectRole(state, task));
-  const isAiAvailable = useSelector(selectIsAiAvailable);
-  if (!task || !role) {
-    return <MissingRecordScreen />;
-  }
+  return task ? <TaskContent task={task} /> : <MissingRecordScreen />;
+}
 
+function TaskContent({ task }: { task: Task }): ReactNode {
+  const { t } = useTranslation();
+  const role = useSelector(state => selectRole(state, task));
+  const isAiAvailable = useSelector(selectIsAiAvailable);
+  const headerActions = useTaskHeaderActions(task, role);
   const canEdit = role !== 'viewer';
-  const canSuggestSteps =
-    isAiAvailable && canEdit && task.parentTaskId === null && task.status !== 'done';
-  const deleteTask = (): void => {
-    navigation.goBack();
-    deleteRecord('task', task.id);
-  };
+  const isSubtask = task.parentTaskId !== null;
+  const canSuggestSteps = isAiAvailable && canEdit && !isSubtask && task.status !== 'done';
 
   return (
     <Screen
-      title={t(task.parentTaskId ? 'tasks.subtask' : 'tasks.task')}
+      title={t(isSubtask ? 'tasks.subtask' : 'tasks.task')}
+      actions={headerActions}
       footer={canSuggestSteps && <HelpMeStartButton task={task} />}
     >
       <ScreenScrollView>
-        <SyncStatus />
+        <SyncStatus isFlush />
         {!canEdit && <ViewOnlyBadge />}
         <TaskTitleCard task={task} canEdit={canEdit} />
         <TaskAgentSection taskId={task.id} />
+        {!isSubtask && <SubtasksSection parent={task} role={role} />}
+        <TaskScheduleCard task={task} canEdit={canEdit} />
         <TaskFieldsCard task={task} role={role} />
-        {task.parentTaskId === null && <SubtasksSection parent={task} canEdit={canEdit} />}
-        {role === 'owner' && <DeleteCard label={t('tasks.delete')} onPress={deleteTask} />}
       </ScreenScrollView>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { ListItem } from '../../components/screen/ScreenList';
-import { useOpenCapture } from '../capture/useOpenCapture';
+import { useCaptureAction } from '../capture/useCaptureAction';
 import { useProjectPlanAction } from '../project-plan/useProjectPlanAction';
 import { buildEmptyItem } from '../sync/SyncedList';
 
@@ -9,13 +9,8 @@ export function useEmptyItem(
   { hasDoneTasks, isCompact }: { hasDoneTasks: boolean; isCompact: boolean },
 ): ListItem {
   const { t } = useTranslation();
-  const openCapture = useOpenCapture();
   const planAction = useProjectPlanAction();
-  const addAction = {
-    icon: 'plus',
-    label: t('tasks.add'),
-    onPress: () => openCapture({ dueDate: today }),
-  } as const;
+  const addAction = { ...useCaptureAction({ dueDate: today }), label: t('tasks.add') };
   return buildEmptyItem(
     hasDoneTasks
       ? {

@@ -2,16 +2,11 @@ import { parseISO } from 'date-fns/parseISO';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseRepeatRule } from '../../../../server/src/domain/repeats';
-import { FormRowLayout } from '../../../components/FormRow';
-import { IconButton } from '../../../components/IconButton';
 import { OptionList } from '../../../components/OptionList';
 import { SheetHeader } from '../../../components/sheet/SheetHeader';
 import { WeekdayPicker } from '../../../components/WeekdayPicker';
-import { buildWeeklyRule, getWeekday } from '../../../domain/tasks/schedule';
-import { useFormatters } from '../../../i18n/LocaleProvider';
-
-const SHORTEST_MONTH_DAYS = 28;
-const LONGEST_MONTH_DAYS = 31;
+import { buildWeeklyRule, getWeekday, WORKDAYS_RULE } from '../../../domain/tasks/schedule';
+import { DayOfMonthPicker } from './DayOfMonthPicker';
 
 interface RepeatSheetProps {
   initialRule: string | null;
@@ -28,9 +23,11 @@ export function RepeatSheet({ initialRule, dueDate, onChange }: RepeatSheetProps
     onChange(newRule);
   };
   const repeat = repeatRule === null ? null : parseRepeatRule(repeatRule);
+  const selectedOption = repeatRule === WORKDAYS_RULE ? 'workdays' : (repeat?.frequency ?? 'never');
   const defaultRules = {
     never: null,
     daily: 'daily',
+    workdays: WORKDAYS_RULE,
     weekly: buildWeeklyRule([getWeekday(dueDate)]),
     monthly: `monthly:${parseISO(dueDate).getDate()}`,
   };
@@ -42,12 +39,13 @@ export function RepeatSheet({ initialRule, dueDate, onChange }: RepeatSheetProps
         options={[
           { value: 'never', label: t('tasks.never') },
           { value: 'daily', label: t('dates.daily') },
+          { value: 'workdays', label: t('dates.workdays') },
           { value: 'weekly', label: t('dates.weekly') },
           { value: 'monthly', label: t('dates.monthly') },
         ]}
-        value={repeat?.frequency ?? 'never'}
-        onSelect={frequency =>
-          changeRule(frequency === repeat?.frequency ? repeatRule : defaultRules[frequency])
+        value={selectedOption}
+        onSelect={option =>
+          changeRule(option === selectedOption ? repeatRule : defaultRules[option])
         }
       />
       {repeat?.frequency === 'weekly' && (
@@ -57,43 +55,11 @@ export function RepeatSheet({ initialRule, dueDate, onChange }: RepeatSheetProps
         />
       )}
       {repeat?.frequency === 'monthly' && (
-        <DayOfMonthStepper
+        <DayOfMonthPicker
           dayOfMonth={repeat.dayOfMonth}
           onChange={day => changeRule(`monthly:${day}`)}
         />
       )}
     </>
-  );
-}
-
-function DayOfMonthStepper({
-  dayOfMonth,
-  onChange,
-}: {
-  dayOfMonth: number;
-  onChange: (dayOfMonth: number) => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { formatRepeatRule } = useFormatters();
-  return (
-    <FormRowLayout
-      label={formatRepeatRule(`monthly:${dayOfMonth}`)}
-      description={dayOfMonth > SHORTEST_MONTH_DAYS ? t('tasks.shortMonthHint') : undefined}
-    >
-      <IconButton
-        icon="minus"
-        label={t('dates.previousDay')}
-        variant="muted"
-        isDisabled={dayOfMonth === 1}
-        onPress={() => onChange(dayOfMonth - 1)}
-      />
-      <IconButton
-        icon="plus"
-        label={t('dates.nextDay')}
-        variant="muted"
-        isDisabled={dayOfMonth === LONGEST_MONTH_DAYS}
-        onPress={() => onChange(dayOfMonth + 1)}
-      />
-    </FormRowLayout>
   );
 }

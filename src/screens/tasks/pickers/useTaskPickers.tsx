@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { getFirstDueDate } from '../../../../server/src/domain/repeats';
 import type { Task } from '../../../api/types';
 import { OptionSheet } from '../../../components/sheet/OptionSheet';
 import { useOpenSheet } from '../../../components/sheet/sheetContexts';
 import { toDateString } from '../../../domain/dates';
-import { useFormatters } from '../../../i18n/LocaleProvider';
 import { ProjectPickerSheet } from '../../projects/ProjectPickerSheet';
+import { EstimateSheet } from './EstimateSheet';
 import { RepeatSheet } from './RepeatSheet';
 import { ScheduleSheet } from './ScheduleSheet';
 import { useDescribePriority } from './useDescribePriority';
@@ -24,7 +25,6 @@ type TaskPickers = Record<
 >;
 
 const PRIORITIES = [3, 2, 1, 0];
-const ESTIMATES_MIN = [5, 15, 30, 45, 60, 90, 120, 180, 240, 480];
 
 /** The sheets that edit the fields of a saved task or of a draft. Each promise resolves when its sheet closes. */
 export function useTaskPickers(
@@ -42,7 +42,6 @@ export function useTaskPickers(
     projectId = null,
   } = fields;
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
   const openSheet = useOpenSheet();
   const describePriority = useDescribePriority();
 
@@ -57,15 +56,15 @@ export function useTaskPickers(
       ),
 
     pickRepeat: () => {
-      const firstDate = dueDate ?? toDateString(new Date());
+      const today = toDateString(new Date());
+      const changeRule = (rule: string | null): void =>
+        onChange({
+          repeatRule: rule,
+          dueDate: dueDate ?? (rule && getFirstDueDate(rule, today)),
+          dueTime,
+        });
       return openSheet(
-        <RepeatSheet
-          initialRule={repeatRule}
-          dueDate={firstDate}
-          onChange={rule =>
-            onChange({ repeatRule: rule, dueDate: rule ? firstDate : dueDate, dueTime })
-          }
-        />,
+        <RepeatSheet initialRule={repeatRule} dueDate={dueDate ?? today} onChange={changeRule} />,
       );
     },
 
@@ -79,23 +78,14 @@ export function useTaskPickers(
         />,
       ),
 
-    pickEstimate: () => {
-      const estimates = [
-        ...new Set([...ESTIMATES_MIN, ...(estimateMin ? [estimateMin] : [])]),
-      ].sort((left, right) => left - right);
-      const options = [
-        { value: null, label: t('tasks.noEstimate') },
-        ...estimates.map(value => ({ value, label: formatDuration(value) })),
-      ];
-      return openSheet(
-        <OptionSheet
+    pickEstimate: () =>
+      openSheet(
+        <EstimateSheet
           title={labels.estimate ?? t('tasks.estimate')}
-          options={options}
-          value={estimateMin}
+          estimateMin={estimateMin}
           onSelect={value => onChange({ estimateMin: value })}
         />,
-      );
-    },
+      ),
 
     pickProject: () =>
       openSheet(

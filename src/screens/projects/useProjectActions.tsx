@@ -3,27 +3,28 @@ import { PROJECT_COLORS } from '../../../server/src/domain/project-defaults';
 import type { Role } from '../../../server/src/domain/roles';
 import type { Project } from '../../api/types';
 import type { Action } from '../../components/IconButton';
-import { MenuSheet } from '../../components/sheet/MenuSheet';
 import { OptionSheet } from '../../components/sheet/OptionSheet';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
 import { useShowToast } from '../../components/ToastProvider';
 import { useWorkspace } from '../../context/WorkspaceProvider';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
-import { useWorkspaceNavigation } from '../../navigation/routes';
 import { updateProject } from '../../store/projects/projectActions';
 import { usePalette } from '../../theme/ThemeProvider';
 import { useReorderActions } from '../task-lists/useReorderActions';
 
-/** The header button that opens a project's menu. A viewer has none. */
-export function useProjectMenuActions(project: Project, role: Role): Action[] {
+/** What `role` can do with a project. `onRemove` runs before it is archived or deleted. */
+export function useProjectActions(
+  project: Project,
+  role: Role,
+  onRemove?: () => void,
+): Record<'menuActions' | 'swipeActions', Action[]> {
   const { t } = useTranslation();
   const { store } = useWorkspace();
   const { hues } = usePalette();
-  const navigation = useWorkspaceNavigation();
   const openSheet = useOpenSheet();
   const showToast = useShowToast();
   const deleteRecord = useDeleteRecord();
-  const reorderActions = useReorderActions(project.id);
+  const reorderActions = useReorderActions({ projectId: project.id });
 
   const pickColor = (): void => {
     const options = PROJECT_COLORS.map(color => ({
@@ -43,45 +44,44 @@ export function useProjectMenuActions(project: Project, role: Role): Action[] {
   };
   const unarchiveProject = (): void => updateProject(store, project.id, { status: 'active' });
   const archiveProject = (): void => {
+    onRemove?.();
     updateProject(store, project.id, { status: 'archived' });
-    navigation.goBack();
     showToast({
       message: t('projects.archivedToast'),
       actions: [{ label: t('common.undo'), onPress: unarchiveProject }],
     });
   };
   const deleteProject = (): void => {
-    navigation.goBack();
+    onRemove?.();
     deleteRecord('project', project.id);
   };
 
-  const editorActions: Action[] = [
+  const editActions: Action[] = [
     ...reorderActions,
     { icon: 'palette-outline', label: t('projects.color'), onPress: pickColor },
   ];
-  const ownerActions: Action[] = [
-    project.status === 'active'
-      ? { icon: 'archive-outline', label: t('projects.archive'), onPress: archiveProject }
-      : {
-          icon: 'archive-arrow-up-outline',
-          label: t('projects.unarchive'),
-          onPress: unarchiveProject,
-        },
-    {
-      icon: 'trash-can-outline',
-      label: t('projects.delete'),
-      isDestructive: true,
-      onPress: deleteProject,
-    },
-  ];
-  const menu = (
-    <MenuSheet
-      title={project.title || t('common.untitled')}
-      actions={role === 'owner' ? [...editorActions, ...ownerActions] : editorActions}
-    />
-  );
-
-  return role === 'viewer'
-    ? []
-    : [{ icon: 'dots-horizontal', label: t('common.more'), onPress: () => openSheet(menu) }];
+  if (role !== 'owner') {
+    return { menuActions: role === 'editor' ? editActions : [], swipeActions: [] };
+  }
+  const isActive = project.status === 'active';
+  const statusAction: Action = isActive
+    ? { icon: 'archive-outline', label: t('projects.archive'), onPress: archiveProject }
+    : {
+        icon: 'archive-arrow-up-outline',
+        label: t('projects.unarchive'),
+        onPress: unarchiveProject,
+      };
+  const deleteAction: Action = {
+    icon: 'trash-can-outline',
+    label: t('projects.delete'),
+    isDestructive: true,
+    onPress: deleteProject,
+  };
+  return {
+    menuActions: [...editActions, statusAction, deleteAction],
+    swipeActions: [
+      { ...statusAction, label: t(isActive ? 'projects.archiveShort' : 'projects.restore') },
+      { ...deleteAction, label: t('common.delete') },
+    ],
+  };
 }
