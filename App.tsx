@@ -35,14 +35,16 @@ export function App({ services }: { services: Services }): ReactNode {
 function SessionBranch(): ReactNode {
   const { deviceSettings } = useServices();
   const { session } = useSession();
-  if (!session) {
-    return <SignInNavigator />;
-  }
+  // The key discards the previous session's workspace and toast.
   return (
-    <WorkspaceProvider key={session.token} session={session}>
-      <ToastProvider deviceSettings={deviceSettings}>
-        <WorkspaceNavigator />
-      </ToastProvider>
-    </WorkspaceProvider>
+    <ToastProvider key={session?.token} deviceSettings={deviceSettings}>
+      {session ? (
+        <WorkspaceProvider session={session}>
+          <WorkspaceNavigator />
+        </WorkspaceProvider>
+      ) : (
+        <SignInNavigator />
+      )}
+    </ToastProvider>
   );
 }
