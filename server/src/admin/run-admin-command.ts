@@ -1,9 +1,10 @@
 import { createApplicationContext } from '../bootstrap.js';
 import { type Config, ConfigError } from '../config/config.js';
 import { checkAiCommand } from './check-ai.command.js';
+import { deleteAccountCommand } from './delete-account.command.js';
 import { createCodeCommand, setTierCommand } from './subscription.commands.js';
 
-const COMMANDS = [createCodeCommand, setTierCommand, checkAiCommand];
+const COMMANDS = [createCodeCommand, setTierCommand, deleteAccountCommand, checkAiCommand];
 
 export async function runAdminCommand(
   config: Config,

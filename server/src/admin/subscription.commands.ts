@@ -1,13 +1,11 @@
 import { z } from 'zod';
 import type { User } from '../account/account.dto.js';
-import { AccountRepository } from '../account/account.repository.js';
 import { AccountService } from '../account/account.service.js';
 import { emailSchema } from '../common/schemas.js';
-import { ConfigError } from '../config/config.js';
-import { Database } from '../database/database.js';
 import { TIERS } from '../domain/tiers.js';
 import { SubscriptionsService } from '../subscriptions/subscriptions.service.js';
 import { type AdminCommand, parseOptions } from './admin-command.js';
+import { getUserByEmail } from './get-user-by-email.js';
 
 const MAX_MONTH_COUNT = 120;
 const MAX_CODE_COUNT = 10_000;
@@ -44,10 +42,7 @@ export const setTierCommand: AdminCommand = {
   usage: '--email <address> --tier free|starter|pro|max [--months <count>]',
   async run(app, args) {
     const { email, tier, months } = parseOptions(tierOptionsSchema, args);
-    const user = await app.get(AccountRepository).findByEmail(app.get(Database), email);
-    if (!user) {
-      throw new ConfigError(`--email: no account has the address ${email}`);
-    }
+    const user = await getUserByEmail(app, email);
     await app.get(SubscriptionsService).setTier(user.id, tier, months);
     console.log(`Before: ${formatSubscription(user)}`);
     console.log(`After: ${formatSubscription(await app.get(AccountService).getUser(user.id))}`);

@@ -36,6 +36,14 @@ it('sets a tier', async () => {
   expect((await user.pullRecord('user', user.id)).tier).toBe('max');
 });
 
+it('deletes an account', async () => {
+  const user = await server.createUser();
+
+  await runCommand(`delete-account --email ${user.email}`);
+
+  expect((await user.http.get('/account')).body.isAccountDeleted).toBe(true);
+});
+
 it.each([
   ['unknown', 'Usage:'],
   ['create-subscription-code --tier free --months 1', '--tier'],
