@@ -20,7 +20,7 @@ const TEMPLATES: Record<Locale, InvitationTemplate> = {
     roles: { editor: 'You can view and edit it.', viewer: 'You can view it.' },
     quoteTitle: title => `“${title || 'Untitled'}”`,
     buildInstructions: (email, serverUrl) =>
-      `Open the Daykeel app, sign in as ${email} and look under “Shared with me”. If the app asks for a server address, enter ${serverUrl}\n\nIf you don’t know the sender, you can ignore this message.`,
+      `Open the Daykeel app, sign in as ${email} and look under “Shared with me”. “Server address” on the sign-in screen must be ${serverUrl}\n\nIf you don’t know the sender, you can ignore this message.`,
   },
   ru: {
     actions: {
@@ -33,7 +33,7 @@ const TEMPLATES: Record<Locale, InvitationTemplate> = {
     },
     quoteTitle: title => `«${title || 'Без названия'}»`,
     buildInstructions: (email, serverUrl) =>
-      `Откройте приложение Daykeel, войдите с адресом ${email} и загляните в раздел «Доступные мне». Если приложение спросит адрес сервера, введите ${serverUrl}\n\nЕсли вы не знаете отправителя, просто удалите это письмо.`,
+      `Откройте приложение Daykeel, войдите с адресом ${email} и загляните в раздел «Доступные мне». «Адрес сервера» на экране входа должен быть таким: ${serverUrl}\n\nЕсли вы не знаете отправителя, просто удалите это письмо.`,
   },
   es: {
     actions: {
@@ -43,7 +43,7 @@ const TEMPLATES: Record<Locale, InvitationTemplate> = {
     roles: { editor: 'Puedes ver y editar su contenido.', viewer: 'Puedes ver su contenido.' },
     quoteTitle: title => `«${title || 'Sin título'}»`,
     buildInstructions: (email, serverUrl) =>
-      `Abre la app Daykeel, inicia sesión con ${email} y busca en «Compartido conmigo». Si la app te pide la dirección del servidor, escribe ${serverUrl}\n\nSi no conoces al remitente, puedes ignorar este mensaje.`,
+      `Abre la app Daykeel, inicia sesión con ${email} y busca en «Compartido conmigo». Al iniciar sesión, la «Dirección del servidor» debe ser ${serverUrl}\n\nSi no conoces al remitente, puedes ignorar este mensaje.`,
   },
 };
 
