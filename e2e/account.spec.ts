@@ -1,5 +1,22 @@
 import { expect, test } from './support/fixtures';
-import { sendControlRequest } from './support/TestAccount';
+import { createSubscriptionCode } from './support/subscriptions';
+import { TestGoogleAccount } from './support/TestGoogleAccount';
+
+test('Google sign-in after a sign-out opens the account of the same address', async ({
+  device,
+  createAccount,
+}) => {
+  const google = await TestGoogleAccount.addToDevice(device);
+  const account = await createAccount({ email: google.email });
+  await account.createRecord('/tasks', { title: 'Order paper', dueDate: account.getDate(0) });
+  await device.openApp(account);
+  await device.pressButton('Settings');
+  await device.pressButton('Sign out');
+
+  await device.pressButton('Continue with Google');
+
+  await expect(device.getControl('checkbox', 'Order paper')).toBeVisible();
+});
 
 test('a code upgrades the account on both devices', async ({
   device,
@@ -7,7 +24,7 @@ test('a code upgrades the account on both devices', async ({
   createAccount,
 }) => {
   const account = await createAccount();
-  const code = await sendControlRequest('/subscription-codes', { tier: 'starter', monthCount: 1 });
+  const code = await createSubscriptionCode('starter', 1);
   await secondDevice.openApp(account);
   await secondDevice.pressButton('Settings');
   await device.openApp(account);

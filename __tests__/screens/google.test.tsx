@@ -94,6 +94,15 @@ describe('Google sign-in', () => {
     });
   });
 
+  it('suggests e-mail when the server refuses the ID token', async () => {
+    const { api } = await renderApp({ api: createGoogleApi(), isSignedIn: false });
+    api.scriptReply('POST /auth/google', () => buildProblemResponse(401, 'unauthorized'));
+
+    await pressButton('Continue with Google');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn’t sign in with Google/);
+  });
+
   it('shows no error when the account chooser is closed', async () => {
     const { services } = await renderApp({ api: createGoogleApi(), isSignedIn: false });
     services.googleSignIn.isCancelling = true;

@@ -1,9 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildProblemResponse } from '../../dev/fakes/FakeApi';
 import { createFakeApi } from '../../test-support/createFakeApi';
 import { buildUsage, buildUser } from '../../test-support/factories';
-import { pressButton, pressControl, renderApp, submitText } from '../../test-support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressControl,
+  renderApp,
+  submitText,
+} from '../../test-support/renderApp';
 
 const REDEEM_ROUTE = 'POST /account/subscription';
 
@@ -59,6 +66,35 @@ it('opens UPGRADE_URL for the selected tier', async () => {
   expect(openUrl).toHaveBeenCalledWith('https://shop.example.test');
 });
 
+it('offers to extend the current tier', async () => {
+  await openPlans({ user: { tier: 'pro' } });
+
+  await pressControl('radio', /^Pro/);
+
+  expect(screen.getByRole('button', { name: 'Extend Pro' })).toBeOnTheScreen();
+});
+
+it.each([
+  ['transcriptionMinutes', 30, 'You’ve used this month’s 30 min of transcription'],
+  ['transcriptionMinutes', 18, 'Only 12 min of transcription left this month'],
+  ['storageMb', 500, 'Your 500 MB of storage is full'],
+  ['storageMb', 460, 'Only 40 MB of storage left'],
+])('names the limit %s at a usage of %i', async (limit, amount, expectedTitle) => {
+  const { api } = await renderApp({
+    user: { aiConsentCategories: ['tasks'] },
+    records: { usage: [buildUsage({ [limit]: amount })] },
+  });
+  api.scriptReply('POST /ai/project-plan', () =>
+    buildProblemResponse(429, 'tier_limit_reached', { limit }),
+  );
+  await pressButton('Plan with AI');
+  await enterText('Goal', 'Move the studio');
+
+  await pressButton('Draft a plan');
+
+  expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
+
 describe('redeeming a code', () => {
   it('reports what the code added', async () => {
     const { api } = await openPlans();
@@ -91,6 +127,18 @@ describe('redeeming a code', () => {
       'That code is wrong or has already been used.',
     );
     expect(screen.getByDisplayValue('ABCD')).toBeOnTheScreen();
+  });
+
+  it('keeps a typed code when the sheet is dismissed', async () => {
+    await openPlans();
+    await pressButton('Upgrade to Starter');
+    const input = await enterText('Subscription code', '7KQ4');
+
+    await fireEvent(input, 'accessibilityEscape');
+    await advanceTime();
+    await pressButton('Upgrade to Starter');
+
+    expect(screen.getByLabelText('Subscription code')).toHaveDisplayValue('7KQ4');
   });
 
   it('does not send an empty code', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { createFakeApi } from '../../test-support/createFakeApi';
 import { pressButton, pressControl, renderApp } from '../../test-support/renderApp';
 
@@ -44,3 +45,36 @@ it('applies the appearance to system controls', async () => {
 
   expect(services.deviceSettings.colorScheme).toBe('dark');
 });
+
+it('opens the privacy policy', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  const api = createFakeApi();
+  api.capabilities.privacyPolicyUrl = 'https://example.test/privacy';
+  await openSettings({ api });
+
+  await pressButton('Privacy policy');
+
+  expect(openUrl).toHaveBeenCalledWith('https://example.test/privacy');
+});
+
+it('has no privacy link on a server without PRIVACY_POLICY_URL', async () => {
+  await openSettings();
+
+  expect(screen.queryByRole('button', { name: 'Privacy policy' })).toBeNull();
+});
+
+it.each([
+  ['pro', 1],
+  ['free', 0],
+])(
+  'before a deletion on tier %s, shows %i warnings about paid time',
+  async (tier, expectedCount) => {
+    await openSettings({ user: { tier } });
+
+    await pressButton('Delete account');
+
+    expect(screen.queryAllByText('Any time left on your plan is lost.')).toHaveLength(
+      expectedCount,
+    );
+  },
+);

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { buildProblemResponse } from '../../dev/fakes/FakeApi';
 import { FakeServices } from '../../dev/fakes/FakeServices';
+import { createFakeApi } from '../../test-support/createFakeApi';
 import {
   advanceTime,
   enterText,
@@ -51,6 +53,17 @@ describe('the e-mail step', () => {
     expect(screen.getByText('Check your inbox')).toBeOnTheScreen();
   });
 
+  it('opens the privacy policy', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+    const api = createFakeApi();
+    api.capabilities.privacyPolicyUrl = 'https://example.test/privacy';
+    await renderApp({ api, isSignedIn: false });
+
+    await pressButton('Privacy policy');
+
+    expect(openUrl).toHaveBeenCalledWith('https://example.test/privacy');
+  });
+
   it("uses the device's first supported language", async () => {
     const services = new FakeServices();
     services.deviceSettings.languageCodes = ['de', 'es'];
@@ -86,6 +99,18 @@ describe('the code step', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(
       'That code is wrong or has expired.',
     );
+  });
+
+  it('replaces a refused code with the digits typed after it', async () => {
+    const { api } = await renderApp({ isSignedIn: false });
+    api.scriptReply('POST /auth/verify', () => buildProblemResponse(400, 'invalid_code'));
+    await submitText('E-mail', 'ada@example.test');
+    await enterText('Six-digit code', '123456');
+    await advanceTime();
+
+    const input = await enterText('Six-digit code', '1234569');
+
+    expect(input).toHaveDisplayValue('9');
   });
 
   it('offers a new code after a minute', async () => {

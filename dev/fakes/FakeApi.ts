@@ -32,6 +32,7 @@ export class FakeApi {
     googleCalendar: false,
     googleWebClientId: null,
     upgradeUrl: null,
+    privacyPolicyUrl: null,
   };
   /** The server-only fields that a record gets when the app creates it. */
   readonly serverFieldDefaults: Partial<Record<EntityType, object>> = {};

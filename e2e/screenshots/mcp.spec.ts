@@ -15,6 +15,10 @@ test('a new MCP token', async ({ page, device, createAccount, t, saveScreenshot 
   await device.pressButton(t('mcp.newToken'));
   await saveScreenshot('mcp-new');
 
+  await device.pressButton(t('mcp.create'));
+  await device.getText(t('mcp.labelRequired')).waitFor();
+  await saveScreenshot('mcp-new-blank');
+
   await page.route('**/mcp/tokens', route => route.abort(), { times: 1 });
   await device.submitText(t('mcp.label'), 'Claude Code');
   await device.getText(t('errors.network_error')).waitFor();
@@ -46,6 +50,27 @@ test('MCP tokens', async ({ device, createAccount, t, translateText, saveScreens
   await device.setOffline(true);
   await device.pressButton(t('mcp.revoke'));
   await saveScreenshot('mcp-offline');
+});
+
+test('the MCP token limit', async ({ device, createAccount, t, translateText, saveScreenshot }) => {
+  const account = await createAccount();
+  for (let index = 1; index < 20; index++) {
+    await account.sendRequest('POST', '/mcp/tokens', { label: `Cursor ${index}` });
+  }
+  const label = translateText([
+    'Claude Code on the old laptop that stays in the studio’s print room',
+    'Claude Code на старом ноутбуке, который стоит в печатной мастерской',
+    'Claude Code en el portátil antiguo que está en el taller de impresión',
+  ]);
+  await account.sendRequest('POST', '/mcp/tokens', { label });
+  await openTokens(device, account, t);
+  await device.getText(label).waitFor();
+  await saveScreenshot('mcp-many-tokens');
+
+  await device.pressButton(t('mcp.newToken'));
+  await device.submitText(t('mcp.label'), 'VS Code');
+  await device.getText(t('mcp.tooManyTokens', { limit: 20 })).waitFor();
+  await saveScreenshot('mcp-new-limit');
 });
 
 test('MCP tokens that do not load', async ({ page, device, createAccount, t, saveScreenshot }) => {

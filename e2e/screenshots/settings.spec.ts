@@ -1,21 +1,25 @@
 import { test } from '../support/fixtures';
-import { sendControlRequest } from '../support/TestAccount';
+import { overrideCapabilities } from '../support/overrideCapabilities';
+import { grantTier } from '../support/subscriptions';
+import { createTestEmail } from '../support/TestAccount';
 
-const createCode = (tier, monthCount) =>
-  sendControlRequest('/subscription-codes', { tier, monthCount });
-
-test('settings', async ({ device, createAccount, t, saveScreenshot }) => {
+test('settings', async ({ device, createAccount, t, translateText, saveScreenshot }) => {
   const account = await createAccount({
     name: 'Alex Rivera',
     aiConsentCategories: ['tasks', 'calendar'],
   });
-  await account.sendRequest('POST', '/account/subscription', {
-    code: await createCode('starter', 6),
-  });
+  await grantTier(account, 'starter', 6);
   await account.addUsage('aiRequests', 112);
   await account.addUsage('transcriptionMinutes', 24);
   await account.addUsage('storageBytes', 3_300_000_000);
   await device.openApp(account);
+  await device.pressButton(t('capture.title'));
+  await device
+    .getField(t('capture.input'))
+    .fill(
+      translateText(['Ask about parking', 'Узнать про парковку', 'Preguntar por el aparcamiento']),
+    );
+  await device.dismissSheet();
   await device.pressButton(t('settings.title'));
   await saveScreenshot('settings');
 
@@ -29,31 +33,35 @@ test('settings', async ({ device, createAccount, t, saveScreenshot }) => {
   await saveScreenshot('settings-sign-out');
 });
 
-test('the AI request limit and an upgrade', async ({
+test('settings at the limits, on a server without AI', async ({
   device,
+  page,
   createAccount,
   t,
   saveScreenshot,
 }) => {
-  const account = await createAccount();
+  const account = await createAccount({
+    name: 'Alexandra Konstantinovna Rivera-Montenegro de la Fuente',
+    email: `printmaking.studio.and.workshops.${createTestEmail()}`,
+  });
   await account.addUsage('aiRequests', 50);
+  await account.addUsage('storageBytes', 500 * 1024 * 1024);
+  await overrideCapabilities(page, { ai: false });
   await device.openApp(account);
-  await device.pressButton(t('projectPlan.title'));
-  await saveScreenshot('plans-ai-limit');
+  await device.pressButton(t('settings.title'));
+  await device.getText(t('settings.aiNotConfigured')).waitFor();
+  await saveScreenshot('settings-limits-no-ai');
 
-  await device.pressButton(t('plans.upgradeTo', { tier: 'Starter' }));
-  await saveScreenshot('plans-code');
+  await device.pressButton(new RegExp(`^${t('settings.language')}:`));
+  await saveScreenshot('settings-language');
 
-  await device.submitText(t('plans.code'), '7KQ4-M2XD-91BC');
-  await device.getText(t('plans.codeErrors.invalid_code')).waitFor();
-  await saveScreenshot('plans-code-error');
-
-  await device.submitText(t('plans.code'), await createCode('pro', 12));
-  await device.getButton(t('plans.upgradeTo', { tier: 'Max' })).waitFor();
-  await saveScreenshot('plans-upgraded');
+  await device.dismissSheet();
+  await device.pressButton(new RegExp(`^${t('settings.appearance')}:`));
+  await saveScreenshot('settings-appearance');
 });
 
 test('export and account deletion', async ({ device, page, createAccount, t, saveScreenshot }) => {
+  await overrideCapabilities(page, { privacyPolicyUrl: 'https://example.test/privacy' });
   await device.openApp(await createAccount());
   await device.pressButton(t('settings.title'));
   await device.getButton(t('settings.deletion.action')).scrollIntoViewIfNeeded();
@@ -62,10 +70,13 @@ test('export and account deletion', async ({ device, page, createAccount, t, sav
   await device.pressButton(t('settings.export.title'));
   await saveScreenshot('settings-export');
 
-  // The request is never answered, so the download stays in progress.
-  await page.route('**/account/export', () => undefined);
+  const pausedRoute = new Promise(resolve => page.route('**/account/export', resolve));
   await device.pressButton(t('settings.export.start'));
   await saveScreenshot('settings-export-progress');
+
+  await (await pausedRoute).abort();
+  await device.getButton(t('common.retry')).waitFor();
+  await saveScreenshot('settings-export-error');
 
   await device.dismissSheet();
   await device.pressButton(t('settings.deletion.action'));
@@ -76,6 +87,11 @@ test('export and account deletion', async ({ device, page, createAccount, t, sav
   await device.pressButton(t('settings.deletion.confirm'));
   await device.getText(t('errors.network_error')).waitFor();
   await saveScreenshot('settings-delete-account-offline');
+
+  await device.setOffline(false);
+  await device.pressButton(t('settings.deletion.confirm'));
+  await device.getText(t('signIn.accountDeleted')).waitFor();
+  await saveScreenshot('sign-in-account-deleted');
 });
 
 test('deleting permanently', async ({

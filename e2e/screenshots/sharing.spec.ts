@@ -66,6 +66,19 @@ test.describe('a shared project', () => {
     await saveScreenshot('sharing-note');
   });
 
+  test('many members', async ({ device, t, saveScreenshot }) => {
+    for (let index = 1; index <= 25; index++) {
+      const email = `printmaking.workshop.guest.${index}@example.test`;
+      await createShare(owner, 'project', project, { email }, 'viewer');
+    }
+    await device.openApp(owner);
+    await device.openTab(t('projects.title'));
+    await device.pressButton(project.title);
+    await device.pressButton(t('sharing.share'));
+    await device.submitText(t('sharing.email'), invitee.email);
+    await saveScreenshot('sharing-many-members');
+  });
+
   test("the collaborator's screens", async ({ device, t, saveScreenshot }) => {
     const openProjectList = async () => {
       await device.openApp(invitee);

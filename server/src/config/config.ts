@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
-const httpUrlSchema = z.url({ protocol: /^https?$/ }).overwrite(url => url.replace(/\/+$/, ''));
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const baseUrlSchema = httpUrlSchema.overwrite(url => url.replace(/\/+$/, ''));
 
 const configSchema = z
   .object({
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
     APP_SECRET: z.string().min(32),
-    PUBLIC_URL: httpUrlSchema,
+    PUBLIC_URL: baseUrlSchema,
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.string(),
     MEDIA_DIRECTORY: z.string(),
@@ -18,22 +19,23 @@ const configSchema = z
       .default(0),
     RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(1200),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-    AI_BASE_URL: httpUrlSchema.optional(),
+    AI_BASE_URL: baseUrlSchema.optional(),
     AI_API_KEY: z.string().optional(),
     AI_MODEL: z.string().optional(),
     AI_CONTEXT_TOKENS: z.coerce.number().int().min(2048).default(4096),
-    EMBEDDING_BASE_URL: httpUrlSchema.optional(),
+    EMBEDDING_BASE_URL: baseUrlSchema.optional(),
     EMBEDDING_MODEL: z.string().optional(),
-    TRANSCRIPTION_BASE_URL: httpUrlSchema.optional(),
+    TRANSCRIPTION_BASE_URL: baseUrlSchema.optional(),
     TRANSCRIPTION_MODEL: z.string().optional(),
     GOOGLE_CLIENT_IDS: z
       .string()
       .transform(clientIds => clientIds.split(',').map(clientId => clientId.trim()))
       .default([]),
     GOOGLE_CLIENT_SECRET: z.string().optional(),
-    GOOGLE_API_URL: httpUrlSchema.default('https://www.googleapis.com'),
-    GOOGLE_OAUTH_URL: httpUrlSchema.default('https://oauth2.googleapis.com'),
+    GOOGLE_API_URL: baseUrlSchema.default('https://www.googleapis.com'),
+    GOOGLE_OAUTH_URL: baseUrlSchema.default('https://oauth2.googleapis.com'),
     UPGRADE_URL: httpUrlSchema.optional(),
+    PRIVACY_POLICY_URL: httpUrlSchema.optional(),
     OCR_DATA_DIRECTORY: z.string().optional(),
   })
   .refine(config => !config.AI_BASE_URL || config.AI_MODEL, {

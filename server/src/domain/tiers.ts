@@ -1,7 +1,8 @@
 export const TIERS = ['free', 'starter', 'pro', 'max'] as const;
 export type Tier = (typeof TIERS)[number];
 
-export type LimitName = 'aiRequests' | 'transcriptionMinutes' | 'storageMb';
+export const LIMIT_NAMES = ['aiRequests', 'transcriptionMinutes', 'storageMb'] as const;
+export type LimitName = (typeof LIMIT_NAMES)[number];
 
 export const MB_PER_GB = 1024;
 

@@ -15,5 +15,6 @@ export function getCapabilities(config: Config): Capabilities {
     googleCalendar: googleWebClientId !== null && Boolean(config.GOOGLE_CLIENT_SECRET),
     googleWebClientId,
     upgradeUrl: config.UPGRADE_URL ?? null,
+    privacyPolicyUrl: config.PRIVACY_POLICY_URL ?? null,
   };
 }

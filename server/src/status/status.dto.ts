@@ -9,6 +9,7 @@ export const capabilitiesSchema = z
     googleCalendar: z.boolean(),
     googleWebClientId: z.string().nullable(),
     upgradeUrl: z.string().nullable(),
+    privacyPolicyUrl: z.string().nullable(),
   })
   .meta({ id: 'Capabilities' });
 export type Capabilities = z.infer<typeof capabilitiesSchema>;

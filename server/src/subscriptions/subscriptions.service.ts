@@ -87,9 +87,8 @@ export class SubscriptionsService {
     user: User,
     { tier, monthCount }: SubscriptionGrant,
   ): Promise<void> {
-    if (
-      await this.repository.hasUnlimitedTime(transaction, user.id, TIERS.slice(TIERS.indexOf(tier)))
-    ) {
+    const coveringTiers = TIERS.slice(TIERS.indexOf(tier));
+    if (await this.repository.hasUnlimitedTime(transaction, user.id, coveringTiers)) {
       throw new ApiError(
         'invalid_state',
         `The account already has tier ${tier} or higher without an expiry`,

@@ -13,11 +13,11 @@ export interface UsageAmount {
 
 @Injectable()
 export class UsageRepository {
-  findAmounts(database: Queryable, userIds: string[], periods: string[]): Promise<UsageAmount[]> {
+  findAmounts(database: Queryable, userId: string, periods: string[]): Promise<UsageAmount[]> {
     return database.query(
       `SELECT user_id AS "userId", metric, period, amount FROM usage_counters
-       WHERE user_id = ANY($1) AND period = ANY($2)`,
-      [userIds, periods],
+       WHERE user_id = $1 AND period = ANY($2)`,
+      [userId, periods],
     );
   }
 

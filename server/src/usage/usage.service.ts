@@ -28,11 +28,10 @@ export class UsageService {
   async getUsage(database: Queryable, userId: string): Promise<Usage> {
     const now = new Date();
     const { tier } = await this.accountRepository.getById(database, userId);
-    const amounts = await this.repository.findAmounts(
-      database,
-      [userId],
-      [getMonth(now), STORAGE_PERIOD],
-    );
+    const amounts = await this.repository.findAmounts(database, userId, [
+      getMonth(now),
+      STORAGE_PERIOD,
+    ]);
     const getAmount = (metric: UsageMetric): number =>
       amounts.find(usage => usage.metric === metric)?.amount ?? 0;
     return {
@@ -64,13 +63,8 @@ export class UsageService {
       amount,
       period: isStorage ? STORAGE_PERIOD : getMonth(new Date()),
     };
-    if (
-      !(await this.repository.addWithinLimit(
-        transaction,
-        reservation,
-        isStorage ? limit * BYTES_PER_MB : limit,
-      ))
-    ) {
+    const maxAmount = isStorage ? limit * BYTES_PER_MB : limit;
+    if (!(await this.repository.addWithinLimit(transaction, reservation, maxAmount))) {
       throw new ApiError(
         'tier_limit_reached',
         `${limitName} is limited to ${limit} on tier ${tier}`,

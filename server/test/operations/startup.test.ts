@@ -4,12 +4,16 @@ import { startApi } from '../../src/bootstrap.js';
 import { parseConfig } from '../../src/config/config.js';
 import { useTestServer } from '../support/test-server.js';
 
-const server = useTestServer({ RATE_LIMIT_PER_MINUTE: '3' });
+const server = useTestServer({
+  RATE_LIMIT_PER_MINUTE: '3',
+  PRIVACY_POLICY_URL: 'https://example.test/privacy/',
+});
 
 describe('settings', () => {
   it.each([
     [{ DATABASE_URL: undefined }, 'DATABASE_URL: required'],
     [{ APP_SECRET: 'short' }, 'APP_SECRET'],
+    [{ PRIVACY_POLICY_URL: 'example.test/privacy' }, 'PRIVACY_POLICY_URL'],
     [{ AI_BASE_URL: 'http://127.0.0.1/v1' }, 'AI_MODEL: required when AI_BASE_URL is set'],
   ])('names the invalid variable in %o', (overrides, expectedMessage) => {
     expect(() => parseConfig({ ...DEFAULT_SETTINGS, ...overrides })).toThrow(expectedMessage);
@@ -44,5 +48,11 @@ describe('status routes', () => {
 
   it('reports the configured model in GET /capabilities', async () => {
     expect((await server.http.get('/capabilities')).body.ai).toBe(true);
+  });
+
+  it('reports PRIVACY_POLICY_URL unchanged in GET /capabilities', async () => {
+    expect((await server.http.get('/capabilities')).body.privacyPolicyUrl).toBe(
+      'https://example.test/privacy/',
+    );
   });
 });

@@ -3,24 +3,34 @@ export const plans = {
     title: 'Plans',
     current: 'Current plan',
     tiers: { free: 'Free', starter: 'Starter', pro: 'Pro', max: 'Max' },
-    summary: '{{requests, number}} AI requests · {{minutes, number}} min · {{storage}}',
+    minutes: '{{amount, number}}\u00a0min',
+    monthlyHint: 'AI requests and transcription minutes reset every month.',
     limitTitles: {
       aiRequests: 'You’ve used this month’s {{limit}} AI requests',
-      transcriptionMinutes: 'You’ve used this month’s {{limit}} transcription minutes',
+      transcriptionMinutes: 'You’ve used this month’s {{limit}} of transcription',
       storageMb: 'Your {{limit}} of storage is full',
     },
-    resetMessage: 'They reset on {{date}}. Everything else keeps working, and nothing was sent.',
-    storageMessage:
-      'Everything you’ve stored stays available. Delete some files or upgrade to add more.',
+    remainderTitles: {
+      aiRequests: 'AI requests left this month: {{amount}}',
+      transcriptionMinutes: 'Only {{amount}} of transcription left this month',
+      storageMb: 'Only {{amount}} of storage left',
+    },
+    limitMessages: {
+      aiRequests: 'They reset on {{date}}. Everything else keeps working, and nothing was sent.',
+      transcriptionMinutes:
+        'Your minutes reset on {{date}}. You can keep recording, and transcribe the audio later.',
+      storageMb:
+        'Everything you’ve stored stays available. Delete some files or upgrade to add more.',
+    },
+    extend: 'Extend {{tier}}',
     upgradeTo: 'Upgrade to {{tier}}',
     upgrade: 'Upgrade',
-    tierAndReset: '{{tier}} · resets {{date}}',
+    reset: 'resets {{date}}',
     meterLabels: {
       aiRequests: 'AI requests',
       transcriptionMinutes: 'Transcription',
       storageMb: 'Storage',
     },
-    usedMinutes: '{{part}} of {{total}}\u00a0min',
     freeSpace: 'Free up space',
     expiry:
       '{{tier}} runs until {{date}}, then you’re on {{nextTier}}. Your data stays either way.',
@@ -44,27 +54,36 @@ export const plans = {
     title: 'Тарифы',
     current: 'Ваш тариф',
     tiers: { free: 'Free', starter: 'Starter', pro: 'Pro', max: 'Max' },
-    summary: '{{requests, number}} запросов к ИИ · {{minutes, number}} мин · {{storage}}',
+    minutes: '{{amount, number}}\u00a0мин',
+    monthlyHint: 'Лимиты запросов к ИИ и расшифровки обновляются каждый месяц.',
     limitTitles: {
       aiRequests: 'Вы использовали все {{limit}} запросов к ИИ за месяц',
-      transcriptionMinutes: 'Вы использовали все {{limit}} минут расшифровки за месяц',
+      transcriptionMinutes: 'Вы использовали все {{limit}} расшифровки за месяц',
       storageMb: 'Хранилище на {{limit}} заполнено',
     },
-    resetMessage:
-      'Лимит обновится {{date}}. Данные не отправлены, а всё остальное работает как обычно.',
-    storageMessage:
-      'Все ваши файлы доступны. Чтобы добавить новые, удалите лишнее или смените тариф.',
+    remainderTitles: {
+      aiRequests: 'Осталось запросов к ИИ в этом месяце: {{amount}}',
+      transcriptionMinutes: 'До конца месяца у вас всего {{amount}} расшифровки',
+      storageMb: 'В хранилище свободно всего {{amount}}',
+    },
+    limitMessages: {
+      aiRequests:
+        'Лимит обновится {{date}}. Данные не отправлены, а всё остальное работает как обычно.',
+      transcriptionMinutes:
+        'Лимит обновится {{date}}. Записывать можно и сейчас, а расшифровать — позже.',
+      storageMb: 'Все ваши файлы доступны. Чтобы добавить новые, удалите лишнее или смените тариф.',
+    },
+    extend: 'Продлить {{tier}}',
     upgradeTo: 'Перейти на {{tier}}',
     upgrade: 'Тарифы',
-    tierAndReset: '{{tier}} · сброс {{date}}',
+    reset: 'сброс {{date}}',
     meterLabels: {
       aiRequests: 'Запросы к ИИ',
       transcriptionMinutes: 'Расшифровка',
       storageMb: 'Хранилище',
     },
-    usedMinutes: '{{part}} из {{total}}\u00a0мин',
     freeSpace: 'Освободить место',
-    expiry: '{{tier}} действует до {{date}}, затем — тариф {{nextTier}}. Все данные сохранятся.',
+    expiry: '{{tier}} действует до {{date}}, затем включится {{nextTier}}. Все данные сохранятся.',
     enterCode: 'Ввести код',
     code: 'Код подписки',
     codeHint: 'Код сразу включает тариф. Уже оплаченное время не пропадёт.',
@@ -86,25 +105,35 @@ export const plans = {
     title: 'Planes',
     current: 'Plan actual',
     tiers: { free: 'Gratis', starter: 'Starter', pro: 'Pro', max: 'Max' },
-    summary: '{{requests, number}} consultas de IA · {{minutes, number}} min · {{storage}}',
+    minutes: '{{amount, number}}\u00a0min',
+    monthlyHint: 'Las consultas de IA y los minutos de transcripción se renuevan cada mes.',
     limitTitles: {
       aiRequests: 'Has usado las {{limit}} consultas de IA de este mes',
-      transcriptionMinutes: 'Has usado los {{limit}} minutos de transcripción de este mes',
+      transcriptionMinutes: 'Has usado los {{limit}} de transcripción de este mes',
       storageMb: 'Tu espacio de {{limit}} está\u00a0lleno',
     },
-    resetMessage:
-      'Se renuevan el {{date}}. Todo lo demás sigue funcionando y no se ha enviado nada.',
-    storageMessage:
-      'Todo lo guardado sigue disponible. Elimina archivos o mejora tu plan para añadir más.',
+    remainderTitles: {
+      aiRequests: 'Consultas de IA restantes este mes: {{amount}}',
+      transcriptionMinutes: 'Solo tienes {{amount}} de transcripción para este mes',
+      storageMb: 'Solo tienes {{amount}} de espacio libre',
+    },
+    limitMessages: {
+      aiRequests:
+        'Se renuevan el {{date}}. Todo lo demás sigue funcionando y no se ha enviado nada.',
+      transcriptionMinutes:
+        'Los minutos se renuevan el {{date}}. Puedes seguir grabando y transcribir más tarde.',
+      storageMb:
+        'Todo lo guardado sigue disponible. Elimina archivos o mejora tu plan para añadir más.',
+    },
+    extend: 'Renovar {{tier}}',
     upgradeTo: 'Pasar a {{tier}}',
     upgrade: 'Mejorar',
-    tierAndReset: '{{tier}} · reinicio el {{date}}',
+    reset: 'reinicio el {{date}}',
     meterLabels: {
       aiRequests: 'Consultas de IA',
       transcriptionMinutes: 'Transcripción',
       storageMb: 'Espacio',
     },
-    usedMinutes: '{{part}} de {{total}}\u00a0min',
     freeSpace: 'Liberar espacio',
     expiry:
       'Tienes {{tier}} hasta el {{date}}; después pasarás al plan {{nextTier}}. Tus datos se conservan.',

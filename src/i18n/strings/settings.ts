@@ -11,6 +11,7 @@ export const settings = {
     aiConsent: 'What AI may see',
     aiConsentHint:
       'Only what you allow here goes to the AI model set up for your server. Everything in Daykeel also works without AI.',
+    privacyPolicy: 'Privacy policy',
     signOut: 'Sign out',
     signOutTitle: 'Sign out and lose changes?',
     signOutMessage: 'The following is only on this phone, and signing out removes it.',
@@ -67,6 +68,7 @@ export const settings = {
     aiConsent: 'Что видит ИИ',
     aiConsentHint:
       'Модель ИИ, подключённая к вашему серверу, получает только то, что вы разрешите. Daykeel работает и без ИИ.',
+    privacyPolicy: 'Конфиденциальность',
     signOut: 'Выйти',
     signOutTitle: 'Выйти и потерять изменения?',
     signOutMessage: 'Эти данные есть только на этом телефоне. После выхода они пропадут.',
@@ -130,6 +132,7 @@ export const settings = {
     aiConsent: 'Qué puede ver la IA',
     aiConsentHint:
       'Solo lo que permitas aquí llega al modelo de IA configurado en tu servidor. Daykeel también funciona sin IA.',
+    privacyPolicy: 'Política de privacidad',
     signOut: 'Cerrar sesión',
     signOutTitle: '¿Cerrar sesión y perder cambios?',
     signOutMessage: 'Esto solo está en este teléfono y se borrará al cerrar sesión.',

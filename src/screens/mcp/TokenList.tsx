@@ -16,7 +16,11 @@ export function TokenList(): ReactNode {
       {!isOffline && errorMessage !== null && (
         <Notice message={errorMessage} action={{ label: t('common.retry'), onPress: loadTokens }} />
       )}
-      {!isOffline && errorMessage === null && tokens === null && <SkeletonRows isFlush />}
+      {!isOffline && errorMessage === null && tokens === null && (
+        <RowCard>
+          <SkeletonRows isFlush />
+        </RowCard>
+      )}
       {tokens?.length === 0 && (
         <EmptyState
           isCompact

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Caption, Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { IconText } from '../../components/IconText';
 import { Text } from '../../components/Text';
 
 const PERMISSIONS = [
@@ -20,12 +20,9 @@ export function TokenPermissions(): ReactNode {
           {t('mcp.permissionsTitle')}
         </Text>
         {PERMISSIONS.map(({ key, icon }) => (
-          <View key={key} style={styles.row}>
-            <Icon name={icon} color="mutedText" />
-            <Text variant="control" color="secondaryText" style={styles.text}>
-              {t(`mcp.permissions.${key}`)}
-            </Text>
-          </View>
+          <IconText key={key} icon={icon}>
+            {t(`mcp.permissions.${key}`)}
+          </IconText>
         ))}
       </Card>
       <Caption>{t('mcp.consentHint')}</Caption>
@@ -33,8 +30,4 @@ export function TokenPermissions(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: 12 },
-  row: { flexDirection: 'row', gap: 12 },
-  text: { flex: 1 },
-});
+const styles = StyleSheet.create({ card: { gap: 12 } });

@@ -33,6 +33,7 @@ export function TokenSecretStep({
       title: t('mcp.closeTitle'),
       message: t('mcp.closeMessage'),
       confirmLabel: t('mcp.closeAnyway'),
+      isDestructive: true,
     });
     if (isConfirmed) {
       navigation.dispatch(data.action);
@@ -54,10 +55,11 @@ export function TokenSecretStep({
       <ScreenScrollView>
         <Notice hue="amber" icon="eye-off-outline" message={t('mcp.shownOnce')} />
         <Card>
-          <Text role="heading" variant="section">
-            {t('mcp.token')}
-          </Text>
-          <CodeBlock code={credentials.token} copyLabel={t('mcp.copyToken')} onCopy={copyCode} />
+          <CodeBlock code={credentials.token} copyLabel={t('mcp.copyToken')} onCopy={copyCode}>
+            <Text role="heading" variant="section">
+              {t('mcp.token')}
+            </Text>
+          </CodeBlock>
         </Card>
         <Card>
           <Text role="heading" variant="section">
@@ -74,14 +76,15 @@ export function TokenSecretStep({
               />
             ))}
           </ChipScrollView>
-          <Text variant="subtitle" color="mutedText">
-            {t(`mcp.clientHints.${selectedClient}`)}
-          </Text>
           <CodeBlock
             code={buildClientConfiguration(selectedClient, credentials)}
             copyLabel={t('mcp.copyConfiguration')}
             onCopy={copyCode}
-          />
+          >
+            <Text variant="subtitle" color="mutedText">
+              {t(`mcp.clientHints.${selectedClient}`)}
+            </Text>
+          </CodeBlock>
         </Card>
       </ScreenScrollView>
     </Screen>

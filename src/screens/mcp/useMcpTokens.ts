@@ -29,9 +29,7 @@ export function useMcpTokens(): McpTokenList {
   const loading = useAsyncAction(async cancelSignal => {
     const { items } = await api.sendRequest(
       (client, signal) => client.GET('/mcp/tokens', { signal }),
-      {
-        signal: cancelSignal,
-      },
+      { signal: cancelSignal },
     );
     setTokens(items);
   });

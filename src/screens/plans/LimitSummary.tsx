@@ -7,19 +7,25 @@ import { Text } from '../../components/Text';
 import { useUsage } from '../../hooks/useUsage';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { getResetDate } from './getResetDate';
+import { useFormatAmount } from './useFormatAmount';
 
+/** Names the limit that blocked an action: it is used up, or the action needs more than what remains. */
 export function LimitSummary({ limitName }: { limitName: LimitName }): ReactNode {
   const { t } = useTranslation();
-  const { locale, formatDayOfMonth, formatStorage } = useFormatters();
+  const { formatDayOfMonth } = useFormatters();
+  const formatAmount = useFormatAmount();
   const usage = useUsage();
   if (!usage) {
     return null;
   }
   const limit = usage.limits[limitName];
-  const isStorage = limitName === 'storageMb';
-  const title = t(`plans.limitTitles.${limitName}`, {
-    limit: isStorage ? formatStorage(limit) : limit.toLocaleString(locale),
-  });
+  const remainingAmount = limit - usage[limitName];
+  const title =
+    remainingAmount > 0
+      ? t(`plans.remainderTitles.${limitName}`, {
+          amount: formatAmount(limitName, remainingAmount),
+        })
+      : t(`plans.limitTitles.${limitName}`, { limit: formatAmount(limitName, limit) });
 
   return (
     <View style={styles.summary}>
@@ -27,9 +33,7 @@ export function LimitSummary({ limitName }: { limitName: LimitName }): ReactNode
         {title}
       </Text>
       <Text variant="control" color="secondaryText">
-        {isStorage
-          ? t('plans.storageMessage')
-          : t('plans.resetMessage', { date: formatDayOfMonth(getResetDate(usage)) })}
+        {t(`plans.limitMessages.${limitName}`, { date: formatDayOfMonth(getResetDate(usage)) })}
       </Text>
       <ProgressBar label={title} fraction={usage[limitName] / limit} isDanger />
     </View>

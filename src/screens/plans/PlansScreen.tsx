@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Tier, TIERS } from '../../../server/src/domain/tiers';
 import { Button } from '../../components/Button';
+import { Caption } from '../../components/Card';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
@@ -20,19 +21,29 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactNode {
   const user = useSelector(selectUser);
   const [initialTier] = useState(user.tier);
   const [pressedTier, setPressedTier] = useState<Tier>();
-  const higherTiers = TIERS.slice(TIERS.indexOf(user.tier) + 1);
-  const selectedTier = higherTiers.find(tier => tier === pressedTier) ?? higherTiers[0];
+  // Kept here, so that dismissing the sheet does not lose it.
+  const [typedCode, setTypedCode] = useState('');
+  const tierIndex = TIERS.indexOf(user.tier);
+  const availableTiers: Tier[] = TIERS.slice(tierIndex).filter(tier => tier !== 'free');
+  const selectedTier =
+    availableTiers.find(tier => tier === pressedTier) ?? TIERS[tierIndex + 1] ?? user.tier;
   const reachedLimit = user.tier === initialTier ? route.params.reachedLimit : undefined;
 
+  const enterCode = (): Promise<void> =>
+    openSheet(
+      <RedeemCodeSheet
+        selectedTier={selectedTier}
+        initialCode={typedCode}
+        onChangeCode={setTypedCode}
+      />,
+    );
   const footer = (
     <Button
-      label={
-        selectedTier
-          ? t('plans.upgradeTo', { tier: t(`plans.tiers.${selectedTier}`) })
-          : t('plans.enterCode')
-      }
+      label={t(selectedTier === user.tier ? 'plans.extend' : 'plans.upgradeTo', {
+        tier: t(`plans.tiers.${selectedTier}`),
+      })}
       isWide
-      onPress={() => openSheet(<RedeemCodeSheet selectedTier={selectedTier ?? user.tier} />)}
+      onPress={enterCode}
     />
   );
   return (
@@ -40,16 +51,17 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactNode {
       <ScreenScrollView>
         {reachedLimit && <LimitSummary limitName={reachedLimit} />}
         {reachedLimit === 'storageMb' && <PurgeButton label={t('plans.freeSpace')} />}
+        {!reachedLimit && <SubscriptionSummary user={user} />}
         {TIERS.map(tier => (
           <TierCard
             key={tier}
             tier={tier}
             isCurrent={tier === user.tier}
             isSelected={tier === selectedTier}
-            onSelect={higherTiers.includes(tier) ? () => setPressedTier(tier) : undefined}
+            onSelect={availableTiers.includes(tier) ? () => setPressedTier(tier) : undefined}
           />
         ))}
-        <SubscriptionSummary user={user} />
+        <Caption>{t('plans.monthlyHint')}</Caption>
       </ScreenScrollView>
     </Screen>
   );

@@ -14,14 +14,26 @@ import { TextButton } from '../../components/TextButton';
 import { useShowToast } from '../../components/ToastProvider';
 import { useSelector, useWorkspace } from '../../context/WorkspaceProvider';
 
-/** `selectedTier` only tells which code to get. The code itself decides the tier. */
-export function RedeemCodeSheet({ selectedTier }: { selectedTier: Tier }): ReactNode {
+interface RedeemCodeSheetProps {
+  /** Only tells which code to get. The code itself decides the tier. */
+  selectedTier: Tier;
+  initialCode: string;
+  onChangeCode: (code: string) => void;
+}
+
+export function RedeemCodeSheet({
+  selectedTier,
+  initialCode,
+  onChangeCode,
+}: RedeemCodeSheetProps): ReactNode {
   const { t } = useTranslation();
   const { api } = useWorkspace();
   const closeSheet = useCloseSheet();
   const showToast = useShowToast();
   const upgradeUrl = useSelector(state => state.capabilities?.upgradeUrl);
-  const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { code: '' } });
+  const { control, getValues, handleSubmit, setError, formState } = useForm({
+    defaultValues: { code: initialCode },
+  });
   const tier = t(`plans.tiers.${selectedTier}`);
 
   const submitForm = handleSubmit(async body => {
@@ -35,6 +47,7 @@ export function RedeemCodeSheet({ selectedTier }: { selectedTier: Tier }): React
           count: grant.monthCount,
         }),
       });
+      onChangeCode('');
       closeSheet();
     } catch (error) {
       const errorCode = getErrorCode(error);
@@ -54,13 +67,17 @@ export function RedeemCodeSheet({ selectedTier }: { selectedTier: Tier }): React
       <FormField
         control={control}
         name="code"
-        rules={{ validate: code => code.trim() !== '' || t('plans.codeRequired') }}
+        rules={{
+          validate: code => code.trim() !== '' || t('plans.codeRequired'),
+          onChange: () => onChangeCode(getValues('code')),
+        }}
         label={t('plans.code')}
         placeholder="XXXX-XXXX-XXXX-XXXX-XXXX"
         keyboardType="ascii-capable"
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
+        autoFocus
         maxLength={MAX_SUBSCRIPTION_CODE_LENGTH}
         returnKeyType="done"
         onSubmitEditing={formState.isSubmitting ? undefined : () => submitForm()}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TIERS } from '../../../server/src/domain/tiers';
 import type { User } from '../../api/types';
-import { Caption } from '../../components/Card';
+import { Notice } from '../../components/Notice';
 import { toDateString } from '../../domain/dates';
 import { useFormatters } from '../../i18n/LocaleProvider';
 
@@ -15,12 +15,14 @@ export function SubscriptionSummary({ user }: { user: User }): ReactNode {
   }
   const nextTier = TIERS.filter(tier => user.pausedTiers.includes(tier)).at(-1) ?? 'free';
   return (
-    <Caption>
-      {t('plans.expiry', {
+    <Notice
+      hue="green"
+      icon="check-circle-outline"
+      message={t('plans.expiry', {
         tier: t(`plans.tiers.${user.tier}`),
         date: formatShortDate(toDateString(new Date(user.tierExpiresAt))),
         nextTier: t(`plans.tiers.${nextTier}`),
       })}
-    </Caption>
+    />
   );
 }

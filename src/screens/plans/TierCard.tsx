@@ -1,35 +1,38 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { type Tier, TIER_LIMITS } from '../../../server/src/domain/tiers';
+import { LIMIT_NAMES, type Tier, TIER_LIMITS } from '../../../server/src/domain/tiers';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useFormatters } from '../../i18n/LocaleProvider';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/tokens';
+import { useFormatAmount } from './useFormatAmount';
 
 interface TierCardProps {
   tier: Tier;
   isCurrent: boolean;
   isSelected: boolean;
-  /** Only a higher tier can be selected. */
+  /** Without it the tier cannot be selected. */
   onSelect?: () => void;
 }
 
 export function TierCard({ tier, isCurrent, isSelected, onSelect }: TierCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatStorage } = useFormatters();
-  const { aiRequests, transcriptionMinutes, storageMb } = TIER_LIMITS[tier];
+  const formatAmount = useFormatAmount();
   return (
     <Touchable role="radio" aria-checked={isSelected} disabled={!onSelect} onPress={onSelect}>
       <Card style={[styles.card, isSelected && styles.selectedCard]}>
         <View style={styles.titleRow}>
           <Text variant="cardTitle">{t(`plans.tiers.${tier}`)}</Text>
-          {isCurrent && <Badge label={t('plans.current')} />}
+          <View style={styles.badge}>
+            {isCurrent && (
+              <Badge label={t('plans.current')} hue={tier === 'free' ? 'gray' : 'green'} />
+            )}
+          </View>
           {onSelect && (
             <Icon
               name={isSelected ? 'check-circle' : 'circle-outline'}
@@ -38,13 +41,18 @@ export function TierCard({ tier, isCurrent, isSelected, onSelect }: TierCardProp
             />
           )}
         </View>
-        <Text variant="subtitle" color="mutedText">
-          {t('plans.summary', {
-            requests: aiRequests,
-            minutes: transcriptionMinutes,
-            storage: formatStorage(storageMb),
-          })}
-        </Text>
+        <View style={styles.limits}>
+          {LIMIT_NAMES.map(limitName => (
+            <View key={limitName}>
+              <Text variant="section" color="secondaryText">
+                {formatAmount(limitName, TIER_LIMITS[tier][limitName])}
+              </Text>
+              <Text variant="subtitle" color="mutedText">
+                {t(`plans.meterLabels.${limitName}`)}
+              </Text>
+            </View>
+          ))}
+        </View>
       </Card>
     </Touchable>
   );
@@ -52,12 +60,15 @@ export function TierCard({ tier, isCurrent, isSelected, onSelect }: TierCardProp
 
 const useStyles = createStyles(palette => ({
   card: {
-    gap: 3,
-    paddingVertical: 14,
+    gap: 6,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
     borderRadius: RADII.smallCard,
     borderWidth: 2,
     borderColor: palette.surface,
   },
   selectedCard: { borderColor: palette.primary },
-  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  badge: { flex: 1, alignItems: 'flex-start' },
+  limits: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 8 },
 }));

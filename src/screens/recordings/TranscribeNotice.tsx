@@ -53,7 +53,10 @@ export function TranscribeNotice({ recording }: { recording: Recording }): React
   const needsMinutes = !hasTranscript && failureReason !== 'no_speech';
   const durationSec = getTotalDurationSec(recording.audioSegments);
   if (needsMinutes && exceedsMinutes(durationSec, remainingMinutes)) {
-    const action = { label: t('media.seePlans'), onPress: () => navigation.navigate('Plans', {}) };
+    const action = {
+      label: t('media.seePlans'),
+      onPress: () => navigation.navigate('Plans', { reachedLimit: 'transcriptionMinutes' }),
+    };
     return <Notice hue="amber" message={t('recordings.notEnoughMinutes')} action={action} />;
   }
   const failureMessage =

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { RowCard } from '../../components/Card';
 import { FormRow } from '../../components/FormRow';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
@@ -12,6 +13,7 @@ export function AccountCard(): ReactNode {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const signOut = useSignOut();
+  const privacyPolicyUrl = useSelector(state => state.capabilities?.privacyPolicyUrl);
   const isPushing = useSelector(
     state => state.connection === 'online' && state.pendingMutations.length > 0,
   );
@@ -22,6 +24,13 @@ export function AccountCard(): ReactNode {
         label={t('settings.export.title')}
         onPress={() => openSheet(<ExportSheet />)}
       />
+      {privacyPolicyUrl ? (
+        <FormRow
+          icon="shield-lock-outline"
+          label={t('settings.privacyPolicy')}
+          onPress={() => Linking.openURL(privacyPolicyUrl)}
+        />
+      ) : null}
       <FormRow
         icon="logout"
         label={t('settings.signOut')}

@@ -3,27 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { IconText } from '../../components/IconText';
 import { Notice } from '../../components/Notice';
 import { useCloseSheet } from '../../components/sheet/sheetContexts';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { useSession } from '../../context/SessionProvider';
-import { useWorkspace } from '../../context/WorkspaceProvider';
+import { useSelector, useWorkspace } from '../../context/WorkspaceProvider';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-
-const CONSEQUENCES = [
-  { key: 'data', icon: 'trash-can-outline' },
-  { key: 'sharing', icon: 'account-multiple-outline' },
-  { key: 'google', icon: 'calendar-blank-outline' },
-  { key: 'plan', icon: 'ticket-confirmation-outline' },
-] as const;
+import { selectUser } from '../../store/account';
+import { selectGoogleConnection } from '../../store/googleConnection';
 
 export function DeleteAccountSheet(): ReactNode {
   const { t } = useTranslation();
   const { api, session, eraseData } = useWorkspace();
   const { endSession } = useSession();
   const closeSheet = useCloseSheet();
+  const isGoogleConnected = useSelector(state => selectGoogleConnection(state) !== undefined);
+  const hasPaidTier = useSelector(state => selectUser(state).tier !== 'free');
   const [isConfirmed, setIsConfirmed] = useState(false);
 
   // It ignores the action's signal: the device must be cleared even if this sheet closes before the response.
@@ -40,14 +37,14 @@ export function DeleteAccountSheet(): ReactNode {
       <Text variant="control" color="secondaryText">
         {t('settings.deletion.message', { email: session.user.email })}
       </Text>
-      {CONSEQUENCES.map(({ key, icon }) => (
-        <View key={key} style={styles.consequence}>
-          <Icon name={icon} color="mutedText" />
-          <Text variant="control" style={styles.consequenceText}>
-            {t(`settings.deletion.${key}`)}
-          </Text>
-        </View>
-      ))}
+      <IconText icon="trash-can-outline">{t('settings.deletion.data')}</IconText>
+      <IconText icon="account-multiple-outline">{t('settings.deletion.sharing')}</IconText>
+      {isGoogleConnected && (
+        <IconText icon="calendar-blank-outline">{t('settings.deletion.google')}</IconText>
+      )}
+      {hasPaidTier && (
+        <IconText icon="ticket-confirmation-outline">{t('settings.deletion.plan')}</IconText>
+      )}
       <RowCard isMuted>
         <SwitchRow
           label={t('settings.deletion.acknowledge')}
@@ -75,8 +72,4 @@ export function DeleteAccountSheet(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  consequence: { flexDirection: 'row', gap: 12, paddingHorizontal: 4 },
-  consequenceText: { flex: 1 },
-  buttons: { gap: 8 },
-});
+const styles = StyleSheet.create({ buttons: { gap: 8 } });

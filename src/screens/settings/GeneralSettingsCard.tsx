@@ -80,5 +80,5 @@ export function GeneralSettingsCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  name: { width: '55%', minHeight: SIZES.formRow, textAlign: 'right' },
+  name: { width: '60%', minHeight: SIZES.formRow, textAlign: 'right' },
 });

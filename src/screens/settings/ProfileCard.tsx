@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { RowCard } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useSelector } from '../../context/WorkspaceProvider';
 import { useUsage } from '../../hooks/useUsage';
@@ -11,43 +11,52 @@ import { useFormatters } from '../../i18n/LocaleProvider';
 import { useWorkspaceNavigation } from '../../navigation/routes';
 import { selectUser } from '../../store/account';
 import { getResetDate } from '../plans/getResetDate';
-import { UsageMeters } from './UsageMeters';
+import { UsageMeters } from '../plans/UsageMeters';
 
 export function ProfileCard(): ReactNode {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   const navigation = useWorkspaceNavigation();
-  const user = useSelector(selectUser);
+  const { name, email, tier } = useSelector(selectUser);
   const usage = useUsage();
-  const tier = t(`plans.tiers.${user.tier}`);
+  const title = name.trim() || email;
   return (
-    <Card style={styles.card}>
-      <View style={styles.header}>
-        <Avatar name={user.name || user.email} />
+    <RowCard>
+      <View style={[styles.row, styles.identity]}>
+        <Avatar name={title} />
         <View style={styles.labels}>
-          <Text variant="button" numberOfLines={1}>
-            {user.email}
+          <Text variant="button" numberOfLines={1} ellipsizeMode="middle">
+            {title}
           </Text>
-          <Text variant="subtitle" color="mutedText">
-            {usage
-              ? t('plans.tierAndReset', { tier, date: formatShortDate(getResetDate(usage)) })
-              : tier}
-          </Text>
+          {title !== email && (
+            <Text variant="subtitle" color="mutedText" numberOfLines={1} ellipsizeMode="middle">
+              {email}
+            </Text>
+          )}
         </View>
-        <Button
-          label={t(user.tier === 'max' ? 'plans.title' : 'plans.upgrade')}
-          size="small"
-          variant={user.tier === 'max' ? 'secondary' : 'primary'}
-          onPress={() => navigation.navigate('Plans', {})}
-        />
       </View>
-      {usage && <UsageMeters usage={usage} />}
-    </Card>
+      <View style={styles.plan}>
+        <View style={styles.row}>
+          <Text variant="subtitle" color="mutedText" style={styles.labels}>
+            <Text variant="button">{t(`plans.tiers.${tier}`)}</Text>
+            {usage && ` · ${t('plans.reset', { date: formatShortDate(getResetDate(usage)) })}`}
+          </Text>
+          <Button
+            label={t(tier === 'max' ? 'plans.title' : 'plans.upgrade')}
+            size="small"
+            variant={tier === 'max' ? 'secondary' : 'primary'}
+            onPress={() => navigation.navigate('Plans', {})}
+          />
+        </View>
+        {usage && <UsageMeters usage={usage} />}
+      </View>
+    </RowCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 11, paddingBottom: 22 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  identity: { paddingTop: 14, paddingBottom: 12 },
   labels: { flex: 1 },
+  plan: { gap: 10, paddingTop: 8, paddingBottom: 20 },
 });

@@ -17,8 +17,15 @@ interface CodeInputProps {
 export function CodeInput({ code, hasError, onChange }: CodeInputProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const changeText = (text: string): void => {
+    const digits = text.replace(/\D/g, '');
+    // Digits that are typed or pasted after a refused code replace it.
+    const isReplacement = hasError && digits.length > code.length;
+    onChange(digits.slice(isReplacement ? code.length : 0).slice(0, SIGN_IN_CODE_LENGTH));
+  };
+
   return (
-    <View>
+    <View style={styles.container}>
       <View aria-hidden style={styles.boxes}>
         {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => (
           <View
@@ -39,7 +46,7 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps): ReactNo
         label={t('signIn.code')}
         placeholder=""
         value={code}
-        onChangeText={text => onChange(text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))}
+        onChangeText={changeText}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
@@ -51,6 +58,7 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps): ReactNo
 }
 
 const useStyles = createStyles(palette => ({
+  container: { marginBottom: 6 },
   boxes: { flexDirection: 'row', gap: 8 },
   box: {
     flex: 1,

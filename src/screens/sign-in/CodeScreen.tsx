@@ -47,7 +47,7 @@ export function CodeScreen({ route }: NativeStackScreenProps<SignInRoutes, 'Code
     <Screen>
       <ScreenScrollView>
         <SignInHeading title={t('signIn.codeTitle')}>
-          {`${t('signIn.codeSentTo')}\n`}
+          {`${t(googleIdToken ? 'signIn.googleCodeSentTo' : 'signIn.codeSentTo')}\n`}
           <Text variant="button" color="secondaryText">
             {email}
           </Text>

@@ -2,7 +2,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ApiError } from '../../api/ApiError';
+import { Linking, StyleSheet, View } from 'react-native';
+import { ApiError, type ErrorCode } from '../../api/ApiError';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
 import { FormField } from '../../components/FormField';
@@ -19,6 +20,7 @@ import { GoogleSignInButton } from './GoogleSignInButton';
 import { ServerAddressSheet } from './ServerAddressSheet';
 import { SessionEndNotice } from './SessionEndNotice';
 import { SignInHeading } from './SignInHeading';
+import { useServerCapabilities } from './useServerCapabilities';
 import { useSignInApi } from './useSignInApi';
 
 export function EmailScreen({
@@ -28,6 +30,7 @@ export function EmailScreen({
   const { serverUrl } = usePreferences();
   const openSheet = useOpenSheet();
   const { requestCode } = useSignInApi();
+  const { googleWebClientId, privacyPolicyUrl } = useServerCapabilities() ?? {};
   const { endedSession } = useSession();
   const { control, handleSubmit } = useForm({
     defaultValues: { email: endedSession?.reason === 'sessionExpired' ? endedSession.email : '' },
@@ -48,6 +51,12 @@ export function EmailScreen({
   const submitForm = handleSubmit(({ email }) =>
     serverUrl ? codeRequest.run(email.trim().toLowerCase()) : editServerAddress(),
   );
+  const messagesByCode: Partial<Record<ErrorCode, string>> = {
+    validation_failed: t('signIn.invalidEmail'),
+    network_error: t('signIn.unreachable'),
+  };
+  const errorMessage =
+    codeRequest.errorCode && (messagesByCode[codeRequest.errorCode] ?? codeRequest.errorMessage);
 
   return (
     <Screen leading="none">
@@ -67,25 +76,35 @@ export function EmailScreen({
           returnKeyType="go"
           onSubmitEditing={() => submitForm()}
         />
-        <ErrorText
-          message={
-            codeRequest.errorCode === 'validation_failed'
-              ? t('signIn.invalidEmail')
-              : codeRequest.errorMessage
-          }
-        />
+        <ErrorText message={errorMessage} />
         <Button
           label={t('signIn.sendCode')}
           isLoading={codeRequest.isRunning}
           onPress={submitForm}
         />
-        <GoogleSignInButton
-          onCodeSent={({ email, idToken }) =>
-            navigation.navigate('Code', { email, googleIdToken: idToken })
-          }
-        />
-        <TextButton label={t('signIn.server')} color="mutedText" onPress={editServerAddress} />
+        {googleWebClientId ? (
+          <GoogleSignInButton
+            webClientId={googleWebClientId}
+            onCodeSent={({ email, idToken }) =>
+              navigation.navigate('Code', { email, googleIdToken: idToken })
+            }
+          />
+        ) : null}
+        <View style={styles.links}>
+          <TextButton label={t('signIn.server')} color="mutedText" onPress={editServerAddress} />
+          {privacyPolicyUrl ? (
+            <TextButton
+              label={t('settings.privacyPolicy')}
+              color="mutedText"
+              onPress={() => Linking.openURL(privacyPolicyUrl)}
+            />
+          ) : null}
+        </View>
       </ScreenScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 28 },
+});

@@ -6,23 +6,25 @@ import { ErrorText } from '../../components/ErrorText';
 import { useServices } from '../../context/ServicesContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { GoogleIdentity } from '../../services/GoogleSignIn';
-import { useGoogleWebClientId } from './useGoogleWebClientId';
 import { useSignInApi } from './useSignInApi';
 
 interface GoogleSignInButtonProps {
+  webClientId: string;
   /** Called when the server has sent a code to confirm the Google account's address. */
   onCodeSent: (identity: GoogleIdentity) => void;
 }
 
-/** Renders nothing unless both the chosen server and this build support Google. */
-export function GoogleSignInButton({ onCodeSent }: GoogleSignInButtonProps): ReactNode {
+/** Renders nothing unless this build supports Google. */
+export function GoogleSignInButton({
+  webClientId,
+  onCodeSent,
+}: GoogleSignInButtonProps): ReactNode {
   const { t } = useTranslation();
   const { googleSignIn } = useServices();
   const { signInWithGoogle } = useSignInApi();
-  const webClientId = useGoogleWebClientId();
 
-  const signIn = useAsyncAction(async (signal, clientId: string) => {
-    const identity = await googleSignIn.requestIdentity(clientId);
+  const signIn = useAsyncAction(async signal => {
+    const identity = await googleSignIn.requestIdentity(webClientId);
     if (!identity) {
       return;
     }
@@ -36,9 +38,12 @@ export function GoogleSignInButton({ onCodeSent }: GoogleSignInButtonProps): Rea
     }
   });
 
-  if (!webClientId || !googleSignIn.isSupported) {
+  if (!googleSignIn.isSupported) {
     return null;
   }
+  // An error of Google's SDK has code internal_error, and a refused ID token has unauthorized.
+  const isGoogleFailure =
+    signIn.errorCode === 'internal_error' || signIn.errorCode === 'unauthorized';
   return (
     <>
       <Button
@@ -46,12 +51,10 @@ export function GoogleSignInButton({ onCodeSent }: GoogleSignInButtonProps): Rea
         icon="google"
         variant="secondary"
         isLoading={signIn.isRunning}
-        onPress={() => signIn.run(webClientId)}
+        onPress={signIn.run}
       />
       <ErrorText
-        message={
-          signIn.errorCode === 'internal_error' ? t('google.signInFailed') : signIn.errorMessage
-        }
+        message={isGoogleFailure ? t('google.signInFailed') : signIn.errorMessage}
         align="center"
       />
     </>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
 import { useCloseSheet } from '../../components/sheet/sheetContexts';
+import { SheetHeader } from '../../components/sheet/SheetHeader';
 import { Text } from '../../components/Text';
 import { usePreferences } from '../../context/PreferencesProvider';
 import { useServices } from '../../context/ServicesContext';
@@ -24,6 +25,10 @@ export function ServerAddressSheet(): ReactNode {
 
   return (
     <>
+      <SheetHeader title={t('signIn.serverTitle')} />
+      <Text variant="control" color="secondaryText">
+        {t('signIn.serverHint')}
+      </Text>
       <FormField
         control={control}
         name="address"
@@ -31,15 +36,14 @@ export function ServerAddressSheet(): ReactNode {
           validate: address => normalizeServerUrl(address) !== null || t('signIn.invalidServer'),
         }}
         label={t('signIn.server')}
+        placeholder="https://daykeel.example.com"
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
+        autoFocus
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
       />
-      <Text variant="subtitle" color="mutedText">
-        {t('signIn.serverHint')}
-      </Text>
       <Button label={t('common.save')} onPress={submitForm} />
     </>
   );

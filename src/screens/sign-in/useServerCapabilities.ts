@@ -22,10 +22,10 @@ async function fetchCapabilities(
   return undefined;
 }
 
-/** The chosen server's Google client. Null until the server has answered, and if it has none. */
-export function useGoogleWebClientId(): string | null {
+/** The capabilities of the chosen server, or undefined until it has answered. */
+export function useServerCapabilities(): Capabilities | undefined {
   const { serverUrl } = usePreferences();
-  const [response, setResponse] = useState<{ serverUrl: string; webClientId: string | null }>();
+  const [response, setResponse] = useState<{ serverUrl: string; capabilities: Capabilities }>();
 
   useEffect(() => {
     if (!serverUrl) {
@@ -34,11 +34,11 @@ export function useGoogleWebClientId(): string | null {
     const controller = new AbortController();
     fetchCapabilities(serverUrl, controller.signal).then(capabilities => {
       if (capabilities) {
-        setResponse({ serverUrl, webClientId: capabilities.googleWebClientId });
+        setResponse({ serverUrl, capabilities });
       }
     });
     return () => controller.abort();
   }, [serverUrl]);
 
-  return response?.serverUrl === serverUrl ? response.webClientId : null;
+  return response?.serverUrl === serverUrl ? response.capabilities : undefined;
 }
