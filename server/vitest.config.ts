@@ -5,6 +5,9 @@ export default defineConfig({
     include: ['test/**/*.test.ts'],
     globalSetup: 'test/support/global-setup.ts',
     execArgv: ['--import', new URL('test/support/register-thread-loader.js', import.meta.url).href],
+    // Importing the server takes longer than most test files run. Each file has its own app and database.
+    isolate: false,
+    unstubEnvs: true,
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 45_000 } },
