@@ -87,6 +87,18 @@ it('returns the words of a removed chip to the title', async () => {
   ]);
 });
 
+it('keeps a chip removed after a restart', async () => {
+  const app = await typeInCapture('Watch Tomorrow Never Dies');
+  await pressButton('Remove Tomorrow');
+  await screen.unmount();
+
+  await renderApp(app);
+  await pressButton('Capture');
+  await pressButton('Save');
+
+  expect(app.api.listRecords('task')).toMatchObject([{ title: 'Watch Tomorrow Never Dies' }]);
+});
+
 it('lets a picker replace one recognized value and keeps the others', async () => {
   const { api } = await typeInCapture('Pay rent tomorrow !high');
 

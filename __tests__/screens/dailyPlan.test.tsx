@@ -7,6 +7,7 @@ import {
   advanceTime,
   enterText,
   pressButton,
+  pressControl,
   renderApp,
   submitText,
 } from '../../test-support/renderApp';
@@ -109,6 +110,36 @@ describe('a rebuild', () => {
     expect(api.listRequests('POST /ai/daily-plan')[0].body).toEqual(PLAN_FIELDS);
   });
 
+  it('keeps the past block of a completed task', async () => {
+    const doneTask = buildTask({ title: 'Stretch', status: 'done' });
+    const pastBlock = { start: '09:00', end: '09:30', taskId: doneTask.id };
+    const { api } = await renderToday({
+      task: [TASK, doneTask],
+      dailyPlan: [{ ...PLAN, blocks: [pastBlock] }],
+    });
+    await pressButton('Rebuild');
+
+    await pressButton('Accept');
+
+    expect(api.listRecords('dailyPlan')).toMatchObject([{ blocks: [pastBlock, ...PLAN.blocks] }]);
+  });
+
+  it('keeps the saved blocks when one is added after the working day', async () => {
+    const { api } = await renderToday({
+      task: [TASK, buildTask({ title: 'Stretch' })],
+      dailyPlan: [PLAN],
+      proposal: { blocks: [], emptyReason: 'day_over' },
+    });
+    await pressButton('Rebuild');
+    await pressButton('Add a time block');
+    await pressButton('Stretch');
+    await pressButton('Add to plan');
+
+    await pressButton('Accept');
+
+    expect(api.listRecords('dailyPlan')[0].blocks).toContainEqual(PLAN.blocks[0]);
+  });
+
   it('sends no constraints once the plan has no blocks', async () => {
     const { api } = await renderToday({ dailyPlan: [{ ...PLAN, blocks: [] }] });
 
@@ -136,7 +167,7 @@ describe('the task picker with 200 tasks', () => {
   });
 });
 
-describe('by hand', () => {
+describe('a manual edit', () => {
   it('adds a block at the first free time', async () => {
     const { api } = await renderToday({ user: { aiEnabled: false }, event: [buildEvent()] });
 
@@ -162,6 +193,25 @@ describe('by hand', () => {
         constraints: { tasks: [{ notBefore: '14:15' }] },
       },
     ]);
+  });
+
+  it('moves an overlapping block to the next free time', async () => {
+    const { api } = await renderToday({ dailyPlan: [PLAN], event: [buildEvent()] });
+    await pressButton(BLOCK_NAME);
+
+    await pressButton(/^Move to 11:00/);
+    await pressButton('Save');
+
+    expect(api.listRecords('dailyPlan')).toMatchObject([{ blocks: [{ start: '11:00' }] }]);
+  });
+
+  it('completes the task of a block', async () => {
+    const { api } = await renderToday({ dailyPlan: [PLAN] });
+    await pressButton(BLOCK_NAME);
+
+    await pressControl('checkbox', 'Buy milk');
+
+    expect(api.listRecords('task')).toMatchObject([{ status: 'done' }]);
   });
 
   it('removes a block', async () => {

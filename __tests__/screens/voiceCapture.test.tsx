@@ -114,6 +114,17 @@ it('keeps the audio as a recording when the sheet closes during dictation', asyn
   expect(api.listRecords('recording')).toMatchObject([{ audioSegments: [{ durationSec: 4 }] }]);
 });
 
+it('restores a deleted clip on Undo', async () => {
+  const { api, services } = await openCapture({ aiEnabled: false });
+  await dictateClip(services);
+  await pressButton('Delete voice note');
+
+  await pressButton('Undo');
+  await pressButton('Keep as recording');
+
+  expect(api.listRecords('recording')).toMatchObject([{ audioSegments: [{ durationSec: 4 }] }]);
+});
+
 it('links to system settings when the microphone is denied', async () => {
   const { services } = await openCapture();
   services.audioRecorder.isPermissionGranted = false;

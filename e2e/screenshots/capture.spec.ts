@@ -83,6 +83,18 @@ test('Smart Capture', async ({ device, createAccount, t, translateText, saveScre
   await saveScreenshot('capture-unsaved-drafts');
 });
 
+test('a long capture', async ({ device, createAccount, t, translateText, saveScreenshot }) => {
+  const sentence = translateText([
+    'Ask the landlord whether the deposit covers repainting the studio. ',
+    'Спросить у арендодателя, покрывает ли залог покраску стен в студии. ',
+    'Preguntar al casero si la fianza cubre volver a pintar el estudio. ',
+  ]);
+  await device.openApp(await createAccount());
+  await device.pressButton(t('capture.title'));
+  await device.getField(t('capture.input')).fill(sentence.repeat(20));
+  await saveScreenshot('capture-long-text');
+});
+
 test('voice', async ({ device, createAccount, t, saveScreenshot }) => {
   await device.page.context().grantPermissions([]);
   await device.openApp(await createAccount({ aiConsentCategories: ['audio'] }));

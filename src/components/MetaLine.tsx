@@ -4,6 +4,8 @@ import { Text } from './Text';
 
 interface VisibleMetaPart {
   text: string;
+  /** Replaces `text` for a screen reader when `icon` carries part of the meaning. */
+  accessibilityLabel?: string;
   icon?: IconName;
   iconTint?: string;
   isDanger?: boolean;
@@ -17,7 +19,7 @@ const isVisible = (part: MetaPart): part is VisibleMetaPart => Boolean(part);
 export function getMetaLabel(parts: MetaPart[]): string {
   return parts
     .filter(isVisible)
-    .map(part => part.text)
+    .map(part => part.accessibilityLabel ?? part.text)
     .join(', ');
 }
 

@@ -17,6 +17,7 @@ type OtherKeyPrefix =
   | 'agentResultNote'
   | 'calendarDayCount'
   | 'capturePickedFields'
+  | 'captureIgnoredPhrases'
   | 'holidayCountries'
   | 'holidays'
   | 'mcpTokens'

@@ -80,7 +80,7 @@ export class AiGateway {
       if (output.isValid) {
         return output.result;
       }
-      correction = `\nYour previous reply was invalid. ${output.problem.slice(0, MAX_CORRECTION_LENGTH)}`;
+      correction = `\nYour previous reply was invalid. ${output.errorMessage.slice(0, MAX_CORRECTION_LENGTH)}`;
     }
     throw new ApiError(
       'ai_unavailable',
@@ -124,12 +124,19 @@ export class AiGateway {
     for (const [index, file] of files.entries()) {
       await this.consentService.requireConsent(this.database, { userId, categories: ['audio'] });
       await this.chargesService.setCharge(request, getChargedMinuteCount(durationsSec));
-      const answer = await this.transcriptionAdapter.requestTranscript(file, language, signal);
+      const fileTranscript = await this.transcriptionAdapter.requestTranscript(
+        file,
+        language,
+        signal,
+      );
       if (durationsSec[index] === undefined) {
-        durationsSec[index] = answer.durationSec;
+        durationsSec[index] = fileTranscript.durationSec;
         await this.chargesService.setCharge(request, getChargedMinuteCount(durationsSec));
       }
-      transcript = appendTranscript(transcript, { ...answer, durationSec: durationsSec[index] });
+      transcript = appendTranscript(transcript, {
+        ...fileTranscript,
+        durationSec: durationsSec[index],
+      });
     }
     return transcript;
   }

@@ -14,7 +14,7 @@ import type { SchedulerTask } from './schedule-day.js';
 // Converts records to the short references that the model sees, and its result back.
 
 const MAX_PROMPT_TITLE_LENGTH = 120;
-const LIFTED_NOT_BEFORE = '00:00';
+const CLEARED_NOT_BEFORE = '00:00';
 
 /** The plan before the request, which is empty unless it is being adjusted or rebuilt. */
 export interface PlanState {
@@ -106,7 +106,7 @@ function mergeConstraints(
     const notBefore = change?.notBefore ?? previous?.notBefore ?? null;
     return {
       taskId: task.id,
-      notBefore: notBefore === LIFTED_NOT_BEFORE ? null : notBefore,
+      notBefore: notBefore === CLEARED_NOT_BEFORE ? null : notBefore,
       durationMin: change?.durationMin ?? previous?.durationMin ?? null,
       isSkipped: change?.isSkipped ?? previous?.isSkipped ?? false,
     };

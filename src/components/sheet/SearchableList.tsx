@@ -1,7 +1,7 @@
 import Fuse from 'fuse.js';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider, RowCard } from '../Card';
 import { SearchField } from '../SearchField';
 import { Text } from '../Text';
@@ -39,6 +39,7 @@ export function SearchableList<Item extends SearchableItem>({
 }: SearchableListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
+  const windowHeight = useWindowDimensions().height;
   const query = searchText.trim();
   const matches = query
     ? new Fuse(items, SEARCH_OPTIONS).search(query).map(match => match.item)
@@ -54,22 +55,25 @@ export function SearchableList<Item extends SearchableItem>({
           onChangeText={setSearchText}
         />
       )}
-      {matches.length > 0 ? (
-        <RowCard isMuted>
-          <FlatList
-            data={matches}
-            renderItem={({ item }) => renderRow(item)}
-            ItemSeparatorComponent={Divider}
-            initialNumToRender={INITIAL_ITEM_COUNT}
-            windowSize={MOUNTED_WINDOW_SIZE}
-            removeClippedSubviews={false}
-          />
-        </RowCard>
-      ) : (
-        <Text variant="control" color="mutedText" align="center" style={styles.message}>
-          {query ? t('search.noMatchesTitle') : emptyMessage}
-        </Text>
-      )}
+      {/* The sheet is as high as its content, and must not shrink at each keystroke. */}
+      <View style={query !== '' && { minHeight: windowHeight / 2 }}>
+        {matches.length > 0 ? (
+          <RowCard isMuted>
+            <FlatList
+              data={matches}
+              renderItem={({ item }) => renderRow(item)}
+              ItemSeparatorComponent={Divider}
+              initialNumToRender={INITIAL_ITEM_COUNT}
+              windowSize={MOUNTED_WINDOW_SIZE}
+              removeClippedSubviews={false}
+            />
+          </RowCard>
+        ) : (
+          <Text variant="control" color="mutedText" align="center" style={styles.message}>
+            {query ? t('search.noMatchesTitle') : emptyMessage}
+          </Text>
+        )}
+      </View>
     </>
   );
 }

@@ -5,21 +5,31 @@ import { Button } from '../Button';
 import { Text } from '../Text';
 import { useCloseSheet } from './sheetContexts';
 
-/** `hasDoneButton` is for sheets that stay open after a change. */
+interface SheetHeaderProps {
+  title: string;
+  /** A control before the title. */
+  leading?: ReactNode;
+  /** A control after the title. */
+  trailing?: ReactNode;
+  /** For sheets that stay open after a change. */
+  hasDoneButton?: boolean;
+}
+
 export function SheetHeader({
   title,
+  leading,
+  trailing,
   hasDoneButton,
-}: {
-  title: string;
-  hasDoneButton?: boolean;
-}): ReactNode {
+}: SheetHeaderProps): ReactNode {
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
   return (
     <View style={styles.header}>
+      {leading}
       <Text role="heading" variant="header" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
+      {trailing}
       {hasDoneButton && (
         <Button label={t('common.done')} size="small" variant="secondary" onPress={closeSheet} />
       )}

@@ -33,7 +33,7 @@ export function removePhrases(text: string, phrases: Phrase[]): string {
       const isLineEnd = /^ *(?:$|\n)/.test(followingText);
       const before = remainingText
         .slice(0, start - bracketLength)
-        .replace(isLineEnd ? /[ ,:–—-]+$/ : /[ ,]+$/, '');
+        .replace(isLineEnd ? /(?: [–—-])?[ ,:]*$/ : /[ ,]+$/, '');
       const after = followingText.replace(before ? /^[ ,]+/ : /^[ ,.:;]+(?:[–—-] )?/, '');
       return /^(?:$|[\n.:;!?)])/.test(after) ? before + after : `${before} ${after}`;
     }, text)

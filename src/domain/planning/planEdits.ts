@@ -62,6 +62,21 @@ export function removeBreak(plan: Plan, { start, end }: TimeRange): Plan {
   return { ...plan, constraints: { ...plan.constraints, breaks } };
 }
 
+/** Adds each of `blocks` whose task has no block in `plan`, up to MAX_PLAN_TASK_COUNT. */
+export function mergeBlocks(plan: Plan, blocks: PlanBlock[]): Plan {
+  const addedBlocks = blocks.filter(
+    ({ taskId }) => !plan.blocks.some(block => block.taskId === taskId),
+  );
+  return {
+    ...plan,
+    blocks: sortBlocks([...plan.blocks, ...addedBlocks].slice(0, MAX_PLAN_TASK_COUNT)),
+  };
+}
+
+function sortBlocks(blocks: PlanBlock[]): PlanBlock[] {
+  return [...blocks].sort((left, right) => compareStrings(left.start, right.start));
+}
+
 function replaceTask(
   plan: Plan,
   taskBlocks: PlanBlock[],
@@ -72,7 +87,7 @@ function replaceTask(
   const tasks = [...plan.constraints.tasks.filter(isOfOtherTask), constraint];
   return {
     ...plan,
-    blocks: blocks.sort((left, right) => compareStrings(left.start, right.start)),
+    blocks: sortBlocks(blocks),
     constraints: { ...plan.constraints, tasks: tasks.slice(-MAX_PLAN_TASK_COUNT) },
   };
 }

@@ -37,6 +37,7 @@ const PICKED_FIELDS: LocalValue<Partial<DraftFields> | null> = {
   key: 'capturePickedFields',
   defaultValue: null,
 };
+const IGNORED_PHRASES: LocalValue<string[]> = { key: 'captureIgnoredPhrases', defaultValue: [] };
 
 /** Combines typed phrases and picked values into a draft. For each field, the later of the two wins. */
 export function useCaptureForm(defaults: CaptureDefaults): CaptureForm {
@@ -44,10 +45,7 @@ export function useCaptureForm(defaults: CaptureDefaults): CaptureForm {
   const { locale, country } = useFormatters();
   const now = useNow();
   const [text, setText] = useLocalValue(CAPTURE_TEXT);
-  const [pickedFields, setPickedFields] = useState(() =>
-    text === '' ? null : selectLocalValue(store.getState(), PICKED_FIELDS),
-  );
-  useEffect(() => setLocalValue(store, PICKED_FIELDS, pickedFields), [store, pickedFields]);
+  const [pickedFields, setPickedFields] = useTextState(PICKED_FIELDS, text);
   const picked = { ...defaults, ...pickedFields };
   const type = picked.type ?? 'task';
   const projects = useSelector(state =>
@@ -55,7 +53,7 @@ export function useCaptureForm(defaults: CaptureDefaults): CaptureForm {
       ({ ownerId }) => type !== 'event' || ownerId === state.userId,
     ),
   );
-  const [ignoredPhrases, setIgnoredPhrases] = useState<string[]>([]);
+  const [ignoredPhrases, setIgnoredPhrases] = useTextState(IGNORED_PHRASES, text);
   const defaultDate = picked.dueDate;
   const parsed = useMemo(
     () => parseCaptureText(text, { locale, country, now, projects, defaultDate, ignoredPhrases }),
@@ -99,4 +97,17 @@ export function useCaptureForm(defaults: CaptureDefaults): CaptureForm {
       setIgnoredPhrases([...ignoredPhrases, ...phraseTexts]);
     },
   };
+}
+
+/** State that is stored with the unsaved `text`, and is reset when the sheet opens without text. */
+function useTextState<Value>(
+  localValue: LocalValue<Value>,
+  text: string,
+): [Value, (value: Value) => void] {
+  const { store } = useWorkspace();
+  const [value, setValue] = useState(() =>
+    text === '' ? localValue.defaultValue : selectLocalValue(store.getState(), localValue),
+  );
+  useEffect(() => setLocalValue(store, localValue, value), [store, localValue, value]);
+  return [value, setValue];
 }

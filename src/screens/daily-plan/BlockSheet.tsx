@@ -1,14 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { getDurationMin, parseMinuteOfDay } from '../../../server/src/domain/day-intervals';
 import type { Task } from '../../api/types';
 import { Button } from '../../components/Button';
 import { ChipRow } from '../../components/Chip';
 import { FormRowLayout } from '../../components/FormRow';
-import { Notice } from '../../components/Notice';
 import { OptionSheet } from '../../components/sheet/OptionSheet';
 import { useCloseSheet, useOpenSheet } from '../../components/sheet/sheetContexts';
-import { SheetHeader } from '../../components/sheet/SheetHeader';
 import { useShowToast } from '../../components/ToastProvider';
 import { ValueChip } from '../../components/ValueChip';
 import { useServices } from '../../context/ServicesContext';
@@ -22,8 +21,8 @@ import {
 } from '../../domain/planning/planEdits';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { useWorkspaceNavigation } from '../../navigation/routes';
-import { usePlannedTasks } from './usePlannedTasks';
-import { View } from 'react-native';
+import { BlockHeader } from './BlockHeader';
+import { ConflictNotice } from './ConflictNotice';
 
 const DURATIONS_MIN = [15, 30, 45, 60, 90, 120, 180, 240];
 
@@ -46,9 +45,6 @@ export function BlockSheet({ plan, task, initialBlock, onEdit }: BlockSheetProps
   const [start, setStart] = useState(initialBlock.start);
   const [durationMin, setDurationMin] = useState(getDurationMin(initialBlock));
   const block = buildBlock(task.id, parseMinuteOfDay(start), durationMin);
-  const conflict = usePlannedTasks(setBlock(plan, block)).find(
-    planned => planned.block === block,
-  )?.conflict;
   const isNew = !plan.blocks.includes(initialBlock);
 
   const pickDuration = (): void => {
@@ -88,7 +84,7 @@ export function BlockSheet({ plan, task, initialBlock, onEdit }: BlockSheetProps
 
   return (
     <>
-      <SheetHeader title={task.title || t('common.untitled')} />
+      <BlockHeader taskId={task.id} />
       <View>
         <FormRowLayout icon="clock-outline" label={t('dailyPlan.start')}>
           <TimePicker label={t('dailyPlan.start')} value={start} onChange={setStart} />
@@ -101,11 +97,7 @@ export function BlockSheet({ plan, task, initialBlock, onEdit }: BlockSheetProps
           />
         </FormRowLayout>
       </View>
-      {conflict && (
-        <Notice
-          message={t('dailyPlan.overlaps', { title: conflict.title || t('common.untitled') })}
-        />
-      )}
+      <ConflictNotice plan={plan} block={block} onMove={setStart} />
       <Button label={t(isNew ? 'dailyPlan.addToPlan' : 'common.save')} onPress={saveBlock} />
       {!isNew && (
         <ChipRow>

@@ -11,7 +11,7 @@ import { SkeletonRows } from '../../components/SkeletonRows';
 import { useWorkspace } from '../../context/WorkspaceProvider';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
-import { editDailyPlan } from '../../store/dailyPlans';
+import { saveProposal } from '../../store/dailyPlans';
 import { InstructionField } from './InstructionField';
 import { ProposalList } from './ProposalList';
 import { usePlanAccess } from './usePlanAccess';
@@ -76,7 +76,7 @@ export function DailyPlanReviewScreen({
     navigation.goBack();
   };
   const acceptProposal = (): void => {
-    editDailyPlan(store, proposal.date, () => proposal);
+    saveProposal(store, proposal, new Date());
     closeScreen();
   };
   const footer = (
@@ -101,7 +101,11 @@ export function DailyPlanReviewScreen({
       subtitle={hasBlocks ? t('dailyPlan.notSaved') : undefined}
       footer={footer}
     >
-      <ProposalList proposal={proposal} onEdit={editProposal} />
+      <ProposalList
+        proposal={proposal}
+        onEdit={editProposal}
+        onOpenSettings={() => navigation.replace('Settings')}
+      />
     </Screen>
   );
 }

@@ -31,10 +31,11 @@ const EMPTY_ICONS = {
 interface ProposalListProps {
   proposal: Schemas['DailyPlanProposal'];
   onEdit: (edit: PlanEdit) => void;
+  onOpenSettings: () => void;
 }
 
 /** The proposed timeline or the reason why there is none, then the tasks that did not fit. */
-export function ProposalList({ proposal, onEdit }: ProposalListProps): ReactNode {
+export function ProposalList({ proposal, onEdit, onOpenSettings }: ProposalListProps): ReactNode {
   const { t } = useTranslation();
   const { formatDuration, formatTime } = useFormatters();
   const { addBlock, pickTask } = useBlockEditor({ plan: proposal, onEdit });
@@ -48,17 +49,21 @@ export function ProposalList({ proposal, onEdit }: ProposalListProps): ReactNode
   );
 
   const reason = proposal.emptyReason ?? 'nothing_fits';
+  const addAction = { icon: 'plus', label: t('dailyPlan.addBlock'), onPress: pickTask } as const;
+  const settingsAction = { label: t('settings.title'), onPress: onOpenSettings };
+  const actionsByReason = {
+    day_over: [addAction, settingsAction],
+    no_free_time: [addAction],
+    no_tasks: [],
+    nothing_fits: [addAction],
+  };
   const emptyState = (
     <EmptyState
       icon={EMPTY_ICONS[reason]}
       title={t(`dailyPlan.empty.${reason}.title`)}
       message={t(`dailyPlan.empty.${reason}.message`, { time: formatTime(workdayEnd) })}
       isCompact={unscheduledTasks.length > 0}
-      actions={
-        reason === 'no_tasks'
-          ? []
-          : [{ icon: 'plus', label: t('dailyPlan.addBlock'), onPress: pickTask }]
-      }
+      actions={actionsByReason[reason]}
     />
   );
   const planItems: ListItem[] = hasBlocks
@@ -82,7 +87,7 @@ export function ProposalList({ proposal, onEdit }: ProposalListProps): ReactNode
           title={task.title || t('common.untitled')}
           meta={[
             { text: formatDuration(task.estimateMin ?? DEFAULT_ESTIMATE_MIN) },
-            { text: t('dailyPlan.placeByHand') },
+            { text: t('dailyPlan.chooseTime') },
           ]}
           onPress={() => addBlock(task)}
         />

@@ -1,6 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { parseMinuteOfDay } from '../../../server/src/domain/day-intervals';
 import { DEFAULT_ESTIMATE_MIN, MAX_PLAN_TASK_COUNT } from '../../../server/src/domain/planning';
-import { useTranslation } from 'react-i18next';
 import type { Task } from '../../api/types';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
 import { useShowToast } from '../../components/ToastProvider';
@@ -32,7 +32,7 @@ interface BlockEditor {
   pickTask: (startMinute?: number | null) => void;
 }
 
-/** The sheets for planning by hand. */
+/** Opens the sheets that edit a plan manually. */
 export function useBlockEditor({ plan, onEdit }: EditablePlan): BlockEditor {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { SheetHeader } from '../../components/sheet/SheetHeader';
 import { filterByFreeTime } from '../../domain/planning/nextSteps';
 import { FreeTimeChip } from './FreeTimeChip';
@@ -30,12 +29,10 @@ export function NextStepsSheet({ projectId, initialChoice }: NextStepsSheetProps
 
   return (
     <>
-      <View style={styles.header}>
-        <View style={styles.title}>
-          <SheetHeader title={t(projectId ? 'nextSteps.projectTitle' : 'nextSteps.title')} />
-        </View>
-        <FreeTimeChip {...freeTime} />
-      </View>
+      <SheetHeader
+        title={t(projectId ? 'nextSteps.projectTitle' : 'nextSteps.title')}
+        trailing={<FreeTimeChip {...freeTime} />}
+      />
       {suggestions.length > 0 ? (
         <SuggestionList suggestions={suggestions} freeMin={freeTime.freeMin} />
       ) : (
@@ -44,8 +41,3 @@ export function NextStepsSheet({ projectId, initialChoice }: NextStepsSheetProps
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  title: { flex: 1 },
-});

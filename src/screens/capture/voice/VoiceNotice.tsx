@@ -17,12 +17,12 @@ import type { VoiceInput } from './useVoiceInput';
 /** Explains why speech did not become text, and offers what can be done about it. */
 export function VoiceNotice({ voice }: { voice: VoiceInput }): ReactNode {
   const { t } = useTranslation();
-  const { problem, progress } = voice.recorder;
-  if (problem === 'microphoneDenied') {
+  const { errorCode, progress } = voice.recorder;
+  if (errorCode === 'microphoneDenied') {
     return <MicrophoneDeniedNotice />;
   }
-  if (problem) {
-    return <Notice hue="amber" icon="microphone-off" message={t(`capture.voice.${problem}`)} />;
+  if (errorCode) {
+    return <Notice hue="amber" icon="microphone-off" message={t(`capture.voice.${errorCode}`)} />;
   }
   const isBusy = voice.transcription.isRunning || progress !== null;
   return voice.audio && !isBusy && <ClipCard voice={voice} audio={voice.audio} />;
@@ -46,7 +46,7 @@ function ClipCard({ voice, audio }: { voice: VoiceInput; audio: RecordedAudio })
         <IconButton
           icon="trash-can-outline"
           label={t('capture.voice.discard')}
-          onPress={voice.discardAudio}
+          onPress={() => voice.discardAudio(audio)}
         />
       </View>
       <Text variant="control" color="secondaryText">

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import type { Schemas } from '../../../api/types';
+import { useShowToast } from '../../../components/ToastProvider';
 import { useSelector, useWorkspace } from '../../../context/WorkspaceProvider';
 import { type AiDisclosure, useAiAccess } from '../../../hooks/useAiAccess';
 import { type AsyncAction, useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -21,7 +22,7 @@ export interface VoiceInput {
   canTranscribe: boolean;
   transcription: AsyncAction<[audio: RecordedAudio]>;
   keepAudio: () => Promise<void>;
-  discardAudio: () => void;
+  discardAudio: (audio: RecordedAudio) => void;
 }
 
 /** Turns speech into text. Audio that is left when the sheet closes or the app is killed is kept as a recording. */
@@ -34,6 +35,7 @@ export function useVoiceInput(
   const { store, fileClient, mediaFiles, syncEngine } = useWorkspace();
   const canTranscribe = useSelector(selectCanTranscribe);
   const requestAiAccess = useAiAccess();
+  const showToast = useShowToast();
   const saveRecording = useKeepAudio(projectId);
   const [audio, setAudio] = useState<RecordedAudio | null>(null);
   const [isSilent, setIsSilent] = useState(false);
@@ -73,20 +75,35 @@ export function useVoiceInput(
     return { ...clip, uri };
   };
 
-  const recorder = useVoiceRecorder(async temporaryClip => {
+  /** Makes `sourceClip` the sheet's `audio`. If the sheet has closed, saves it as a recording and returns null. */
+  const acceptClip = async (sourceClip: RecordedAudio): Promise<RecordedAudio | null> => {
     // If the device is full, the temporary file can still be transcribed.
-    const clip = await persistClip(temporaryClip).catch(() => temporaryClip);
+    const clip = await persistClip(sourceClip).catch(() => sourceClip);
     if (!isMounted.current) {
-      saveRecording(clip);
-      return;
+      await saveRecording(clip);
+      return null;
     }
     request.cancel();
     setAudio(clip);
     setIsSilent(false);
-    if (canTranscribe) {
-      transcribeWithAccess(clip);
+    return clip;
+  };
+
+  const recorder = useVoiceRecorder(async recordedClip => {
+    const clip = await acceptClip(recordedClip);
+    if (clip && canTranscribe) {
+      await transcribeWithAccess(clip);
     }
   });
+
+  const discardAudio = (clip: RecordedAudio): void => {
+    setPendingClip(store, null);
+    setAudio(null);
+    showToast({
+      message: t('common.deleted'),
+      actions: [{ label: t('common.undo'), onPress: () => acceptClip(clip) }],
+    });
+  };
 
   const keepAudio = async (): Promise<void> => {
     // Cleared first, so that a second tap or closing the sheet cannot save it again.
@@ -112,9 +129,6 @@ export function useVoiceInput(
     canTranscribe,
     transcription: { ...request, run: transcribeWithAccess },
     keepAudio,
-    discardAudio: () => {
-      setPendingClip(store, null);
-      setAudio(null);
-    },
+    discardAudio,
   };
 }

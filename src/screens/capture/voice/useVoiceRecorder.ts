@@ -12,12 +12,12 @@ export interface VoiceProgress {
   inputLevels: number[];
 }
 
-type RecorderProblem = 'microphoneDenied' | 'microphoneBusy' | 'meetingInProgress';
+type RecorderErrorCode = 'microphoneDenied' | 'microphoneBusy' | 'meetingInProgress';
 
 export interface VoiceRecorder {
   /** Null unless the microphone is on. */
   progress: VoiceProgress | null;
-  problem: RecorderProblem | null;
+  errorCode: RecorderErrorCode | null;
   start: () => Promise<void>;
   stop: () => Promise<void>;
   /** Stops and drops the audio. */
@@ -32,14 +32,14 @@ export function useVoiceRecorder(onRecorded: (audio: RecordedAudio) => void): Vo
   const { audioRecorder } = useServices();
   const { store } = useWorkspace();
   const [progress, setProgress] = useState<VoiceProgress | null>(null);
-  const [problem, setProblem] = useState<RecorderProblem | null>(null);
+  const [errorCode, setErrorCode] = useState<RecorderErrorCode | null>(null);
   // A promise, so that a stop during the start still releases the microphone.
   const segment = useRef<Promise<ActiveSegment | null> | null>(null);
 
   const releaseMicrophone = async (): Promise<RecordedAudio | null> => {
     const startedSegment = segment.current;
     segment.current = null;
-    const audio = await (await startedSegment)?.stop().catch(() => setProblem('microphoneBusy'));
+    const audio = await (await startedSegment)?.stop().catch(() => setErrorCode('microphoneBusy'));
     setProgress(null);
     return audio ?? null;
   };
@@ -61,7 +61,7 @@ export function useVoiceRecorder(onRecorded: (audio: RecordedAudio) => void): Vo
     }
   };
 
-  const openMicrophone = async (): Promise<ActiveSegment | RecorderProblem> => {
+  const openMicrophone = async (): Promise<ActiveSegment | RecorderErrorCode> => {
     if (selectActiveRecordingId(store.getState()) !== null) {
       return 'meetingInProgress';
     }
@@ -74,11 +74,11 @@ export function useVoiceRecorder(onRecorded: (audio: RecordedAudio) => void): Vo
     const result = await openMicrophone().catch(() => 'microphoneBusy' as const);
     if (typeof result === 'string') {
       segment.current = null;
-      setProblem(result);
+      setErrorCode(result);
       return null;
     }
     Keyboard.dismiss();
-    setProblem(null);
+    setErrorCode(null);
     setProgress(INITIAL_PROGRESS);
     return result;
   };
@@ -95,5 +95,5 @@ export function useVoiceRecorder(onRecorded: (audio: RecordedAudio) => void): Vo
   });
   useEffect(() => () => stopOnUnmount(), []);
 
-  return { progress, problem, start, stop, cancel: releaseMicrophone };
+  return { progress, errorCode, start, stop, cancel: releaseMicrophone };
 }

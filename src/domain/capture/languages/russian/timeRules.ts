@@ -37,7 +37,7 @@ export const TIME_RULES: DateRule[] = [
   { pattern: raw`(?!\d+ (?:дня|ночи))${TIME}${MERIDIEM}` },
   // Likewise "2 часа", but not "15 часов".
   { pattern: raw`(?=(?:1\d|2[0-3]) ?(?:${HOUR_UNIT})${WORD_END})${TIME}` },
-  { pattern: raw`${HOUR}[. ]${MINUTE}${PHRASE_END}`, isAmbiguous: true },
+  { pattern: raw`${HOUR}(?:[. ]|-(?=00|15|20|[3-5]))${MINUTE}${PHRASE_END}`, isAmbiguous: true },
   { pattern: raw`(?:до |после |на (?=[89]|\d\d))${HOUR}${PHRASE_END}`, isAmbiguous: true },
   { pattern: `(?:[вк] )?(?<hour>часу?)${MERIDIEM}` },
   {

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  formatMinuteOfDay,
+  getDurationMin,
+  parseMinuteOfDay,
+} from '../../../server/src/domain/day-intervals';
+import { Notice } from '../../components/Notice';
+import {
+  findFreeStartMinute,
+  type Plan,
+  type PlanBlock,
+  removeBlock,
+  setBlock,
+} from '../../domain/planning/planEdits';
+import { useFormatters } from '../../i18n/LocaleProvider';
+import { useBusyIntervals } from './useBusyIntervals';
+import { usePlannedTasks } from './usePlannedTasks';
+
+interface ConflictNoticeProps {
+  plan: Plan;
+  block: PlanBlock;
+  onMove: (start: string) => void;
+}
+
+/** Names what `block` would overlap in `plan` and offers the next free time. Renders nothing without an overlap. */
+export function ConflictNotice({ plan, block, onMove }: ConflictNoticeProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const busyIntervals = useBusyIntervals(plan.date);
+  const plannedTasks = usePlannedTasks(setBlock(plan, block));
+  const conflict = plannedTasks.find(plannedTask => plannedTask.block === block)?.conflict;
+  if (!conflict) {
+    return null;
+  }
+  const freeStart = formatMinuteOfDay(
+    findFreeStartMinute(
+      removeBlock(plan, block.taskId),
+      busyIntervals,
+      parseMinuteOfDay(block.start),
+      getDurationMin(block),
+    ),
+  );
+  const moveAction = {
+    label: t('dailyPlan.moveTo', { time: formatTime(freeStart) }),
+    onPress: () => onMove(freeStart),
+  };
+  return (
+    <Notice
+      message={t('dailyPlan.overlaps', { title: conflict.title || t('common.untitled') })}
+      action={freeStart === block.start ? undefined : moveAction}
+    />
+  );
+}
