@@ -177,7 +177,7 @@ describe('the index status', () => {
     expect(screen.queryByRole('button', { name: 'Transcribe' })).toBeNull();
   });
 
-  it('leads to the plans when the minutes have run out', async () => {
+  it('links to Plans when the transcription quota is exceeded', async () => {
     await openKnowledgeBase(base, [{ ...failedItem, indexReason: 'transcription_limit_reached' }]);
 
     await pressButton('Contract');
@@ -233,6 +233,18 @@ describe('an item', () => {
     await pressButton('Delete');
 
     expect(screen.getByText('Nothing here yet')).toBeOnTheScreen();
+  });
+
+  it('says that its note is kept when it is removed', async () => {
+    const note = buildNote();
+    const item = buildItem(base, { type: 'note', noteId: note.id });
+    await openKnowledgeBase(base, [item], { records: { note: [note] } });
+    await pressButton('Outline');
+
+    await pressButton('More');
+    await pressButton('Remove from base');
+
+    expect(screen.getByText('Removed. The note stays in Notes.')).toBeOnTheScreen();
   });
 
   it('is hidden while its note is deleted', async () => {

@@ -8,7 +8,7 @@ import { advanceTime, pressButton, pressControl } from '../../test-support/rende
 
 const base = buildBase();
 const media = buildMedia({ fileName: 'Contract.pdf', kind: 'document' });
-const note = buildNote();
+const note = buildNote({ lines: ['[x] Book the hall'] });
 const linkedItem = buildItem(base, { title: 'Menu' });
 const TRANSCRIPT = [
   { text: 'Welcome.', page: null, startSec: 0 },
@@ -223,11 +223,19 @@ it('opens a link in the browser', async () => {
   expect(openUrl).toHaveBeenCalledWith('https://example.test/menu');
 });
 
-it('leads from a note item to its note', async () => {
+it("shows the content of a note item's note", async () => {
+  await arrangeItem({ type: 'note', mediaId: null, noteId: note.id });
+
+  await pressButton('Outline');
+
+  expect(screen.getByRole('checkbox', { name: 'Book the hall' })).toBeChecked();
+});
+
+it('opens the editor from a note item', async () => {
   await arrangeItem({ type: 'note', mediaId: null, noteId: note.id });
   await pressButton('Outline');
 
-  await pressButton('Open note');
+  await pressButton('Edit note');
 
   expect(screen.getByLabelText('Note title')).toHaveDisplayValue('Outline');
 });

@@ -71,7 +71,17 @@ describe('adding a file', () => {
     expect(screen.getByText('Starter')).toBeOnTheScreen();
   });
 
-  it('leads to Plans when the server reports a full quota', async () => {
+  it('does not count a failed upload towards the quota', async () => {
+    services.fileTransfer.errorCode = 'storage_unavailable';
+    await addPhotos([buildPickedFile({ bytes: 6 * MB })]);
+    await pressButton('Back');
+
+    await addPhotos([buildPickedFile({ bytes: 6 * MB })]);
+
+    expect(services.fileTransfer.uploads).toHaveLength(2);
+  });
+
+  it('links to Plans when the server reports a full quota', async () => {
     services.fileTransfer.errorCode = 'tier_limit_reached';
     await addPhotos();
 
@@ -131,6 +141,28 @@ describe('an image from the server', () => {
     await advanceTime();
 
     expect(screen.getByRole('img', { name: 'Image' })).toBeOnTheScreen();
+  });
+
+  it('shows a spinner while it downloads after a reconnect', async () => {
+    scriptMediaUrl(api, image);
+    services.fileTransfer.isDownloadStalled = true;
+    await act(() => services.connectivity.setOnline(false));
+    await pressButton('Venue');
+
+    await act(() => services.connectivity.setOnline(true));
+    await advanceTime();
+
+    expect(screen.getByLabelText(/^Loading/)).toBeOnTheScreen();
+  });
+
+  it('opens full screen', async () => {
+    scriptMediaUrl(api, image);
+    await pressButton('Venue');
+
+    await pressButton('Open image');
+
+    expect(screen.getByRole('img', { name: 'Image' })).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Note title')).toBeNull();
   });
 
   it('says when it is no longer available', async () => {

@@ -29,6 +29,12 @@ it('finds a saved file by its key', async () => {
   );
 });
 
+it('reports the size of a saved file', async () => {
+  await saveContract();
+
+  expect(await fileStore.findStats('user/media-1')).toMatchObject({ bytes: 7 });
+});
+
 it('returns null for an unknown key', async () => {
   expect(await fileStore.findUri('user/media-1')).toBeNull();
 });

@@ -16,6 +16,7 @@ import { KnowledgeBaseScreen } from '../screens/knowledge/KnowledgeBaseScreen';
 import { KnowledgeItemScreen } from '../screens/knowledge/KnowledgeItemScreen';
 import { McpTokensScreen } from '../screens/mcp/McpTokensScreen';
 import { NewMcpTokenScreen } from '../screens/mcp/NewMcpTokenScreen';
+import { ImageScreen } from '../screens/media/ImageScreen';
 import { NoteScreen } from '../screens/notes/NoteScreen';
 import { PlansScreen } from '../screens/plans/PlansScreen';
 import { ProjectPlanScreen } from '../screens/project-plan/ProjectPlanScreen';
@@ -113,6 +114,7 @@ export function WorkspaceNavigator(): ReactNode {
           <Stack.Screen name="DailyPlanReview" component={DailyPlanReviewScreen} />
           <Stack.Screen name="AgentEditor" component={AgentEditorScreen} />
           <Stack.Screen name="NewMcpToken" component={NewMcpTokenScreen} />
+          <Stack.Screen name="Image" component={ImageScreen} />
         </Stack.Group>
       </Stack.Navigator>
       <RecordingIndicator />

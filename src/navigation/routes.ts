@@ -41,6 +41,7 @@ export type WorkspaceRoutes = {
   Search: { baseId?: string };
   KnowledgeBase: { baseId: string };
   KnowledgeItem: { itemId: string; page?: number; startSec?: number };
+  Image: { mediaId: string };
   BookingLinks: undefined;
   BookingLink: { linkId: string };
   BookingLinkEditor: { linkId?: string };

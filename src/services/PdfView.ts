@@ -6,7 +6,7 @@ export interface PdfPosition {
 
 /** A view that fills its parent with the pages of a PDF, in one scrolling column. */
 export interface PdfViewProps {
-  /** A local file or a URL. */
+  /** A local file. */
   uri: string;
   initialPage: number;
   /** Called once the file has loaded, and whenever another page scrolls into view. */

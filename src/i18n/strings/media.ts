@@ -1,6 +1,7 @@
 export const media = {
   en: {
     image: 'Image',
+    openImage: 'Open image',
     queued: 'Waiting to upload',
     queuedOffline: 'Uploads when you’re online',
     uploading: 'Uploading {{percent}}%',
@@ -32,6 +33,7 @@ export const media = {
   },
   ru: {
     image: 'Изображение',
+    openImage: 'Открыть изображение',
     queued: 'В очереди на загрузку',
     queuedOffline: 'Загрузится, когда будет сеть',
     uploading: 'Загрузка {{percent}}%',
@@ -63,6 +65,7 @@ export const media = {
   },
   es: {
     image: 'Imagen',
+    openImage: 'Abrir imagen',
     queued: 'En cola para subir',
     queuedOffline: 'Se subirá cuando haya conexión',
     uploading: 'Subiendo {{percent}}\u00a0%',

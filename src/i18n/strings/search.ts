@@ -5,7 +5,8 @@ export const search = {
     baseField: 'Search this base',
     clear: 'Clear search',
     promptTitle: 'What are you looking for?',
-    workspacePrompt: 'Search tasks, notes, projects, events and the text inside your files.',
+    workspacePrompt:
+      'Search tasks, notes, projects, events, recordings and the text inside your files.',
     basePrompt: 'Type a word or a phrase to find the page or the moment where it comes up.',
     noMatchesTitle: 'No matches',
     noMatchesMessage: 'Check the spelling or try other words.',
@@ -41,7 +42,8 @@ export const search = {
     baseField: 'Искать в этой базе',
     clear: 'Очистить запрос',
     promptTitle: 'Что ищем?',
-    workspacePrompt: 'Ищите по задачам, заметкам, проектам, событиям и тексту внутри файлов.',
+    workspacePrompt:
+      'Ищите по задачам, заметкам, проектам, событиям, записям и тексту внутри файлов.',
     basePrompt: 'Введите слово или фразу, чтобы найти нужную страницу или момент записи.',
     noMatchesTitle: 'Ничего не найдено',
     noMatchesMessage: 'Проверьте написание или попробуйте другие слова.',
@@ -79,7 +81,8 @@ export const search = {
     baseField: 'Buscar en esta base',
     clear: 'Borrar la búsqueda',
     promptTitle: '¿Qué buscas?',
-    workspacePrompt: 'Busca en tareas, notas, proyectos, eventos y en el texto de tus archivos.',
+    workspacePrompt:
+      'Busca en tareas, notas, proyectos, eventos, grabaciones y en el texto de tus archivos.',
     basePrompt:
       'Escribe una palabra o una frase para encontrar la página o el momento en que aparece.',
     noMatchesTitle: 'Sin resultados',
@@ -87,7 +90,7 @@ export const search = {
     offline: 'La búsqueda completa necesita conexión. Por ahora solo se busca en los títulos.',
     titlesOnly: 'Por ahora solo se busca en los títulos.',
     resultCount_one: '{{count}} resultado',
-    resultCount_many: '{{count}} resultados',
+    resultCount_many: '{{count}} de resultados',
     resultCount_other: '{{count}} resultados',
     otherResults: 'Otros resultados',
     showAll: 'Ver todas',

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../../../server/src/domain/limits';
 import type { KnowledgeBase } from '../../api/types';
 import { AutosaveField } from '../../components/AutosaveField';
+import { Capsule } from '../../components/Capsule';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { WRAPPING_LINE_PROPS } from '../../components/TextField';
@@ -11,8 +12,7 @@ import { Touchable } from '../../components/Touchable';
 import { useWorkspace } from '../../context/WorkspaceProvider';
 import { useWorkspaceNavigation } from '../../navigation/routes';
 import { autosaveBase } from '../../store/knowledge/knowledgeActions';
-import { createStyles } from '../../theme/createStyles';
-import { GUTTERS, RADII, SHADOWS, SIZES } from '../../theme/tokens';
+import { GUTTERS } from '../../theme/tokens';
 import { AttachmentChips } from './AttachmentChips';
 
 interface BaseSummaryProps {
@@ -23,7 +23,6 @@ interface BaseSummaryProps {
 /** The top of a base: its name, description, attachments and search field. */
 export function BaseSummary({ base, isSearchable }: BaseSummaryProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { store } = useWorkspace();
   const navigation = useWorkspaceNavigation();
   return (
@@ -50,28 +49,17 @@ export function BaseSummary({ base, isSearchable }: BaseSummaryProps): ReactNode
         <Touchable
           aria-label={t('search.baseField')}
           onPress={() => navigation.navigate('Search', { baseId: base.id })}
-          style={styles.searchField}
         >
-          <Icon name="magnify" size={22} color="mutedText" />
-          <Text variant="control" color="mutedText">
-            {t('search.baseField')}
-          </Text>
+          <Capsule variant="floating">
+            <Icon name="magnify" color="mutedText" />
+            <Text color="mutedText">{t('search.baseField')}</Text>
+          </Capsule>
         </Touchable>
       )}
     </View>
   );
 }
 
-const useStyles = createStyles(palette => ({
+const styles = StyleSheet.create({
   summary: { paddingHorizontal: GUTTERS.list, paddingBottom: 12, gap: 8 },
-  searchField: {
-    minHeight: SIZES.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: 16,
-    borderRadius: RADII.capsule,
-    backgroundColor: palette.surface,
-    boxShadow: SHADOWS.floating,
-  },
-}));
+});

@@ -42,7 +42,8 @@ export function useItemActions(item: KnowledgeItem): {
       icon: isNote ? 'minus-circle-outline' : 'trash-can-outline',
       label: t(isNote ? 'knowledge.removeNote' : 'common.delete'),
       isDestructive: true,
-      onPress: () => deleteRecord('knowledgeItem', item.id),
+      onPress: () =>
+        deleteRecord('knowledgeItem', item.id, isNote ? t('knowledge.noteRemoved') : undefined),
     },
   };
 }

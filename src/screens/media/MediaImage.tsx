@@ -1,70 +1,51 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
+import { Image, Keyboard, View } from 'react-native';
+import { Touchable } from '../../components/Touchable';
+import { useWorkspaceNavigation } from '../../navigation/routes';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/tokens';
 import { MediaPlaceholder } from './MediaPlaceholder';
 import { UploadStatus } from './UploadStatus';
-import { useMediaSource } from './useMediaSource';
+import { useImageSource } from './useImageSource';
 
-const INITIAL_ASPECT_RATIO = 2;
 /** A taller image, such as a screenshot, is letterboxed so that it does not fill the screen. */
 const MIN_ASPECT_RATIO = 3 / 4;
 
 interface MediaImageProps {
   mediaId: string;
-  label?: string;
   /** Removes whatever references the image, after the user has cancelled its upload. */
   onCancelUpload?: () => void;
 }
 
-/** A full-width image with its loading and upload states. It contains buttons, so do not wrap it in one. */
-export function MediaImage({ mediaId, label, onCancelUpload }: MediaImageProps): ReactNode {
+/** A full-width image with its loading and upload states. A tap opens it full screen. */
+export function MediaImage({ mediaId, onCancelUpload }: MediaImageProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { status, uri, retry } = useMediaSource(mediaId, 'cache');
+  const navigation = useWorkspaceNavigation();
+  const { status, uri, aspectRatio, retry } = useImageSource(mediaId);
+  const openImage = (): void => {
+    Keyboard.dismiss();
+    navigation.navigate('Image', { mediaId });
+  };
   return (
     <View style={styles.container}>
       {uri === null ? (
         <MediaPlaceholder status={status} retry={retry} />
       ) : (
-        <FittedImage key={uri} uri={uri} label={label ?? t('media.image')} onRetry={retry} />
+        <Touchable aria-label={t('media.openImage')} onPress={openImage}>
+          <Image
+            accessible
+            role="img"
+            aria-label={t('media.image')}
+            source={{ uri }}
+            resizeMode="contain"
+            style={[styles.image, { aspectRatio: Math.max(aspectRatio, MIN_ASPECT_RATIO) }]}
+          />
+        </Touchable>
       )}
       <UploadStatus mediaId={mediaId} onCancel={onCancelUpload} />
     </View>
-  );
-}
-
-interface FittedImageProps {
-  uri: string;
-  label: string;
-  onRetry: () => void;
-}
-
-function FittedImage({ uri, label, onRetry }: FittedImageProps): ReactNode {
-  const styles = useStyles();
-  const [aspectRatio, setAspectRatio] = useState(INITIAL_ASPECT_RATIO);
-  const [hasDecodeError, setHasDecodeError] = useState(false);
-  useEffect(() => {
-    Image.getSize(
-      uri,
-      (width, height) => setAspectRatio(Math.max(width / height, MIN_ASPECT_RATIO)),
-      () => setHasDecodeError(true),
-    );
-  }, [uri]);
-
-  if (hasDecodeError) {
-    return <MediaPlaceholder status="failed" retry={onRetry} />;
-  }
-  return (
-    <Image
-      accessible
-      role="img"
-      aria-label={label}
-      source={{ uri }}
-      resizeMode="contain"
-      style={[styles.image, { aspectRatio }]}
-    />
   );
 }
 

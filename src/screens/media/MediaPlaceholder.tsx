@@ -17,7 +17,10 @@ const ICONS: Record<Exclude<MediaSourceStatus, 'loading' | 'ready'>, IconName> =
 };
 
 /** Stands in for an image or a player while its source has no URI. */
-export function MediaPlaceholder({ status, retry }: Omit<MediaSource, 'uri'>): ReactNode {
+export function MediaPlaceholder({
+  status,
+  retry,
+}: Pick<MediaSource, 'status' | 'retry'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { type ErrorCode, getErrorCode } from '../../api/ApiError';
 import { useWorkspace } from '../../context/WorkspaceProvider';
 import { waitForState } from '../../store/waitForState';
@@ -20,7 +20,11 @@ interface LoadResult {
 export interface MediaSource extends LoadResult {
   /** Also replaces a streaming URL that has expired. */
   retry: () => void;
+  /** For a view that cannot display `uri`. The status is then `failed` until the next retry. */
+  reportError: () => void;
 }
+
+const LOADING_RESULT: LoadResult = { status: 'loading', uri: null };
 
 const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, MediaSourceStatus>> = {
   invalid_state: 'notUploaded',
@@ -29,7 +33,7 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, MediaSourceStatus>> = {
 };
 
 /** `cache` downloads the file and keeps it for offline use. `stream` yields the local file or a signed URL. */
-export type MediaSourceMode = 'cache' | 'stream';
+type MediaSourceMode = 'cache' | 'stream';
 
 /** A URI that a view can display. Failures are retried while the component is mounted. */
 export function useMediaSource(mediaId: string, mode: MediaSourceMode): MediaSource {
@@ -47,9 +51,12 @@ export function useMediaSource(mediaId: string, mode: MediaSourceMode): MediaSou
   }, [store, mediaFiles, mediaId, mode, loadKey]);
 
   const retry = (): void => setRetryCount(count => count + 1);
-  return result?.loadKey === loadKey
-    ? { status: result.status, uri: result.uri, retry }
-    : { status: 'loading', uri: null, retry };
+  const reportError = useCallback(
+    () => setResult({ status: 'failed', uri: null, loadKey }),
+    [loadKey],
+  );
+  const { status, uri } = result?.loadKey === loadKey ? result : LOADING_RESULT;
+  return { status, uri, retry, reportError };
 }
 
 async function loadWithRetries(
@@ -74,5 +81,9 @@ async function loadWithRetries(
       result.status === 'notUploaded' ? UPLOAD_POLL_INTERVAL_MS : getBackoffDelayMs(attempt);
     await waitForDelay(delayMs, signal);
     await waitForState(store, state => state.connection === 'online', signal);
+    // A download can take long, and must not ask for a connection meanwhile.
+    if (result.status === 'offline' && !signal.aborted) {
+      onResult(LOADING_RESULT);
+    }
   }
 }

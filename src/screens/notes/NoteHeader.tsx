@@ -3,17 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { MAX_TITLE_LENGTH } from '../../../server/src/domain/limits';
-import { MetaLine } from '../../components/MetaLine';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { ViewOnlyBadge } from '../../components/ViewOnlyBadge';
 import { useSelector } from '../../context/WorkspaceProvider';
 import { selectHasUnreviewedVersion } from '../../store/notes/noteSelectors';
-import { selectProject } from '../../store/projects/projectSelectors';
-import type { WorkspaceState } from '../../store/workspaceStore';
 import { SyncStatus } from '../sync/SyncStatus';
 import type { NoteEditor } from './editor/NoteEditor';
+import { NoteStatusLine } from './NoteStatusLine';
 import { useOpenVersions } from './NoteVersionsSheet';
 
 interface NoteHeaderProps {
@@ -28,8 +26,6 @@ export function NoteHeader({ editor, projectId, canEdit, isNew }: NoteHeaderProp
   const { t } = useTranslation();
   const { noteId } = editor.draft;
   const title = useStore(editor.draft.state, state => state.title);
-  const project = useSelector(state => selectProject(state, projectId));
-  const saveStatus = useSelector(state => selectSaveStatus(state, noteId));
   const hasUnreviewedVersion = useSelector(state => selectHasUnreviewedVersion(state, noteId));
   const openVersions = useOpenVersions(editor.draft);
 
@@ -58,15 +54,7 @@ export function NoteHeader({ editor, projectId, canEdit, isNew }: NoteHeaderProp
           </Text>
         </>
       )}
-      <MetaLine
-        parts={[
-          project && { text: project.title || t('common.untitled') },
-          canEdit && {
-            text: isNew ? t('notes.new') : t(`notes.saveStatuses.${saveStatus}`),
-            isDanger: saveStatus === 'unsaved',
-          },
-        ]}
-      />
+      <NoteStatusLine noteId={noteId} projectId={projectId} canEdit={canEdit} />
       {canEdit && hasUnreviewedVersion && (
         <Notice
           hue="amber"
@@ -77,14 +65,6 @@ export function NoteHeader({ editor, projectId, canEdit, isNew }: NoteHeaderProp
       )}
     </View>
   );
-}
-
-function selectSaveStatus(state: WorkspaceState, noteId: string): 'saved' | 'onDevice' | 'unsaved' {
-  const isQueued = state.pendingMutations.some(({ mutation }) => mutation.entityId === noteId);
-  if (!isQueued || state.connection === 'online') {
-    return 'saved';
-  }
-  return state.hasStorageError ? 'unsaved' : 'onDevice';
 }
 
 const styles = StyleSheet.create({ header: { gap: 8, paddingTop: 4, paddingBottom: 10 } });

@@ -14,71 +14,72 @@ import { NoteCard } from './NoteCard';
 /** The user's own notes, followed by those that others shared. */
 export function useLibraryNotesSection(): ListSection {
   const { t } = useTranslation();
-  const createAction = useCreateNoteAction(null);
   const userId = useSelector(state => state.userId);
   const notes = useSelector(selectNotes);
   const ownNotes = notes.filter(note => note.ownerId === userId);
   const sharedNotes = notes.filter(note => note.ownerId !== userId);
-
-  const emptyItem = buildEmptyItem({
-    icon: 'note-text-outline',
-    title: t('notes.emptyTitle'),
-    message: t('notes.emptyMessage'),
-    actions: [createAction],
+  return useNotesSection({
+    projectId: null,
+    canEdit: true,
+    noteCount: notes.length,
+    noteItems: [
+      ...buildNoteItems(ownNotes, false),
+      ...buildSection(
+        'shared-notes',
+        { title: t('projects.shared'), count: sharedNotes.length },
+        buildNoteItems(sharedNotes, false),
+      ),
+    ],
   });
-  const items = [
-    buildAddItem(createAction),
-    ...buildNoteItems(ownNotes, false),
-    ...buildSection(
-      'shared-notes',
-      { title: t('projects.shared'), count: sharedNotes.length },
-      buildNoteItems(sharedNotes, false),
-    ),
-  ];
-  return {
-    key: 'notes',
-    label: t('notes.title'),
-    count: notes.length,
-    items: notes.length > 0 ? items : [emptyItem],
-  };
 }
 
 export function useProjectNotesSection(projectId: string, canEdit: boolean): ListSection {
-  const { t } = useTranslation();
-  const createAction = useCreateNoteAction(projectId);
   const notes = useSelector(state =>
     selectNotes(state).filter(note => note.projectId === projectId),
   );
-  const actions = canEdit ? [createAction] : [];
-
-  const emptyItem = buildEmptyItem({
-    icon: 'note-text-outline',
-    title: t('notes.emptyTitle'),
-    message: t('notes.projectEmptyMessage'),
-    actions,
-    isCompact: true,
+  return useNotesSection({
+    projectId,
+    canEdit,
+    noteCount: notes.length,
+    noteItems: buildNoteItems(notes, true),
   });
-  const items = [...actions.map(buildAddItem), ...buildNoteItems(notes, true)];
-  return {
-    key: 'notes',
-    label: t('notes.title'),
-    count: notes.length,
-    items: notes.length > 0 ? items : [emptyItem],
-  };
 }
 
-function useCreateNoteAction(projectId: string | null): Action {
+interface NotesSectionOptions {
+  /** Null in the library. */
+  projectId: string | null;
+  canEdit: boolean;
+  noteCount: number;
+  noteItems: ListItem[];
+}
+
+function useNotesSection({
+  projectId,
+  canEdit,
+  noteCount,
+  noteItems,
+}: NotesSectionOptions): ListSection {
   const { t } = useTranslation();
   const navigation = useWorkspaceNavigation();
-  return {
+  const createAction: Action = {
     icon: 'plus',
     label: t('notes.new'),
     onPress: () => navigation.navigate('Note', { noteId: createUuid(), newNote: { projectId } }),
   };
-}
-
-function buildAddItem({ label, onPress }: Action): ListItem {
-  return { key: 'add-note', element: <AddRow label={label} onPress={onPress} /> };
+  const emptyItem = buildEmptyItem({
+    icon: 'note-text-outline',
+    title: t('notes.emptyTitle'),
+    message: t(projectId === null ? 'notes.emptyMessage' : 'notes.projectEmptyMessage'),
+    actions: canEdit ? [createAction] : [],
+    isCompact: projectId !== null,
+  });
+  const addItems = canEdit ? [{ key: 'add-note', element: <AddRow {...createAction} /> }] : [];
+  return {
+    key: 'notes',
+    label: t('notes.title'),
+    count: noteCount,
+    items: noteCount > 0 ? [...addItems, ...noteItems] : [emptyItem],
+  };
 }
 
 function buildNoteItems(notes: Note[], isProjectList: boolean): ListItem[] {

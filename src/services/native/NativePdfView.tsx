@@ -1,18 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
-import ReactNativeBlobUtil from 'react-native-blob-util';
 import Pdf from 'react-native-pdf';
 import type { PdfViewProps } from '../PdfView';
-import { createCachePath } from './nativeFilePaths';
 
 const FIT_WIDTH = 0;
 /** A document is untrusted, so its links must not reach local files or other apps' URL schemes. */
 const ALLOWED_LINK_PATTERN = /^(https?|mailto):/i;
-
-/** Relative to the system's cache. It puts the download in the directory that signing out clears. */
-function createCacheFileName(): string {
-  return `${createCachePath().replace(`${ReactNativeBlobUtil.fs.dirs.CacheDir}/`, '')}.pdf`;
-}
 
 function openLink(url: string): void {
   if (ALLOWED_LINK_PATTERN.test(url)) {
@@ -27,10 +20,9 @@ export function NativePdfView({
   onPageChange,
   onError,
 }: PdfViewProps): ReactNode {
-  const [cacheFileName] = useState(createCacheFileName);
   return (
     <Pdf
-      source={{ uri, cacheFileName }}
+      source={{ uri }}
       // The library's default accepts any TLS certificate.
       trustAllCerts={false}
       page={initialPage}

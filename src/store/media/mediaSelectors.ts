@@ -47,7 +47,10 @@ export function selectNextUpload(state: WorkspaceState): PendingUpload | undefin
 /** What remains of the storage quota after the pending uploads. Unlimited before the first sync. */
 export function selectAvailableBytes(state: WorkspaceState): number {
   const usage = selectUsage(state);
-  const pendingBytes = selectPendingUploads(state).reduce((sum, upload) => sum + upload.bytes, 0);
+  // A failed upload can outlive its item or block, and the user then has no way to cancel it.
+  const pendingBytes = selectPendingUploads(state)
+    .filter(upload => upload.errorCode === null)
+    .reduce((sum, upload) => sum + upload.bytes, 0);
   return usage
     ? (usage.limits.storageMb - usage.storageMb) * BYTES_PER_MB - pendingBytes
     : Infinity;

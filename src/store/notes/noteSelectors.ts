@@ -47,3 +47,17 @@ export function selectHasUnreviewedVersion(state: WorkspaceState, noteId: string
     ({ versionId }) => !reviewedIds.includes(versionId),
   );
 }
+
+export function selectSaveStatus(
+  state: WorkspaceState,
+  noteId: string,
+): 'new' | 'saved' | 'onDevice' | 'unsaved' {
+  if (!state.records.note.has(noteId)) {
+    return 'new';
+  }
+  const isQueued = state.pendingMutations.some(({ mutation }) => mutation.entityId === noteId);
+  if (!isQueued || state.connection === 'online') {
+    return 'saved';
+  }
+  return state.hasStorageError ? 'unsaved' : 'onDevice';
+}

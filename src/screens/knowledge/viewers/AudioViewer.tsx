@@ -63,7 +63,7 @@ export function AudioViewer({ item, location, header, overview }: ViewerProps): 
         items={[
           { key: 'overview', element: overview },
           ...(statusElement ? [buildInsetItem('status', statusElement)] : []),
-          ...transcriptItems,
+          ...(source.status === 'offline' ? [] : transcriptItems),
         ]}
       />
     </Screen>

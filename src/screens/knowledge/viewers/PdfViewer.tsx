@@ -10,18 +10,18 @@ import { createStyles } from '../../../theme/createStyles';
 import { usePalette } from '../../../theme/ThemeProvider';
 import { GUTTERS, RADII, SHADOWS } from '../../../theme/tokens';
 import { MediaPlaceholder } from '../../media/MediaPlaceholder';
+import { useMediaSource } from '../../media/useMediaSource';
 import { FixedContent } from './FixedContent';
-import { useViewSource } from './useViewSource';
 import type { ViewerProps } from './viewerProps';
 
 export function PdfViewer({ item, location, header, overview }: ViewerProps): ReactNode {
   const styles = useStyles();
-  const { uri, status, retry, reportError } = useViewSource(item, 'cache');
+  const { uri, status, retry, reportError } = useMediaSource(item.mediaId ?? '', 'cache');
   return (
     <Screen {...header}>
       <FixedContent>
         {overview}
-        {uri === null ? (
+        {uri === null && status !== 'loading' ? (
           <View style={styles.placeholder}>
             <MediaPlaceholder status={status} retry={retry} />
           </View>
@@ -33,7 +33,12 @@ export function PdfViewer({ item, location, header, overview }: ViewerProps): Re
   );
 }
 
-function PdfPages(viewProps: Omit<PdfViewProps, 'onPageChange'>): ReactNode {
+interface PdfPagesProps extends Pick<PdfViewProps, 'initialPage' | 'onError'> {
+  /** Null during the download. */
+  uri: string | null;
+}
+
+function PdfPages({ uri, ...viewProps }: PdfPagesProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
@@ -42,7 +47,7 @@ function PdfPages(viewProps: Omit<PdfViewProps, 'onPageChange'>): ReactNode {
   const [position, setPosition] = useState<PdfPosition | null>(null);
   return (
     <View style={styles.pages}>
-      <PdfView {...viewProps} onPageChange={setPosition} />
+      {uri !== null && <PdfView {...viewProps} uri={uri} onPageChange={setPosition} />}
       {position ? (
         <View style={[styles.indicator, { bottom }]}>
           <Text variant="section" aria-live="polite" style={styles.indicatorText}>

@@ -9,17 +9,17 @@ import { useServices } from '../../../context/ServicesContext';
 import type { VideoViewHandle } from '../../../services/VideoView';
 import { GUTTERS, RADII } from '../../../theme/tokens';
 import { MediaPlaceholder } from '../../media/MediaPlaceholder';
+import { useMediaSource } from '../../media/useMediaSource';
 import { useSessionState } from '../../recordings/useSessionState';
 import { FixedContent } from './FixedContent';
 import { useTranscriptItems } from './useTranscriptItems';
-import { useViewSource } from './useViewSource';
 import type { ViewerProps } from './viewerProps';
 
 /** The video stays in view while its transcript scrolls. */
 export function VideoViewer({ item, location, header, overview }: ViewerProps): ReactNode {
   const { t } = useTranslation();
   const { VideoView } = useServices();
-  const { uri, status, retry, reportError } = useViewSource(item, 'stream');
+  const { uri, status, retry, reportError } = useMediaSource(item.mediaId ?? '', 'stream');
   // On iOS, mounting a video view takes over the audio session and would end the recording.
   const isRecording = useSessionState(state => state.status === 'recording');
   const canPlay = uri !== null && !isRecording;
@@ -55,7 +55,12 @@ export function VideoViewer({ item, location, header, overview }: ViewerProps): 
             placeholder
           )}
         </View>
-        <ScreenList items={[{ key: 'overview', element: overview }, ...transcriptItems]} />
+        <ScreenList
+          items={[
+            { key: 'overview', element: overview },
+            ...(status === 'offline' ? [] : transcriptItems),
+          ]}
+        />
       </FixedContent>
     </Screen>
   );

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import type { KnowledgeItem } from '../../../api/types';
 import type { Action } from '../../../components/IconButton';
-import { useShowToast } from '../../../components/ToastProvider';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { useWorkspaceNavigation } from '../../../navigation/routes';
 
 /** Opens an item's note or link, or shares its file. */
@@ -12,21 +11,19 @@ export function useSourceAction(
 ): Action {
   const { t } = useTranslation();
   const navigation = useWorkspaceNavigation();
-  const showToast = useShowToast();
+  const openUrl = useOpenUrl();
   if (noteId !== null) {
     return {
       icon: 'note-edit-outline',
-      label: t('knowledge.openNote'),
+      label: t('notes.edit'),
       onPress: () => navigation.navigate('Note', { noteId }),
     };
   }
   if (url !== null) {
-    const showFailure = (): void =>
-      showToast({ message: t('knowledge.reasons.link_unreachable.summary') });
     return {
       icon: 'open-in-new',
       label: t('knowledge.openLink'),
-      onPress: () => Linking.openURL(url).catch(showFailure),
+      onPress: () => openUrl(url),
     };
   }
   return {
