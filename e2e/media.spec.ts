@@ -1,12 +1,13 @@
 import { expect, test } from './support/fixtures';
-import { addPhoto, openNote, UPLOAD_URL } from './support/media';
+import { addPhoto, UPLOAD_URL } from './support/media';
+import { openLibraryNote } from './support/openLibraryNote';
 
 let account;
 test.beforeEach(async ({ device, createAccount, t }) => {
   account = await createAccount();
   await account.createRecord('/notes', { title: 'Venue' });
   await device.openApp(account);
-  await openNote(device, t, 'Venue');
+  await openLibraryNote(device, t, 'Venue');
 });
 
 test('a failed upload survives a restart', async ({ device, page, t }) => {
@@ -23,7 +24,7 @@ test('a failed upload survives a restart', async ({ device, page, t }) => {
 
 test('an image added offline reaches another device', async ({ device, secondDevice, t }) => {
   await secondDevice.openApp(account);
-  await openNote(secondDevice, t, 'Venue');
+  await openLibraryNote(secondDevice, t, 'Venue');
   await device.setOffline(true);
   await addPhoto(device, t);
   await device.getText('Uploads when you’re online').waitFor();
@@ -36,12 +37,34 @@ test('an image added offline reaches another device', async ({ device, secondDev
 test('an image seen once is readable offline', async ({ device, secondDevice, t }) => {
   await addPhoto(device, t);
   await secondDevice.openApp(account);
-  await openNote(secondDevice, t, 'Venue');
+  await openLibraryNote(secondDevice, t, 'Venue');
   await secondDevice.getControl('img', 'Image').first().waitFor();
   await secondDevice.page.reload();
   await secondDevice.setOffline(true);
 
-  await openNote(secondDevice, t, 'Venue');
+  await openLibraryNote(secondDevice, t, 'Venue');
 
   await expect(secondDevice.getControl('img', 'Image').first()).toBeVisible();
+});
+
+test.describe('a full-screen image', () => {
+  const getImageWidth = async device =>
+    (await device.getControl('img', 'Image').first().boundingBox()).width;
+
+  test.beforeEach(async ({ device, t }) => {
+    await addPhoto(device, t);
+    await device.pressButton('Open image');
+    await expect.poll(() => getImageWidth(device)).toBe(390);
+  });
+
+  test('zooms on a pinch', async ({ device }) => {
+    await device.cdpSession.send('Input.synthesizePinchGesture', {
+      x: 195,
+      y: 422,
+      scaleFactor: 3,
+      gestureSourceType: 'touch',
+    });
+
+    await expect.poll(() => getImageWidth(device)).toBeGreaterThan(450);
+  });
 });

@@ -5,25 +5,25 @@ import { test } from '../support/fixtures';
 import {
   addFiles,
   buildAudioFile,
+  createBase,
   openBase,
   printPdfFile,
   recordVideoFile,
   waitUntilIndexed,
 } from '../support/knowledge';
-import { DOWNLOAD_URL, drawPhoto, UPLOAD_URL } from '../support/media';
+import {
+  deleteStoredFiles,
+  DOWNLOAD_URL,
+  drawPhoto,
+  reconnectAndHoldTransfer,
+  UPLOAD_URL,
+} from '../support/media';
 
 const CONTRACT_NAME = ['Old Mill contract.pdf', 'Договор аренды.pdf', 'Contrato del Molino.pdf'];
 const AUDIO_NAME = ['Site visit.wav', 'Осмотр зала.wav', 'Visita al local.wav'];
 const VIDEO_NAME = ['Walkthrough.webm', 'Обход.webm', 'Recorrido.webm'];
 const PHOTO_NAME = ['Terrace view.png', 'Вид с террасы.png', 'Vista de la terraza.png'];
 const LINK_TITLE = ['Catering price list', 'Цены на кейтеринг', 'Precios del catering'];
-
-function createBase(account, translateText, { name, description }) {
-  return account.createRecord('/knowledge-bases', {
-    name: translateText(name),
-    description: translateText(description),
-  });
-}
 
 test('a new base', async ({ device, createAccount, t, translateText, saveScreenshot }) => {
   const account = await createAccount();
@@ -110,19 +110,18 @@ test.describe('a base with items', () => {
     await device.pressButton(noteTitle);
     await saveScreenshot('knowledge-note');
 
-    // After a restart the device no longer has its own copy of the file.
+    await deleteStoredFiles(page);
     await openBase(device, t, account, base);
     await device.setOffline(true);
     await device.pressButton(contractName);
     await saveScreenshot('knowledge-pdf-offline');
-    const pausedDownload = new Promise(resolve => page.route(DOWNLOAD_URL, resolve, { times: 1 }));
-    await device.setOffline(false);
-    await pausedDownload;
+    const heldDownload = await reconnectAndHoldTransfer(device, 'download');
     await saveScreenshot('knowledge-pdf-loading');
-    await (await pausedDownload).abort();
+    await page.route(DOWNLOAD_URL, route => route.fulfill({ status: 500 }));
+    await heldDownload.fulfill({ status: 500 });
     await device.getText(t('media.source.failed')).waitFor();
     await saveScreenshot('knowledge-pdf-error');
-    await device.pressButton(t('common.retry'));
+    await page.unroute(DOWNLOAD_URL);
     await page.frameLocator('iframe').getByRole('img').first().waitFor();
     await device.pressButton(t('common.back'));
     await device.pressButton(t('common.back'));

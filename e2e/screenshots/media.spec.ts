@@ -1,24 +1,23 @@
 import { test } from '../support/fixtures';
-import { addPhoto, openNote, UPLOAD_URL } from '../support/media';
+import { addPhoto, reconnectAndHoldTransfer } from '../support/media';
+import { openLibraryNote } from '../support/openLibraryNote';
 
 const NOTE_TITLE = ['Site visit', 'Осмотр площадки', 'Visita al local'];
 
-test('an upload', async ({ device, page, createAccount, t, translateText, saveScreenshot }) => {
+test('an upload', async ({ device, createAccount, t, translateText, saveScreenshot }) => {
   const account = await createAccount();
   const note = await account.createRecord('/notes', { title: translateText(NOTE_TITLE) });
   await device.openApp(account);
-  await openNote(device, t, note.title);
+  await openLibraryNote(device, t, note.title);
   await device.setOffline(true);
   await addPhoto(device, t);
   await device.getText(t('media.queuedOffline')).waitFor();
   await saveScreenshot('media-upload-offline');
 
-  const pausedUpload = new Promise(resolve => page.route(UPLOAD_URL, resolve, { times: 1 }));
-  await device.setOffline(false);
-  await pausedUpload;
+  const heldUpload = await reconnectAndHoldTransfer(device, 'upload');
   await saveScreenshot('media-uploading');
 
-  await (await pausedUpload).abort();
+  await heldUpload.abort();
   await device.getText(t('media.uploadFailed')).waitFor();
   await saveScreenshot('media-upload-failed');
 
@@ -50,7 +49,7 @@ test('images without content', async ({
   await account.sendRequest('DELETE', `/media/${deletedImage.id}`);
   await page.route(`**/media/${failingImage.id}/url`, route => route.fulfill({ status: 502 }));
   await device.openApp(account);
-  await openNote(device, t, note.title);
+  await openLibraryNote(device, t, note.title);
   await device.getText(t('media.source.notUploaded')).waitFor();
   await saveScreenshot('media-placeholders');
 

@@ -2,15 +2,11 @@ import { WORKSHOP_NOTE } from '../../server/dev/seed/demo-notes';
 import { MARATHON_PROJECT, WORKSHOP_PROJECT } from '../../server/dev/seed/demo-projects';
 import { PRICE_LIST_NOTE } from '../../server/dev/seed/demo-shares';
 import { test } from '../support/fixtures';
-
-async function openNotes(device, t) {
-  await device.openTab(t('library.title'));
-  await device.getControl('radio', new RegExp(`^${t('notes.title')}`)).click();
-}
+import { openLibraryNotes } from '../support/openLibraryNote';
 
 test('the library', async ({ device, createAccount, t, translateText, saveScreenshot }) => {
   await device.openApp(await createAccount({ hasDemoData: true }));
-  await openNotes(device, t);
+  await openLibraryNotes(device, t);
   await saveScreenshot('library-notes');
 
   await device.pressButton(translateText(PRICE_LIST_NOTE.title));
@@ -23,10 +19,14 @@ test('a note', async ({ device, page, createAccount, t, translateText, saveScree
   const title = translateText(WORKSHOP_NOTE.title);
   const account = await createAccount({ hasDemoData: true });
   await device.openApp(account);
-  await openNotes(device, t);
+  await openLibraryNotes(device, t);
   await device.pressButton(title);
   await device.getControl('img', t('media.image')).first().waitFor();
   await saveScreenshot('note');
+
+  await device.pressButton(t('media.openImage'));
+  await saveScreenshot('media-image');
+  await device.pressButton(t('common.close'));
 
   await device.pressButton(t('common.more'));
   await saveScreenshot('note-menu');
@@ -47,7 +47,7 @@ test('a note', async ({ device, page, createAccount, t, translateText, saveScree
 
 test('a new note', async ({ device, createAccount, t, translateText, saveScreenshot }) => {
   await device.openApp(await createAccount());
-  await openNotes(device, t);
+  await openLibraryNotes(device, t);
   await saveScreenshot('library-notes-empty');
 
   await device.pressButton(t('notes.new'));

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { holdNextRequest } from '../support/holdNextRequest';
 import { waitForSearchResult } from '../support/waitForSearchResult';
 
 test('Search', async ({ device, createAccount, t, translateText, saveScreenshot }) => {
@@ -12,7 +13,7 @@ test('Search', async ({ device, createAccount, t, translateText, saveScreenshot 
   await device.pressButton(t('search.title'));
   await saveScreenshot('search-start');
 
-  const heldRoute = new Promise(resolve => device.page.route('**/search', resolve, { times: 1 }));
+  const heldRoute = holdNextRequest(device, '/search');
   await field.fill(query);
   await saveScreenshot('search-loading');
   await (await heldRoute).abort();

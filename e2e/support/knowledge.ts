@@ -40,6 +40,13 @@ export async function recordVideoFile(page, name, picture) {
   return { name, mimeType: 'video/webm', buffer: Buffer.from(bytes) };
 }
 
+export function createBase(account, translateText, { name, description }) {
+  return account.createRecord('/knowledge-bases', {
+    name: translateText(name),
+    description: translateText(description),
+  });
+}
+
 export async function openBase(device, t, account, base) {
   await device.openApp(account);
   await device.openTab(t('library.title'));

@@ -1,5 +1,16 @@
-export const UPLOAD_URL = /\/media\?id=/;
-export const DOWNLOAD_URL = /\/media\/.*signature=/;
+import { holdNextRequest } from './holdNextRequest';
+
+const PATHS = { upload: '/media?id=*', download: '/media/*signature=*' };
+
+export const UPLOAD_URL = `**${PATHS.upload}`;
+export const DOWNLOAD_URL = `**${PATHS.download}`;
+
+/** Goes online and resolves to the pending route of the `upload` or `download` that starts. */
+export async function reconnectAndHoldTransfer(device, direction) {
+  const heldRoute = holdNextRequest(device, PATHS[direction]);
+  await device.setOffline(false);
+  return heldRoute;
+}
 
 /** Draws a landscape, in the form that Playwright's file chooser takes. */
 export async function drawPhoto(page) {
@@ -21,12 +32,6 @@ export async function drawPhoto(page) {
   return { name: 'Hills.png', mimeType: 'image/png', buffer };
 }
 
-export async function openNote(device, t, title) {
-  await device.openTab(t('library.title'));
-  await device.getControl('radio', new RegExp(`^${t('notes.title')}`)).click();
-  await device.pressButton(title);
-}
-
 /** Adds a photo to the open note. */
 export async function addPhoto(device, t) {
   const photo = await drawPhoto(device.page);
@@ -34,4 +39,11 @@ export async function addPhoto(device, t) {
   const fileChooser = device.page.waitForEvent('filechooser');
   await device.pressButton(t('notes.choosePhoto'));
   await (await fileChooser).setFiles(photo);
+}
+
+/** Empties the preview's FileStore. It takes effect when the app restarts. */
+export function deleteStoredFiles(page) {
+  return page.evaluate(() => {
+    indexedDB.deleteDatabase('daykeel-files');
+  });
 }
