@@ -1,25 +1,15 @@
 import type { ReactNode } from 'react';
-import { AppRegistry, TextInput } from 'react-native';
+import { AppRegistry } from 'react-native';
 import { App } from '../../App';
 import { createBrowserServices } from '../browser/createBrowserServices';
 import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
 declare const apiUrl: string;
 
-// The bottom sheet calls this on blur; react-native-web has it only under its former name.
-Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 // A phone's TextInput has setSelection; react-native-web exposes the DOM element, which lacks it.
 Object.assign(HTMLTextAreaElement.prototype, {
   setSelection: HTMLTextAreaElement.prototype.setSelectionRange,
 });
-// react-native-web has no findNodeHandle, so the bottom sheet identifies its inputs with this method.
-for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
-  Object.assign(prototype, {
-    getScrollableNode(this: HTMLElement): HTMLElement {
-      return this;
-    },
-  });
-}
 
 suppressClickAfterDrag();
 

@@ -1,10 +1,8 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ReactNode, type Ref, use } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 import type { ContentColor } from '../theme/palette';
 import { usePalette } from '../theme/ThemeProvider';
 import { type TextVariant, TYPOGRAPHY } from '../theme/tokens';
-import { CloseSheetContext } from './sheet/sheetContexts';
 
 export interface TextFieldProps extends TextInputProps {
   /** The accessibility label and the default placeholder. */
@@ -30,12 +28,8 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactNode {
   const palette = usePalette();
-  // A sheet rises above the keyboard only for its own input component.
-  const Input = use(CloseSheetContext)
-    ? (BottomSheetTextInput as unknown as typeof TextInput)
-    : TextInput;
   return (
-    <Input
+    <TextInput
       aria-label={label}
       placeholder={label}
       placeholderTextColor={palette.mutedText}

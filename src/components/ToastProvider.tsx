@@ -86,11 +86,13 @@ function ToastView({
 }: Toast & { isAtTop: boolean; onDismiss: () => void }): ReactNode {
   const styles = useStyles();
   const top = useSafeAreaInsets().top + 8;
-  const bottom = useBottomBarOffset() + SIZES.tabBar + 12;
+  const bottomBarOffset = useBottomBarOffset();
+  const bottom = bottomBarOffset + SIZES.tabBar + 12;
   useAnnouncement(message);
   return (
     <KeyboardStickyView
       enabled={!isAtTop}
+      offset={{ opened: bottomBarOffset }}
       style={[styles.container, isAtTop ? { top } : { bottom }]}
     >
       <Animated.View entering={FadeInDown.duration(180)} style={styles.toast}>

@@ -82,6 +82,8 @@ export const DARK_PALETTE: Palette = {
 
 export const RECORDER_COLORS = { active: '#ff453a', inactive: '#4b4b52', onActive: '#ffffff' };
 
+export const BACKDROP_COLOR = 'rgba(0, 0, 0, 0.4)';
+
 export const LOGO_COLORS = { background: '#0f172a', sail: '#f5b033', hull: '#ffffff' };
 
 export function getPriorityColor(palette: Palette, priority: number): string {

@@ -1,6 +1,4 @@
 import BottomSheet, {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetFlatList,
 } from '@gorhom/bottom-sheet';
@@ -13,16 +11,24 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Easing } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+  type ViewInstance,
+} from 'react-native';
+import { KeyboardController, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { Easing, useSharedValue } from 'react-native-reanimated';
 import { createStyles } from '../../theme/createStyles';
 import { GUTTERS, RADII } from '../../theme/tokens';
-import { useBottomBarOffset } from '../screen/screenInsets';
 import { useToastAtTop } from '../ToastProvider';
+import { SheetBackdrop } from './SheetBackdrop';
 import { CloseSheetContext } from './sheetContexts';
 import { useRouteChange } from './useRouteChange';
+import { useSheetLayout } from './useSheetLayout';
 
 const ANIMATION = { duration: 240, easing: Easing.out(Easing.cubic) };
 
@@ -35,11 +41,11 @@ interface SheetFrameProps extends PropsWithChildren {
 export function SheetFrame({ isCovered, onClosed, children }: SheetFrameProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const dialog = useRef<ViewInstance>(null);
   const sheet = useRef<BottomSheet>(null);
   const [isClosing, setIsClosing] = useState(false);
-  const { top } = useSafeAreaInsets();
-  const bottomOffset = useBottomBarOffset();
-  const paddingBottom = useKeyboardState(keyboard => keyboard.isVisible) ? 8 : bottomOffset;
+  const sheetIndex = useSharedValue(-1);
+  const { topInset, paddingBottom, keyboardOverlap, maxHeight } = useSheetLayout();
 
   const startClosing = useCallback(() => {
     setIsClosing(true);
@@ -65,6 +71,13 @@ export function SheetFrame({ isCovered, onClosed, children }: SheetFrameProps): 
     }
   }, [closeSheet, isCovered]);
 
+  const moveScreenReaderFocus = (index: number): void => {
+    // With the keyboard open, an input in the sheet already has the focus.
+    if (index === 0 && dialog.current && !KeyboardController.isVisible()) {
+      AccessibilityInfo.sendAccessibilityEvent(dialog.current, 'focus');
+    }
+  };
+
   // A closing sheet ignores touches, so that a double tap cannot run its action twice.
   const content = (
     <View style={[styles.content, { paddingBottom }, isClosing && touchStyles.ignored]}>
@@ -74,6 +87,7 @@ export function SheetFrame({ isCovered, onClosed, children }: SheetFrameProps): 
 
   return (
     <View
+      ref={dialog}
       role="dialog"
       aria-label={t('common.sheet')}
       aria-modal={!isCovered}
@@ -81,45 +95,40 @@ export function SheetFrame({ isCovered, onClosed, children }: SheetFrameProps): 
       onAccessibilityEscape={closeSheet}
       style={StyleSheet.absoluteFill}
     >
-      <BottomSheet
-        ref={sheet}
-        onClose={onClosed}
-        topInset={top + 12}
-        animationConfigs={ANIMATION}
-        enablePanDownToClose
-        enableBlurKeyboardOnGesture
-        keyboardBlurBehavior="restore"
-        backdropComponent={Backdrop}
-        backgroundComponent={Background}
-        handleComponent={Handle}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
+      <SheetBackdrop sheetIndex={sheetIndex} onPress={closeSheet} />
+      {/* The library's own keyboard handling misses an open keyboard, and on iOS can leave the sheet raised. */}
+      <KeyboardStickyView
+        offset={{ opened: keyboardOverlap }}
+        pointerEvents="box-none"
+        style={StyleSheet.absoluteFill}
       >
-        {/* Unlike a scroll view, an empty list passes its viewport to a virtualized list in `content`. */}
-        <BottomSheetFlatList
-          data={[]}
-          renderItem={() => null}
-          ListHeaderComponent={content}
-          removeClippedSubviews={false}
-          keyboardShouldPersistTaps="handled"
-        />
-      </BottomSheet>
+        <BottomSheet
+          ref={sheet}
+          onClose={onClosed}
+          onChange={moveScreenReaderFocus}
+          animatedIndex={sheetIndex}
+          topInset={topInset}
+          maxDynamicContentSize={maxHeight}
+          animationConfigs={ANIMATION}
+          enablePanDownToClose
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+        >
+          {/* Unlike a scroll view, an empty list passes its viewport to a virtualized list in `content`. */}
+          <BottomSheetFlatList
+            data={[]}
+            renderItem={() => null}
+            ListHeaderComponent={content}
+            removeClippedSubviews={false}
+            keyboardDismissMode="none"
+            keyboardShouldPersistTaps="handled"
+          />
+        </BottomSheet>
+      </KeyboardStickyView>
     </View>
-  );
-}
-
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.4}
-      accessibilityLabel={t('common.dismiss')}
-      accessibilityHint=""
-    />
   );
 }
 
