@@ -4,6 +4,7 @@ import { createStyles } from '../theme/createStyles';
 import type { ContentColor } from '../theme/palette';
 import { usePalette } from '../theme/ThemeProvider';
 import { DISABLED_OPACITY, RADII, SHADOWS, SIZES } from '../theme/tokens';
+import { useHasLargeText } from '../utils/useHasLargeText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -44,6 +45,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const color = CONTENT_COLORS[variant];
   return (
     <Touchable
@@ -55,7 +57,7 @@ export function Button({
     >
       <View style={[styles.capsule, styles[size], styles[variant]]}>
         {isLoading && <ActivityIndicator aria-hidden color={palette[color]} />}
-        {icon && !isLoading && (
+        {icon && !isLoading && !hasLargeText && (
           <Icon name={icon} size={size === 'large' ? SIZES.icon : 18} color={color} />
         )}
         <Text

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTERS, SIZES } from '../theme/tokens';
 import { Badge, type BadgeProps } from './Badge';
+import { ControlRow } from './ControlRow';
 import { Icon } from './Icon';
 import type { Action } from './IconButton';
 import { getMetaLabel, MetaLine, type MetaPart } from './MetaLine';
@@ -50,7 +51,7 @@ export function ListRow({
     </>
   );
   return (
-    <View style={styles.row}>
+    <ControlRow control={control} style={styles.row}>
       {onPress ? (
         <Touchable
           aria-label={title}
@@ -65,13 +66,12 @@ export function ListRow({
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-      {control}
-    </View>
+    </ControlRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: GUTTERS.list },
+  row: { paddingHorizontal: GUTTERS.list },
   content: {
     flex: 1,
     minHeight: SIZES.row,

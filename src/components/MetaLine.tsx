@@ -40,7 +40,7 @@ export function MetaLine({ parts, color }: MetaLineProps): ReactNode {
       {visibleParts.map(({ text, icon, iconTint, isDanger }, index) => (
         <Fragment key={index}>
           {index > 0 && ' · '}
-          {icon && <Icon name={icon} size={13} color="mutedText" tint={iconTint} />}
+          {icon && <Icon name={icon} size={13} color="mutedText" tint={iconTint} isInline />}
           <Text variant="subtitle" color={color ?? (isDanger ? 'danger' : 'mutedText')}>
             {icon ? `\u00a0${text}` : text}
           </Text>

@@ -31,8 +31,10 @@ const styles = StyleSheet.create({
   header: {
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: 12,
+    columnGap: 12,
     paddingHorizontal: GUTTERS.list,
   },
   title: { flexGrow: 1, flexShrink: 1 },

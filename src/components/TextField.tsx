@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 import type { ContentColor } from '../theme/palette';
 import { usePalette } from '../theme/ThemeProvider';
-import { type TextVariant, TYPOGRAPHY } from '../theme/tokens';
+import { MAX_FONT_SCALE, type TextVariant, TYPOGRAPHY } from '../theme/tokens';
 
 export interface TextFieldProps extends TextInputProps {
   /** The accessibility label and the default placeholder. */
@@ -36,6 +36,7 @@ export function TextField({
       keyboardAppearance={palette.colorScheme}
       cursorColor={palette.link}
       scrollEnabled={false}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         TYPOGRAPHY[variant],

@@ -5,6 +5,7 @@ import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../../../server/src/domain/li
 import { TextField, type TextFieldProps, WRAPPING_LINE_PROPS } from '../../components/TextField';
 import type { Phrase } from '../../domain/capture/phrases';
 import { createStyles } from '../../theme/createStyles';
+import { MAX_FONT_SCALE } from '../../theme/tokens';
 
 const LINE_HEIGHT = 26;
 /** Longer text scrolls, so that the toolbar stays above the keyboard. */
@@ -25,7 +26,12 @@ export function CaptureInput({ value, phrases, ...fieldProps }: CaptureInputProp
     <View>
       {/* The tints belong to an invisible copy of the text: restyling the input's own text would disturb autocorrection. */}
       {phrases.length > 0 && !isScrollable && (
-        <Text aria-hidden textBreakStrategy="simple" style={[styles.text, styles.copy]}>
+        <Text
+          aria-hidden
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          textBreakStrategy="simple"
+          style={[styles.text, styles.copy]}
+        >
           {phrases.flatMap(({ kind, start, end }, index) => [
             value.slice(phrases[index - 1]?.end ?? 0, start),
             <Text key={start} style={styles[kind]}>

@@ -57,7 +57,13 @@ export function NextStepsCard({ rankedTasks }: { rankedTasks: Suggestion[] }): R
 
 const useStyles = createStyles(palette => ({
   card: { paddingTop: 2, paddingBottom: 10, gap: 0 },
-  header: { flexDirection: 'row', justifyContent: 'space-between', gap: 12, marginBottom: -4 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    marginBottom: -4,
+  },
   title: { minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 2 },
   restart: {
     marginTop: 6,

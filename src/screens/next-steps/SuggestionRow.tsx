@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { ControlRow } from '../../components/ControlRow';
 import { getMetaLabel, MetaLine } from '../../components/MetaLine';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -36,7 +37,17 @@ export function SuggestionRow({ suggestion, isPrimary }: SuggestionRowProps): Re
   };
 
   return (
-    <View style={styles.row}>
+    <ControlRow
+      control={
+        <Button
+          label={actionLabel}
+          accessibilityLabel={`${actionLabel}: ${title}`}
+          size="small"
+          variant={isPrimary ? 'primary' : 'secondary'}
+          onPress={isStarted ? toggleTask : startTask}
+        />
+      }
+    >
       <Touchable
         aria-label={t('nextSteps.suggestion', { title })}
         accessibilityHint={getMetaLabel(reasons)}
@@ -48,18 +59,10 @@ export function SuggestionRow({ suggestion, isPrimary }: SuggestionRowProps): Re
         </Text>
         <MetaLine parts={reasons} />
       </Touchable>
-      <Button
-        label={actionLabel}
-        accessibilityLabel={`${actionLabel}: ${title}`}
-        size="small"
-        variant={isPrimary ? 'primary' : 'secondary'}
-        onPress={isStarted ? toggleTask : startTask}
-      />
-    </View>
+    </ControlRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   labels: { flex: 1, minHeight: SIZES.touchTarget, justifyContent: 'center', gap: 1 },
 });

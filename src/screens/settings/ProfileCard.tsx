@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
+import { ControlRow } from '../../components/ControlRow';
 import { Text } from '../../components/Text';
 import { useSelector } from '../../context/WorkspaceProvider';
 import { useUsage } from '../../hooks/useUsage';
@@ -22,7 +23,7 @@ export function ProfileCard(): ReactNode {
   const title = name.trim() || email;
   return (
     <RowCard>
-      <View style={[styles.row, styles.identity]}>
+      <View style={styles.identity}>
         <Avatar name={title} />
         <View style={styles.labels}>
           <Text variant="button" numberOfLines={1} ellipsizeMode="middle">
@@ -36,18 +37,21 @@ export function ProfileCard(): ReactNode {
         </View>
       </View>
       <View style={styles.plan}>
-        <View style={styles.row}>
+        <ControlRow
+          control={
+            <Button
+              label={t(tier === 'max' ? 'plans.title' : 'plans.upgrade')}
+              size="small"
+              variant={tier === 'max' ? 'secondary' : 'primary'}
+              onPress={() => navigation.navigate('Plans', {})}
+            />
+          }
+        >
           <Text variant="subtitle" color="mutedText" style={styles.labels}>
             <Text variant="button">{t(`plans.tiers.${tier}`)}</Text>
             {usage && ` · ${t('plans.reset', { date: formatShortDate(getResetDate(usage)) })}`}
           </Text>
-          <Button
-            label={t(tier === 'max' ? 'plans.title' : 'plans.upgrade')}
-            size="small"
-            variant={tier === 'max' ? 'secondary' : 'primary'}
-            onPress={() => navigation.navigate('Plans', {})}
-          />
-        </View>
+        </ControlRow>
         {usage && <UsageMeters usage={usage} />}
       </View>
     </RowCard>
@@ -55,8 +59,13 @@ export function ProfileCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  identity: { paddingTop: 14, paddingBottom: 12 },
+  identity: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingTop: 14,
+    paddingBottom: 12,
+  },
   labels: { flex: 1 },
   plan: { gap: 10, paddingTop: 8, paddingBottom: 20 },
 });
