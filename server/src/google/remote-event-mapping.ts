@@ -8,6 +8,8 @@ import type { RemoteEvent, RemoteEventBody } from './google-calendar.adapter.js'
 import { type SyncedFieldName, type SyncedFields, toSyncedFields } from './synced-fields.js';
 
 const FREE_EVENT_TYPES = ['workingLocation', 'birthday'];
+/** Google counts the reminder of an all-day event back from midnight. This moves it to 09:00. */
+const ALL_DAY_REMINDER_DELAY_MIN = 9 * 60;
 
 const remoteTimeSchema = z.union([
   z.object({ date: dateSchema }).transform(time => time.date),
@@ -60,21 +62,30 @@ export function buildRemoteBody(
   // A patch merges nested objects, so the unused member needs an explicit null.
   const buildTime = (value: string): RemoteEventBody['start'] =>
     fields.isAllDay ? { date: value, dateTime: null } : { date: null, dateTime: value };
-  const emailReminders =
-    currentEvent?.reminders?.overrides?.filter(({ method }) => method !== 'popup') ?? [];
-  const popupReminders =
-    fields.reminderMin === null ? [] : [{ method: 'popup', minutes: fields.reminderMin }];
+  const reminders = buildRemoteReminders(fields, currentEvent);
+  const togglesAllDay = fields.isAllDay !== Boolean(currentEvent?.start?.date);
   const bodyByFieldName: Record<SyncedFieldName, RemoteEventBody> = {
     title: { summary: fields.title },
     start: { start: buildTime(fields.start) },
     end: { end: buildTime(fields.end) },
-    isAllDay: {},
+    isAllDay: togglesAllDay && fields.reminderMin !== null ? { reminders } : {},
     isBusy: { transparency: fields.isBusy ? 'opaque' : 'transparent' },
-    reminderMin: {
-      reminders: { useDefault: false, overrides: [...popupReminders, ...emailReminders] },
-    },
+    reminderMin: { reminders },
     location: { location: fields.location ?? '' },
     notes: { description: convertTextToDescription(fields.notes ?? '') },
   };
   return Object.assign({}, ...fieldNames.map(name => bodyByFieldName[name]));
+}
+
+/** Replaces the pop-up reminder of `currentEvent` and keeps its other reminders. */
+function buildRemoteReminders(
+  { isAllDay, reminderMin }: SyncedFields,
+  currentEvent?: RemoteEvent,
+): RemoteEventBody['reminders'] {
+  const delayMin = isAllDay ? ALL_DAY_REMINDER_DELAY_MIN : 0;
+  const popupReminders =
+    reminderMin === null ? [] : [{ method: 'popup', minutes: Math.max(reminderMin - delayMin, 0) }];
+  const otherReminders =
+    currentEvent?.reminders?.overrides?.filter(({ method }) => method !== 'popup') ?? [];
+  return { useDefault: false, overrides: [...popupReminders, ...otherReminders] };
 }

@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants';
 import { EVENT_FIELD_GROUPS, getFieldGroup } from '../domain/field-groups.js';
 import type { Event } from '../events/events.dto.js';
 
@@ -20,6 +21,13 @@ export type SyncedFields = Pick<Event, SyncedFieldName>;
 const truncateToSecond = (instantOrDate: string): string =>
   instantOrDate.replace(/\.\d+Z$/, '.000Z');
 
+/** The reminder of an all-day event syncs as a number of days, because each side has its own time of day. */
+function normalizeReminder({ isAllDay, reminderMin }: SyncedFields): number | null {
+  return isAllDay && reminderMin
+    ? Math.ceil(reminderMin / minutesInDay) * minutesInDay
+    : reminderMin;
+}
+
 /** Normalizes the values as Google does, so that an event equals its own copy. */
 export function toSyncedFields(event: SyncedFields): SyncedFields {
   return {
@@ -28,7 +36,7 @@ export function toSyncedFields(event: SyncedFields): SyncedFields {
     end: truncateToSecond(event.end),
     isAllDay: event.isAllDay,
     isBusy: event.isBusy,
-    reminderMin: event.reminderMin,
+    reminderMin: normalizeReminder(event),
     location: event.location || null,
     notes: event.notes || null,
   };
