@@ -139,6 +139,14 @@ describe('the week view', () => {
     expect(screen.getByDisplayValue('Lunch')).toBeOnTheScreen();
   });
 
+  it('says how to add an event when the week is empty', async () => {
+    await renderCalendar();
+
+    await pressButton('Week view');
+
+    expect(screen.getByText('Nothing planned. Tap a time to add an event.')).toBeOnTheScreen();
+  });
+
   it('draws one bar for a multi-day event', async () => {
     await renderCalendar({
       records: { event: [buildEvent(buildTimes('2027-01-13', '2027-01-16'))] },
@@ -159,6 +167,17 @@ describe('the week view', () => {
 
     expect(listBars('+2')).toHaveLength(1);
   });
+});
+
+it('leads to Reconnect when Google has revoked the grant', async () => {
+  const api = createFakeApi();
+  api.capabilities.googleCalendar = true;
+  api.setRecord('googleConnection', buildRecord({ id: api.user.id, status: 'reconnect_required' }));
+  await renderCalendar({ api });
+
+  await pressButton('Reconnect Google Calendar');
+
+  expect(getButton('Reconnect')).toBeOnTheScreen();
 });
 
 describe('holidays', () => {

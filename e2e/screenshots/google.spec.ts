@@ -44,6 +44,11 @@ test('Google Calendar', async ({ device, createAccount, t, saveScreenshot }) => 
   await device.pressButton(t('settings.title'));
   await device.getButton(t('google.reconnect')).waitFor();
   await saveScreenshot('google-reconnect');
+
+  await device.pressButton(t('common.back'));
+  await device.openTab(t('calendar.title'));
+  await device.pressButton(t('calendar.weekView'));
+  await saveScreenshot('calendar-google-reconnect');
 });
 
 test('a server without Google', async ({ device, page, createAccount, t, saveScreenshot }) => {
@@ -70,7 +75,12 @@ test('the first Google sync', async ({ device, page, createAccount, t, saveScree
       lastSyncedAt: null,
       updatedAt: new Date(),
     };
-    json.changes.push({ entityType: 'googleConnection', entityId: account.id, record });
+    json.changes.push({
+      entityType: 'googleConnection',
+      entityId: account.id,
+      record,
+      sequence: 1,
+    });
     await route.fulfill({ response, json });
   };
   await page.route('**/sync?*', addUnsyncedConnection, { times: 1 });

@@ -7,6 +7,6 @@ export function useOpenUrl(): (url: string) => void {
   const { t } = useTranslation();
   const showToast = useShowToast();
   return url => {
-    Linking.openURL(url).catch(() => showToast({ message: t('events.openLinkFailed') }));
+    Linking.openURL(url).catch(() => showToast({ message: t('common.openLinkFailed') }));
   };
 }

@@ -48,6 +48,8 @@ export function FullContent({
   const { fill, accent } = usePalette().hues[hue];
   const lineCount = useLineCount(position, 'chip');
   const hasSubtitle = lineCount > 1;
+  const isLessThanHalfWidth = position.laneSpan < position.laneCount / 2;
+  const text = isLessThanHalfWidth ? insertSoftHyphens(title) : title;
   return (
     <View style={[styles.block, { backgroundColor: fill }]}>
       <View style={[styles.sideBar, { backgroundColor: accent }]} />
@@ -55,10 +57,12 @@ export function FullContent({
         <Text
           variant={isShortBlock(position) ? 'badge' : 'chip'}
           numberOfLines={hasSubtitle ? lineCount - 1 : 1}
+          // Android ignores soft hyphens while hyphenation is off.
+          android_hyphenationFrequency="normal"
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {icon && <Icon name={icon} size={13} color="secondaryText" isInline />}
-          {icon ? ` ${title}` : title}
+          {icon ? ` ${text}` : text}
         </Text>
         {hasSubtitle && (
           <Text
@@ -76,21 +80,14 @@ export function FullContent({
 }
 
 /** The hyphenated title alone. The icon follows it, unless there is only one line. */
-export function CompactContent({
-  position,
-  title,
-  hue,
-  icon,
-  variant,
-}: BlockContentProps & { variant: TextVariant }): ReactNode {
-  const lineCount = useLineCount(position, variant);
+export function CompactContent({ position, title, hue, icon }: BlockContentProps): ReactNode {
+  const lineCount = useLineCount(position, 'tab');
   const iconElement = icon && <Icon name={icon} size={10} color="secondaryText" isInline />;
   return (
     <NarrowBlock hue={hue}>
       <Text
-        variant={isShortBlock(position) ? 'tab' : variant}
+        variant="tab"
         numberOfLines={lineCount}
-        // Android ignores soft hyphens while hyphenation is off.
         android_hyphenationFrequency="normal"
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={[styles.narrowTitle, styles.compactTitle]}
@@ -144,7 +141,7 @@ const styles = StyleSheet.create({
   narrowBlock: { flex: 1, borderRadius: 6, overflow: 'hidden' },
   topBar: { height: 3 },
   narrowTitle: { fontWeight: '500', letterSpacing: -0.3 },
-  compactTitle: { marginTop: 2, marginLeft: '7%' },
+  compactTitle: { marginTop: 1, marginLeft: 3, marginRight: 1 },
   rotationFrame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   rotated: { paddingLeft: 2, transform: [{ rotate: '90deg' }] },
 });

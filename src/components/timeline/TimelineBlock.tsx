@@ -11,7 +11,7 @@ import {
 import { getTimelineHeight, toPercentage } from './timelineLayout';
 
 /** The least share of the timeline's width that each kind of content needs. */
-const MIN_FULL_WIDTH_RATIO = 1 / 2;
+const MIN_FULL_WIDTH_RATIO = 1 / 3;
 const MIN_COMPACT_WIDTH_RATIO = 1 / 7;
 
 interface TimelineBlockProps extends BlockContentProps {
@@ -39,18 +39,9 @@ export function TimelineBlock({
     width: toPercentage(laneSpan, laneCount),
   };
   const hitSlop = Math.max((SIZES.touchTarget - frame.height) / 2, 0);
-
-  const renderContent = (): ReactNode => {
-    const widthRatio = laneSpan / (laneCount * columnCount);
-    if (widthRatio >= MIN_FULL_WIDTH_RATIO) {
-      return <FullContent {...content} />;
-    }
-    return widthRatio >= MIN_COMPACT_WIDTH_RATIO ? (
-      <CompactContent {...content} variant={columnCount === 1 ? 'subtitle' : 'tab'} />
-    ) : (
-      <RotatedContent {...content} />
-    );
-  };
+  const widthRatio = laneSpan / (laneCount * columnCount);
+  const NarrowContent = widthRatio >= MIN_COMPACT_WIDTH_RATIO ? CompactContent : RotatedContent;
+  const Content = widthRatio >= MIN_FULL_WIDTH_RATIO ? FullContent : NarrowContent;
 
   return (
     <Touchable
@@ -60,7 +51,7 @@ export function TimelineBlock({
       onPress={onPress}
       style={[styles.frame, frame]}
     >
-      {renderContent()}
+      <Content {...content} />
     </Touchable>
   );
 }

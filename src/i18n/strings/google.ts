@@ -10,6 +10,7 @@ export const google = {
     lastSync: 'Last sync',
     firstSync: 'Getting your events…',
     syncNow: 'Sync now',
+    notSyncing: 'Reconnect Google Calendar',
     reconnect: 'Reconnect',
     reconnectMessage:
       'Daykeel no longer has access to your Google Calendar. Your changes are kept and will sync once you reconnect.',
@@ -29,6 +30,7 @@ export const google = {
     lastSync: 'Обновлён',
     firstSync: 'Загружаем события…',
     syncNow: 'Обновить',
+    notSyncing: 'Нет доступа к Google Календарю',
     reconnect: 'Подключить снова',
     reconnectMessage:
       'У Daykeel больше нет доступа к вашему Google Календарю. Изменения сохранены и отправятся после подключения.',
@@ -48,6 +50,7 @@ export const google = {
     lastSync: 'Actualizado',
     firstSync: 'Cargando tus eventos…',
     syncNow: 'Actualizar',
+    notSyncing: 'Sin acceso a Google Calendar',
     reconnect: 'Volver a conectar',
     reconnectMessage:
       'Daykeel ya no tiene acceso a tu Google Calendar. Tus cambios están guardados y se enviarán cuando vuelvas a conectarlo.',

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
-import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useSelector } from '../../context/WorkspaceProvider';
 import { SIZES } from '../../theme/tokens';
 import { useOpenTarget } from '../reminders/useOpenTarget';
 import { type CalendarDay, listUntimedEntries } from './calendarDay';
+import { EmptyPageHint } from './EmptyPageHint';
 import { EntryListSheet } from './EntryListSheet';
 
 const MAX_VISIBLE_ENTRY_COUNT = 2;
@@ -18,8 +17,7 @@ export function AllDayChips({ day }: { day: CalendarDay }): ReactNode {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const openTarget = useOpenTarget();
-  const hasSynced = useSelector(state => state.cursor !== null);
-  const { allDayEntries, taskEntries, timedEntries } = day;
+  const { allDayEntries, taskEntries } = day;
   const hiddenCount = allDayEntries.length - MAX_VISIBLE_ENTRY_COUNT;
   const tasksLabel = t('calendar.tasksDue', { count: taskEntries.length });
   const openList = (): Promise<void> =>
@@ -47,11 +45,7 @@ export function AllDayChips({ day }: { day: CalendarDay }): ReactNode {
           <Badge label={tasksLabel} />
         </Touchable>
       )}
-      {hasSynced && listUntimedEntries(day).length + timedEntries.length === 0 && (
-        <Text variant="subtitle" color="mutedText" style={styles.shrinkable}>
-          {t('calendar.emptyDay')}
-        </Text>
-      )}
+      <EmptyPageHint days={[day]} />
     </View>
   );
 }

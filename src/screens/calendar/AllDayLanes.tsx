@@ -10,6 +10,7 @@ import { useFormatters } from '../../i18n/LocaleProvider';
 import { usePalette } from '../../theme/ThemeProvider';
 import { MAX_BAR_FONT_SCALE, SIZES } from '../../theme/tokens';
 import { type CalendarDay, listUntimedEntries } from './calendarDay';
+import { EmptyPageHint } from './EmptyPageHint';
 import { EntryListSheet } from './EntryListSheet';
 import { layOutAllDayBars } from './layOutAllDayBars';
 
@@ -48,6 +49,7 @@ export function AllDayLanes({ days }: { days: CalendarDay[] }): ReactNode {
           </View>
         );
       })}
+      <EmptyPageHint days={days} />
       {days.map(day =>
         listUntimedEntries(day).length > 0 ? (
           <Touchable

@@ -10,6 +10,7 @@ import { useSelector } from '../../context/WorkspaceProvider';
 import { addDaysToDate } from '../../domain/dates';
 import { SIZES } from '../../theme/tokens';
 import { useToday } from '../../utils/useNow';
+import { ReconnectChip } from '../google/ReconnectChip';
 import { useSessionState } from '../recordings/useSessionState';
 import { SyncStatus } from '../sync/SyncStatus';
 import { AllDayChips } from './AllDayChips';
@@ -59,6 +60,7 @@ export function CalendarPages({
   return (
     <View style={[styles.fill, { paddingTop: top }]}>
       <SyncStatus />
+      <ReconnectChip />
       {dayCount === 1 && <WeekStrip {...selection} />}
       <GestureDetector gesture={pager.gesture} touchAction="pan-y">
         <View collapsable={false} style={styles.fill}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { RowCard } from '../../components/Card';
+import { View } from 'react-native';
 import { FormRow } from '../../components/FormRow';
 import { useCloseSheet } from '../../components/sheet/sheetContexts';
 import { SheetHeader } from '../../components/sheet/SheetHeader';
@@ -27,7 +27,7 @@ export function EntryListSheet({ date, entries }: EntryListSheetProps): ReactNod
   return (
     <>
       <SheetHeader title={formatDay(date)} />
-      <RowCard isMuted>
+      <View>
         {entries.map(({ key, title, subtitle, hue, icon, target }) => (
           <FormRow
             key={key}
@@ -38,7 +38,7 @@ export function EntryListSheet({ date, entries }: EntryListSheetProps): ReactNod
             onPress={target && (() => selectTarget(target))}
           />
         ))}
-      </RowCard>
+      </View>
     </>
   );
 }

@@ -24,7 +24,7 @@ const en = {
   loadFailed: 'Couldn’t load the free times. Try again in a minute.',
   errors: {
     slot_unavailable: 'Sorry, this slot is no longer available. Please pick another time.',
-    validation_failed: 'Pick a time and fill in your details.',
+    validation_failed: 'Not booked yet. Check the time and your details.',
     rate_limited: 'Too many attempts. Wait a minute and try again.',
   },
   notBooked: 'Sorry, this slot is no longer available, so nothing was booked.',
@@ -72,7 +72,7 @@ export const PAGE_STRINGS: Record<Locale, typeof en> = {
       guestName: { label: 'Ваше имя', error: 'Введите имя.' },
       guestContact: {
         label: 'Почта или телефон',
-        error: 'Введите один верный адрес почты или номер телефона.',
+        error: 'Введите один адрес почты целиком или номер телефона.',
       },
     },
     book: 'Записаться',
@@ -82,7 +82,7 @@ export const PAGE_STRINGS: Record<Locale, typeof en> = {
     loadFailed: 'Не удалось загрузить свободное время. Повторите через минуту.',
     errors: {
       slot_unavailable: 'К сожалению, это время уже недоступно. Выберите другое.',
-      validation_failed: 'Выберите время и укажите свои данные.',
+      validation_failed: 'Вы пока не записаны. Проверьте время и свои данные.',
       rate_limited: 'Слишком много попыток. Повторите через минуту.',
     },
     notBooked: 'К сожалению, это время уже недоступно, и записаться не удалось.',
@@ -137,7 +137,7 @@ export const PAGE_STRINGS: Record<Locale, typeof en> = {
     loadFailed: 'No se pudieron cargar las horas libres. Vuelve a intentarlo en un minuto.',
     errors: {
       slot_unavailable: 'Lo sentimos, esa hora ya no está disponible. Elige otra.',
-      validation_failed: 'Elige una hora y completa tus datos.',
+      validation_failed: 'Aún no has reservado. Revisa la hora y tus datos.',
       rate_limited: 'Demasiados intentos. Espera un minuto y vuelve a intentarlo.',
     },
     notBooked: 'Lo sentimos, esa hora ya no está disponible y no se ha hecho la reserva.',
