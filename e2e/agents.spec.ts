@@ -52,3 +52,15 @@ test('an offline assignment starts one run on reconnection', async ({ device, cr
   await expect(device.getText(QUESTION)).toBeVisible();
   expect(await account.listRecords('/agent-runs')).toHaveLength(1);
 });
+
+test('a cancelled run can be run again', async ({ device, createAccount }) => {
+  const account = await createAccount({ aiConsentCategories: ['tasks'] });
+  await account.createRecord('/agents', { name: 'Researcher' });
+  await openNewTask(device, account);
+  await assignResearcher(device);
+  await device.pressButton('Cancel run');
+
+  await device.pressButton('Run again');
+
+  await expect(device.getField('Reply')).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { openRecordings, waitForRecordedSeconds } from './support/recordings';
+import { createIncompleteRecording, openRecordings, waitForRecordedSeconds } from './support/recordings';
 
 test.use({ permissions: ['microphone'] });
 
@@ -52,6 +52,28 @@ test('an offline recording with Keep audio off loses its audio after the transcr
 
   await expect(device.getText('The audio was deleted.')).toBeVisible();
   expect(await account.listRecords('/media')).toEqual([]);
+});
+
+test('a recording that is transcribed before and after its last upload has all its lines', async ({
+  device,
+  request,
+  createAccount,
+  t,
+}) => {
+  const account = await createAccount({ aiConsentCategories: ['audio'] });
+  const { uploadLastSegment } = await createIncompleteRecording(request, account, 'Site visit');
+  await device.openApp(account);
+  await openRecordings(device, t);
+  await device.pressButton('Site visit');
+  await device.pressButton('Transcribe');
+  await device.getText('Summary').waitFor();
+
+  await uploadLastSegment();
+  await device.pressButton('Transcribe');
+
+  const listStartTimes = async () =>
+    (await account.listRecords('/recordings'))[0].transcript.map(line => line.startSec);
+  await expect.poll(listStartTimes).toEqual([0, 10, 20, 30, 40, 50]);
 });
 
 test('a search result plays a recording from its second', async ({

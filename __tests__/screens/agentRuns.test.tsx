@@ -51,6 +51,7 @@ it('shows a step as it arrives', async () => {
 
 it.each([
   ['Cancel', 'cancel', { state: 'running' }],
+  ['Cancel run', 'cancel', { state: 'needs_input' }],
   ['Run again', 'retry', { state: 'failed', failureReason: 'cancelled' }],
 ])('%s sends the %s command', async (label, command, fields) => {
   const run = buildRun(task, fields);

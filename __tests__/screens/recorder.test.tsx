@@ -1,24 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildProject, buildUsage } from '../../test-support/factories';
-import { createRecordingsApi } from '../../test-support/recordingFactories';
-import { advanceTime, pressButton, pressControl, renderApp } from '../../test-support/renderApp';
-
-async function openRecorder({ user = { aiConsentCategories: ['audio'] }, records } = {}) {
-  const { api, services } = await renderApp({ api: createRecordingsApi({ user, records }) });
-  await pressControl('tab', 'Library');
-  await pressControl('radio', /^Recordings/);
-  await pressButton('Record a meeting');
-  const { audioRecorder, fileStore } = services;
-  const captureAudio = durationSec => act(() => audioRecorder.captureAudio(durationSec));
-  return { api, audioRecorder, fileStore, captureAudio };
-}
-
-async function recordOneMinute(options) {
-  const recorder = await openRecorder(options);
-  await pressButton('Start recording');
-  await recorder.captureAudio(60);
-  return recorder;
-}
+import { openRecorder, recordOneMinute } from '../../test-support/openRecording';
+import { advanceTime, pressButton, pressControl } from '../../test-support/renderApp';
 
 describe('a phone call at 60 s', () => {
   async function interruptRecording() {
@@ -64,6 +47,15 @@ it('saves the options that were chosen before and during the recording', async (
   ]);
 });
 
+it('starts when the microphone is pressed', async () => {
+  await openRecorder();
+
+  await fireEvent.press(screen.getByTestId('microphone', { includeHiddenElements: true }));
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: 'Stop' })).toBeVisible();
+});
+
 it('continues on other screens, where the indicator leads back', async () => {
   const { captureAudio } = await recordOneMinute();
 
@@ -75,14 +67,22 @@ it('continues on other screens, where the indicator leads back', async () => {
   expect(screen.queryByRole('button', { name: 'Recording 1:05' })).toBeNull();
 });
 
-it('warns once the recording is longer than the minutes left', async () => {
-  const usage = [buildUsage({ transcriptionMinutes: 29 })];
-  const { captureAudio } = await recordOneMinute({ records: { usage } });
-  expect(screen.getByText('1 transcription minute left this month')).toBeVisible();
+describe('with one transcription minute left', () => {
+  const records = { usage: [buildUsage({ transcriptionMinutes: 29 })] };
 
-  await captureAudio(1);
+  it('shows that minute for the first 60 s', async () => {
+    await recordOneMinute({ records });
 
-  expect(screen.getByText(/^Not enough transcription minutes/)).toBeVisible();
+    expect(screen.getByText('1 transcription minute left this month')).toBeVisible();
+  });
+
+  it('warns from 61 s', async () => {
+    const { captureAudio } = await recordOneMinute({ records });
+
+    await captureAudio(1);
+
+    expect(screen.getByText(/^Not enough transcription minutes/)).toBeVisible();
+  });
 });
 
 it('links to system settings if the microphone is denied', async () => {

@@ -124,12 +124,19 @@ describe('in the background', () => {
   });
 });
 
-it('enables background recording from start to stop', async () => {
+it('keeps background recording enabled during a pause', async () => {
   await startRecording();
+
   await session.pauseRecording();
+
   expect(audioRecorder.isBackgroundRecordingEnabled).toBe(true);
+});
+
+it('disables background recording on Stop', async () => {
+  await startRecording();
 
   await session.stopRecording();
+
   expect(audioRecorder.isBackgroundRecordingEnabled).toBe(false);
 });
 

@@ -1,9 +1,14 @@
 import { test } from '../support/fixtures';
 import { UPLOAD_URL } from '../support/media';
-import { openRecordings, waitForRecordedSeconds } from '../support/recordings';
+import { createIncompleteRecording, openRecordings, waitForRecordedSeconds } from '../support/recordings';
 
 const MEETING_TITLE = ['Call with the Old Mill', 'Разговор о зале', 'Llamada con el Molino'];
 const MEMO_TITLE = ['Poster ideas', 'Идеи для афиши', 'Ideas para el cartel'];
+const LONG_TITLE = [
+  'Quarterly planning with the venue, both caterers and the print shop on Mill Road',
+  'Квартальное планирование с площадкой, обоими кейтерингами и типографией на Мельничной',
+  'Planificación trimestral con el local, los dos servicios de catering y la imprenta',
+];
 
 /** Lets `window.interruptMicrophone()` end the latest track, as a phone call would. */
 function installInterruption(page) {
@@ -79,7 +84,12 @@ test('the recorder', async ({ device, page, context, createAccount, t, saveScree
   await pausedUpload;
   await saveScreenshot('recording-uploading');
 
-  await (await pausedUpload).abort();
+  await device.pressButton(t('common.cancel'));
+  await saveScreenshot('recording-upload-cancelled');
+
+  await page.route(UPLOAD_URL, route => route.abort(), { times: 1 });
+  await device.pressButton(t('recordings.upload'));
+  await device.getButton(t('common.retry')).waitFor();
   await saveScreenshot('recording-upload-failed');
 
   await device.pressButton(t('common.retry'));
@@ -157,4 +167,23 @@ test('unfinished processing', async ({
   );
   await page.getByRole('radio', { name: t('recordings.title') }).click();
   await saveScreenshot('project-recordings');
+});
+
+test('audio on another phone', async ({ device, request, createAccount, t, translateText, saveScreenshot }) => {
+  const account = await createAccount({ aiConsentCategories: ['audio'] });
+  const title = translateText(LONG_TITLE);
+  const { uploadLastSegment } = await createIncompleteRecording(request, account, title);
+  await device.openApp(account);
+  await openRecordings(device, t);
+  await device.pressButton(title);
+  await saveScreenshot('recording-incomplete');
+
+  await device.pressButton(t('recordings.transcribe'));
+  await device.getText(t('recordings.summary')).waitFor();
+  await uploadLastSegment();
+  await device.getButton(t('recordings.transcribe')).waitFor();
+  await saveScreenshot('recording-partial');
+
+  await device.pressButton(t('common.back'));
+  await saveScreenshot('recordings-long-title');
 });

@@ -1,5 +1,6 @@
 import { isDraftKey } from './localKeys';
 import { selectPendingUploads } from './media/mediaSelectors';
+import { selectQueuedChangeCount } from './queuedChanges';
 import { selectActiveRecordingId } from './recordings/recordingSelectors';
 import type { WorkspaceState } from './workspaceStore';
 
@@ -9,7 +10,7 @@ export type UnsavedWork = Record<'recording' | 'changes' | 'files' | 'drafts', n
 export function selectUnsavedWork(state: WorkspaceState): UnsavedWork {
   return {
     recording: selectActiveRecordingId(state) === null ? 0 : 1,
-    changes: state.pendingMutations.length + state.rejectedChanges.length,
+    changes: selectQueuedChangeCount(state) + state.rejectedChanges.length,
     files: selectPendingUploads(state).length,
     drafts: selectDrafts(state).length,
   };

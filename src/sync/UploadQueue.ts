@@ -41,6 +41,7 @@ export class UploadQueue {
   /** Separate from the workspace store, so that progress events trigger no persistence or list selectors. */
   readonly progressStore = createStore<UploadProgress>(() => ({ mediaId: null, percent: 0 }));
   private readonly unsubscribe: () => void;
+  private readonly uploadedMediaIds = new Set<string>();
   private activeUpload?: { mediaId: string; controller: AbortController };
   private isStopped = false;
 
@@ -53,6 +54,7 @@ export class UploadQueue {
       if (state.connection === 'online' && previousState.connection !== 'online') {
         this.retryTransientFailures();
       }
+      this.dequeueReceivedUploads();
       this.abortObsoleteUpload();
       this.startNextUpload();
     });
@@ -70,6 +72,11 @@ export class UploadQueue {
     return reserveMedia(this.store, mediaId, file);
   }
 
+  /** Whether the upload has succeeded since launch, which its media record shows only after the next pull. */
+  hasUploaded(mediaId: string): boolean {
+    return this.uploadedMediaIds.has(mediaId);
+  }
+
   stop(): void {
     this.isStopped = true;
     this.unsubscribe();
@@ -82,12 +89,21 @@ export class UploadQueue {
       .forEach(upload => retryUpload(this.store, upload.mediaId));
   }
 
+  /** A request that failed or was aborted may still have reached the server. */
+  private dequeueReceivedUploads(): void {
+    const state = this.store.getState();
+    selectPendingUploads(state)
+      .filter(({ mediaId, errorCode }) => errorCode && state.records.media.get(mediaId)?.uploadedAt)
+      .forEach(upload => dequeueUpload(this.store, upload.mediaId));
+  }
+
   private abortObsoleteUpload(): void {
     if (!this.activeUpload) {
       return;
     }
     const state = this.store.getState();
-    if (state.connection === 'offline' || !selectPendingUpload(state, this.activeUpload.mediaId)) {
+    const upload = selectPendingUpload(state, this.activeUpload.mediaId);
+    if (state.connection === 'offline' || !upload || upload.errorCode === 'cancelled') {
       this.activeUpload.controller.abort();
     }
   }
@@ -103,6 +119,7 @@ export class UploadQueue {
     this.progressStore.setState({ mediaId, percent: 0 });
     try {
       await this.sendFile(upload, controller.signal);
+      this.uploadedMediaIds.add(mediaId);
       dequeueUpload(this.store, mediaId);
     } catch (error) {
       if (!controller.signal.aborted) {

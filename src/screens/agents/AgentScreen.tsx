@@ -25,11 +25,10 @@ export function AgentScreen({ route, navigation }: ScreenProps<'Agent'>): ReactN
     label: t('agents.edit'),
     onPress: () => navigation.navigate('AgentEditor', { agentId }),
   };
+  const summary = <AgentSummary agent={agent} onPress={editAction.onPress} />;
   return (
     <Screen title={agent.name || t('common.untitled')} actions={[editAction]}>
-      <SyncedList
-        items={[buildInsetItem('summary', <AgentSummary agent={agent} />), ...taskItems]}
-      />
+      <SyncedList items={[buildInsetItem('summary', summary), ...taskItems]} />
     </Screen>
   );
 }

@@ -5,29 +5,40 @@ import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { MetaLine } from '../../components/MetaLine';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { useSelector } from '../../context/WorkspaceProvider';
 import type { Agent } from '../../store/agents/agentSelectors';
 import { selectAttachedBases } from '../../store/knowledge/attachmentSelectors';
 import { BASE_ICON } from '../knowledge/baseIcons';
 import { AGENT_ICON } from './agentIcon';
 
-export function AgentSummary({ agent }: { agent: Agent }): ReactNode {
+interface AgentSummaryProps {
+  agent: Agent;
+  onPress: () => void;
+}
+
+export function AgentSummary({ agent, onPress }: AgentSummaryProps): ReactNode {
   const { t } = useTranslation();
   const bases = useSelector(state =>
     selectAttachedBases(state, { targetType: 'agent', targetId: agent.id }),
   );
   return (
-    <Card style={styles.card}>
-      <IconTile icon={AGENT_ICON} hue="violet" />
-      <View style={styles.labels}>
-        <Text variant="control" color="secondaryText" numberOfLines={4}>
-          {agent.instructions || t('agents.noInstructions')}
-        </Text>
-        <MetaLine
-          parts={bases.map(base => ({ icon: BASE_ICON, text: base.name || t('common.untitled') }))}
-        />
-      </View>
-    </Card>
+    <Touchable accessibilityHint={t('agents.edit')} onPress={onPress}>
+      <Card style={styles.card}>
+        <IconTile icon={AGENT_ICON} hue="violet" />
+        <View style={styles.labels}>
+          <Text variant="control" color="secondaryText" numberOfLines={4}>
+            {agent.instructions || t('agents.addInstructions')}
+          </Text>
+          <MetaLine
+            parts={bases.map(base => ({
+              icon: BASE_ICON,
+              text: base.name || t('common.untitled'),
+            }))}
+          />
+        </View>
+      </Card>
+    </Touchable>
   );
 }
 

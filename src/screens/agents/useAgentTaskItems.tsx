@@ -3,6 +3,7 @@ import type { Task } from '../../api/types';
 import { AddRow } from '../../components/AddRow';
 import type { Action } from '../../components/IconButton';
 import { buildInsetItem, buildSection, type ListItem } from '../../components/screen/ScreenList';
+import { useCollapsedSection } from '../../components/screen/useCollapsedSection';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
 import { useSelector } from '../../context/WorkspaceProvider';
 import { selectIsAiAvailable } from '../../store/account';
@@ -23,7 +24,12 @@ export function useAgentTaskItems(agentId: string): ListItem[] {
     task => task.assigneeAgentId === agentId,
   );
   const otherTasks = tasks.filter(task => task.status !== 'done' && !pausedTasks.includes(task));
-  const completedTasks = tasks.filter(task => task.status === 'done');
+  const completedItems = useCollapsedSection(
+    'completed',
+    t('projects.completed'),
+    tasks.filter(task => task.status === 'done'),
+    buildTaskItems,
+  );
   const assignAction: Action = {
     icon: 'plus',
     label: t('agents.assignTask'),
@@ -51,7 +57,7 @@ export function useAgentTaskItems(agentId: string): ListItem[] {
     ),
     ...buildCountedSection('other', otherTitle, otherTasks.map(buildRowItem)),
     ...(isAiAvailable ? [assignItem] : []),
-    ...buildCountedSection('completed', t('projects.completed'), buildTaskItems(completedTasks)),
+    ...completedItems,
   ];
 }
 

@@ -2,9 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { useServices } from '../../context/ServicesContext';
 import { useWorkspace } from '../../context/WorkspaceProvider';
-import { hasAudio, type RecordingOptions } from '../../domain/recordings';
+import { hasAudio } from '../../domain/recordings';
 import { useAiConsent } from '../../hooks/useAiAccess';
 import {
   selectActiveRecordingId,
@@ -15,27 +14,19 @@ import { useAudioDisclosure } from './useAudioDisclosure';
 import { useSessionState } from './useSessionState';
 
 interface RecorderControlsProps {
-  /** The options of a recording that has not started yet. */
-  options: RecordingOptions;
+  /** Starts or resumes the recording. */
+  onRecord: () => void;
   onStopped: (recordingId: string) => void;
 }
 
-export function RecorderControls({ options, onStopped }: RecorderControlsProps): ReactNode {
+export function RecorderControls({ onRecord, onStopped }: RecorderControlsProps): ReactNode {
   const { t } = useTranslation();
-  const { haptics } = useServices();
   const { store, recordingSession } = useWorkspace();
   const requestConsent = useAiConsent();
   const disclosure = useAudioDisclosure();
   const status = useSessionState(state => state.status);
   const [isStopping, setIsStopping] = useState(false);
 
-  const startRecording = (): Promise<void> => {
-    haptics.playHaptic('impact');
-    return recordingSession.startRecording(options, {
-      title: t('recordings.notificationTitle'),
-      channelName: t('recordings.title'),
-    });
-  };
   const stopRecording = async (): Promise<void> => {
     setIsStopping(true);
     await recordingSession.pauseRecording();
@@ -54,9 +45,7 @@ export function RecorderControls({ options, onStopped }: RecorderControlsProps):
   };
 
   if (status === 'idle') {
-    return (
-      <Button isWide icon="microphone" label={t('recordings.record')} onPress={startRecording} />
-    );
+    return <Button isWide icon="microphone" label={t('recordings.record')} onPress={onRecord} />;
   }
   const isPaused = status === 'paused';
   return (
@@ -67,9 +56,7 @@ export function RecorderControls({ options, onStopped }: RecorderControlsProps):
           icon={isPaused ? 'microphone' : 'pause'}
           label={t(isPaused ? 'recordings.resume' : 'recordings.pause')}
           isDisabled={isStopping}
-          onPress={() =>
-            isPaused ? recordingSession.resumeRecording() : recordingSession.pauseRecording()
-          }
+          onPress={isPaused ? onRecord : () => recordingSession.pauseRecording()}
         />
       </View>
       <View style={styles.half}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { useSelector } from '../../context/WorkspaceProvider';
 import { formatElapsedTime } from '../../domain/elapsedTime';
 import { exceedsMinutes } from '../../domain/recordings';
@@ -11,15 +12,31 @@ import { InputLevelMeter } from './InputLevelMeter';
 import { useRemainingMinutes } from './useRemainingMinutes';
 import { useSessionState } from './useSessionState';
 
-/** The input level, the timer and the minutes left. `isCompact` makes room for a notice. */
-export function RecorderDisplay({ isCompact }: { isCompact: boolean }): ReactNode {
+interface RecorderDisplayProps {
+  /** Makes room for a notice. */
+  isCompact: boolean;
+  onRecord: () => void;
+}
+
+/** The input level, the timer and the minutes left. */
+export function RecorderDisplay({ isCompact, onRecord }: RecorderDisplayProps): ReactNode {
   const { t } = useTranslation();
+  const isRecording = useSessionState(state => state.status === 'recording');
   const elapsedSec = useSessionState(state => state.elapsedSec);
   const canTranscribe = useSelector(selectCanTranscribe);
   const remainingMinutes = useRemainingMinutes();
   return (
     <View style={styles.display}>
-      <InputLevelMeter diameter={isCompact ? 132 : 232} />
+      {/* Screen readers skip this shortcut, because the footer has the same action. */}
+      <Touchable
+        aria-hidden
+        tabIndex={-1}
+        testID="microphone"
+        disabled={isRecording}
+        onPress={onRecord}
+      >
+        <InputLevelMeter diameter={isCompact ? 132 : 232} />
+      </Touchable>
       <Text role="timer" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.timer}>
         {formatElapsedTime(elapsedSec)}
       </Text>

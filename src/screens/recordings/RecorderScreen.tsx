@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
+import { useServices } from '../../context/ServicesContext';
 import { useSelector, useWorkspace } from '../../context/WorkspaceProvider';
 import type { RecordingOptions } from '../../domain/recordings';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
@@ -24,6 +25,7 @@ import { useSessionState } from './useSessionState';
 /** Shows the recording session, which continues after this screen closes. */
 export function RecorderScreen({ route, navigation }: ScreenProps<'Recorder'>): ReactNode {
   const { t } = useTranslation();
+  const { haptics } = useServices();
   const { store, recordingSession } = useWorkspace();
   const deleteRecord = useDeleteRecord();
   const status = useSessionState(state => state.status);
@@ -44,6 +46,15 @@ export function RecorderScreen({ route, navigation }: ScreenProps<'Recorder'>): 
     recording
       ? updateRecording(store, recording.id, changes)
       : setInitialOptions({ ...initialOptions, ...changes });
+  const startOrResumeRecording = (): Promise<void> => {
+    haptics.playHaptic('impact');
+    return status === 'idle'
+      ? recordingSession.startRecording(initialOptions, {
+          title: t('recordings.notificationTitle'),
+          channelName: t('recordings.title'),
+        })
+      : recordingSession.resumeRecording();
+  };
   const discardRecording = async (recordingId: string): Promise<void> => {
     navigation.goBack();
     // Deleted before it ends, so that the server does not transcribe it.
@@ -75,10 +86,10 @@ export function RecorderScreen({ route, navigation }: ScreenProps<'Recorder'>): 
             },
           ]
         }
-        footer={<RecorderControls options={initialOptions} onStopped={openResult} />}
+        footer={<RecorderControls onRecord={startOrResumeRecording} onStopped={openResult} />}
       >
         <ScreenScrollView>
-          <RecorderDisplay isCompact={problem !== null} />
+          <RecorderDisplay isCompact={problem !== null} onRecord={startOrResumeRecording} />
           {problem === 'permissionDenied' && <MicrophoneDeniedNotice />}
           {problem !== 'permissionDenied' && problem !== null && (
             <Notice message={t(`recordings.problems.${problem}`)} />

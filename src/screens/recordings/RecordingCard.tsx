@@ -8,16 +8,9 @@ import { useOpenContextMenu } from '../../hooks/useOpenContextMenu';
 import { useWorkspaceNavigation } from '../../navigation/routes';
 import { selectProject } from '../../store/projects/projectSelectors';
 import { selectActiveRecordingId } from '../../store/recordings/recordingSelectors';
-import type { Hue } from '../../theme/palette';
 import { useRecordingActions } from './useRecordingActions';
 import { useRecordingLabels } from './useRecordingLabels';
-
-const STATE_HUES = {
-  recording: 'red',
-  uploading: 'blue',
-  processing: 'violet',
-  failed: 'amber',
-} satisfies Record<string, Hue>;
+import { useStatusBadge } from './useStatusBadge';
 
 interface RecordingCardProps {
   recording: Recording;
@@ -31,7 +24,8 @@ export const RecordingCard = memo(function RecordingCardContent({
 }: RecordingCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useWorkspaceNavigation();
-  const { title, date, duration } = useRecordingLabels(recording);
+  const { title, dateAndTime, duration } = useRecordingLabels(recording);
+  const statusBadge = useStatusBadge(recording);
   const { actions, deleteAction } = useRecordingActions(recording);
   const openMenu = useOpenContextMenu(title, actions);
   const project = useSelector(state => selectProject(state, recording.projectId));
@@ -48,11 +42,8 @@ export const RecordingCard = memo(function RecordingCardContent({
         hue="red"
         title={title}
         badges={[
-          recording.state !== 'ready' && {
-            hue: STATE_HUES[recording.state],
-            label: t(`recordings.states.${recording.state}`),
-          },
-          { label: date },
+          statusBadge,
+          { label: dateAndTime },
           recording.hasEnded && { icon: 'clock-outline', label: duration },
           !isProjectList &&
             project && { icon: 'folder-outline', label: project.title || t('common.untitled') },

@@ -15,7 +15,7 @@ import { updateRecording } from '../../store/recordings/recordingActions';
 import { selectRecording } from '../../store/recordings/recordingSelectors';
 import { SyncedList } from '../sync/SyncedList';
 import { RecordingOptionsCard } from './RecordingOptionsCard';
-import { RecordingStatus } from './RecordingStatus';
+import { RecordingStatus } from './status/RecordingStatus';
 import { SummaryCard } from './SummaryCard';
 import { useRecordingActions } from './useRecordingActions';
 import { useRecordingLabels } from './useRecordingLabels';
@@ -61,11 +61,8 @@ function RecordingContent({ recording, startSec }: RecordingContentProps): React
           action={{ label: t('common.retry'), onPress: barProps.onPlay }}
         />
       )}
-      {recording.summary === null ? (
-        <RecordingStatus recording={recording} />
-      ) : (
-        <SummaryCard recording={recording} />
-      )}
+      <RecordingStatus recording={recording} />
+      {recording.summary !== null && <SummaryCard recording={recording} />}
       {recording.transcript === null && recording.state !== 'processing' && (
         <RecordingOptionsCard
           options={recording}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { hasCompleteTranscript } from '../../../server/src/domain/recordings';
 import type { Action } from '../../components/IconButton';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
 import { useConfirm } from '../../components/sheet/useConfirm';
@@ -63,7 +64,7 @@ export function useRecordingActions(
     const copyRecording = (): void => copyText(formatRecordingText(recording));
     actions.push({ icon: 'content-copy', label: t('notes.copyText'), onPress: copyRecording });
   }
-  if (recording.transcript !== null && hasAudio(recording)) {
+  if (hasCompleteTranscript(recording) && hasAudio(recording)) {
     actions.push({ icon: 'volume-off', label: t('recordings.deleteAudio'), onPress: deleteAudio });
   }
   return { actions: [...actions, deleteAction], deleteAction };

@@ -43,6 +43,15 @@ export function retryUpload(store: WorkspaceStore, mediaId: string): void {
   setUploadError(store, mediaId, null);
 }
 
+/** Stops the uploads and keeps their files, until `retryUpload` is called. */
+export function suspendUploads(store: WorkspaceStore, mediaIds: string[]): void {
+  updateUploads(store, uploads =>
+    uploads.map(upload =>
+      mediaIds.includes(upload.mediaId) ? { ...upload, errorCode: 'cancelled' } : upload,
+    ),
+  );
+}
+
 export function dequeueUpload(store: WorkspaceStore, mediaId: string): void {
   updateUploads(store, uploads => uploads.filter(upload => upload.mediaId !== mediaId));
 }

@@ -47,7 +47,7 @@ function ActiveRunStatus({ run, task }: { run: AgentRun; task: Task }): ReactNod
   return run.state === 'needs_input' ? (
     <StatusLine message={t('agents.paused')}>
       <Button
-        label={t('common.cancel')}
+        label={t('agents.cancelRun')}
         size="small"
         variant="secondary"
         isLoading={isSending}

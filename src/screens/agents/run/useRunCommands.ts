@@ -1,11 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApiRequest } from '../../../api/ApiClient';
-import { getErrorCode } from '../../../api/ApiError';
 import type { Task } from '../../../api/types';
-import { useShowToast } from '../../../components/ToastProvider';
 import { useWorkspace } from '../../../context/WorkspaceProvider';
 import { useAiAccess } from '../../../hooks/useAiAccess';
+import { useSendCommand } from '../../../hooks/useSendCommand';
 import type { AgentRun } from '../../../store/agents/assignmentSelectors';
 import { buildRunDisclosure } from './buildRunDisclosure';
 
@@ -17,28 +15,13 @@ interface RunCommands {
   cancelRun: () => Promise<boolean>;
 }
 
-/** A command outlives its control, which the run's new state unmounts, so failures appear in a toast. */
 export function useRunCommands(run: AgentRun, task: Task): RunCommands {
   const { t } = useTranslation();
-  const { api, store, syncEngine } = useWorkspace();
-  const showToast = useShowToast();
+  const { store } = useWorkspace();
   const requestAiAccess = useAiAccess();
-  const [isSending, setIsSending] = useState(false);
+  const { isSending, sendCommand } = useSendCommand();
   const params = { path: { id: run.id } };
 
-  const sendCommand = async (request: ApiRequest<AgentRun>): Promise<boolean> => {
-    setIsSending(true);
-    try {
-      await syncEngine.flushQueue();
-      await api.sendRequest(request);
-      return true;
-    } catch (error) {
-      showToast({ message: t(`errors.${getErrorCode(error)}`) });
-      return false;
-    } finally {
-      setIsSending(false);
-    }
-  };
   const sendPaidCommand = async (request: ApiRequest<AgentRun>): Promise<boolean> =>
     (await requestAiAccess(buildRunDisclosure(store.getState(), run.agentId, task, t))) &&
     sendCommand(request);
