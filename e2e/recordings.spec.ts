@@ -1,5 +1,9 @@
 import { expect, test } from './support/fixtures';
-import { createIncompleteRecording, openRecordings, waitForRecordedSeconds } from './support/recordings';
+import {
+  createIncompleteRecording,
+  openRecordings,
+  waitForRecordedSeconds,
+} from './support/recordings';
 
 test.use({ permissions: ['microphone'] });
 

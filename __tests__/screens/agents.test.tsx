@@ -67,6 +67,15 @@ describe('the editor', () => {
     expect(api.listRecords('task')[0].assigneeAgentId).toBe(api.listRecords('agent')[0].id);
   });
 
+  it('opens from the summary of an agent without instructions', async () => {
+    await openList('Agents', { records: { agent: [buildAgent({ instructions: '' })] } });
+    await pressButton('Researcher');
+
+    await pressButton(/Add instructions/);
+
+    expect(screen.getByLabelText('Instructions')).toBeVisible();
+  });
+
   it('requires a name', async () => {
     await openEditor();
 
@@ -171,6 +180,22 @@ describe('assigning a task', () => {
     await pressButton('Buy milk');
 
     expect(api.listRecords('task')[0].assigneeAgentId).toBe(agent.id);
+  });
+
+  it("creates the task that is typed on the agent's screen", async () => {
+    const { api } = await openList('Agents', {
+      user: CONSENTING_USER,
+      records: { agent: [agent] },
+    });
+    await pressButton('Researcher');
+    await pressButton('Assign a task');
+
+    await enterText('New task', 'List hotels');
+    await pressButton('Assign the new task');
+
+    expect(api.listRecords('task')).toMatchObject([
+      { title: 'List hotels', assigneeAgentId: agent.id },
+    ]);
   });
 
   it('is not offered while AI is off', async () => {

@@ -64,7 +64,7 @@ test('Agents', async ({ device, createAccount, t, translateText, saveScreenshot 
 
   await device.pressButton(translateText(PAUSED_TASK));
   await saveScreenshot('agent-run-question');
-  await device.pressButton(t('common.cancel'));
+  await device.pressButton(t('agents.cancelRun'));
   await device.getText(t('agents.failures.cancelled')).waitFor();
   await saveScreenshot('agent-run-cancelled');
   await device.pressButton(t('agents.runAgain'));

@@ -1,6 +1,10 @@
 import { test } from '../support/fixtures';
 import { UPLOAD_URL } from '../support/media';
-import { createIncompleteRecording, openRecordings, waitForRecordedSeconds } from '../support/recordings';
+import {
+  createIncompleteRecording,
+  openRecordings,
+  waitForRecordedSeconds,
+} from '../support/recordings';
 
 const MEETING_TITLE = ['Call with the Old Mill', 'Разговор о зале', 'Llamada con el Molino'];
 const MEMO_TITLE = ['Poster ideas', 'Идеи для афиши', 'Ideas para el cartel'];
@@ -169,7 +173,14 @@ test('unfinished processing', async ({
   await saveScreenshot('project-recordings');
 });
 
-test('audio on another phone', async ({ device, request, createAccount, t, translateText, saveScreenshot }) => {
+test('audio on another phone', async ({
+  device,
+  request,
+  createAccount,
+  t,
+  translateText,
+  saveScreenshot,
+}) => {
   const account = await createAccount({ aiConsentCategories: ['audio'] });
   const title = translateText(LONG_TITLE);
   const { uploadLastSegment } = await createIncompleteRecording(request, account, title);

@@ -1,6 +1,7 @@
 /** Input that exists only on this device. Signing out asks before it removes a draft. */
 const DRAFT_KEY_PREFIXES = [
   'agentReplyDraft',
+  'agentTaskDraft',
   'captureText',
   'invitationDraft',
   'knowledgeBaseNameDraft',

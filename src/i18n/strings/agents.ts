@@ -28,6 +28,8 @@ export const agents = {
     noTasksMessage: 'Assign a task and follow the work here.',
     assignTask: 'Assign a task',
     noOpenTasks: 'You have no open tasks to assign.',
+    newTask: 'New task',
+    assignNewTask: 'Assign the new task',
     assignee: 'Assignee',
     me: 'Me',
     consentMessage:
@@ -115,6 +117,8 @@ export const agents = {
     noTasksMessage: 'Поручите агенту задачу и следите здесь за его работой.',
     assignTask: 'Поручить задачу',
     noOpenTasks: 'Нет открытых задач, которые можно поручить.',
+    newTask: 'Новая задача',
+    assignNewTask: 'Поручить новую задачу',
     assignee: 'Исполнитель',
     me: 'Я',
     consentMessage:
@@ -206,6 +210,8 @@ export const agents = {
     noTasksMessage: 'Asígnale una tarea y sigue aquí su trabajo.',
     assignTask: 'Asignar una tarea',
     noOpenTasks: 'No tienes tareas pendientes que asignar.',
+    newTask: 'Nueva tarea',
+    assignNewTask: 'Asignar la nueva tarea',
     assignee: 'Responsable',
     me: 'Yo',
     consentMessage:
