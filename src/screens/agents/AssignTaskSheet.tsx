@@ -22,15 +22,14 @@ export function AssignTaskSheet({ agentId }: { agentId: string }): ReactNode {
       .sort((left, right) => compareStrings(right.updatedAt, left.updatedAt)),
   );
   return (
-    <>
-      <TaskPickerSheet
-        title={t('agents.assignTask')}
-        emptyMessage={t('agents.noOpenTasks')}
-        tasks={tasks}
-        onSelect={task => assignTask(task, agentId)}
-      />
+    <TaskPickerSheet
+      title={t('agents.assignTask')}
+      emptyMessage={t('agents.noOpenTasks')}
+      tasks={tasks}
+      onSelect={task => assignTask(task, agentId)}
+    >
       <NewTaskComposer agentId={agentId} />
-    </>
+    </TaskPickerSheet>
   );
 }
 
@@ -53,6 +52,7 @@ function NewTaskComposer({ agentId }: { agentId: string }): ReactNode {
   return (
     <Composer
       variant="muted"
+      icon="plus"
       label={t('agents.newTask')}
       sendLabel={t('agents.assignNewTask')}
       maxLength={MAX_TITLE_LENGTH}

@@ -5,6 +5,7 @@ import { Chip } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
 import { useSelector, useWorkspace } from '../../context/WorkspaceProvider';
 import { useWorkspaceNavigation } from '../../navigation/routes';
+import { selectQueuedChangeCount } from '../../store/queuedChanges';
 import { usePalette } from '../../theme/ThemeProvider';
 import { GUTTERS } from '../../theme/tokens';
 
@@ -16,7 +17,7 @@ export function SyncStatus({ isFlush }: { isFlush?: boolean }): ReactNode {
   const { syncEngine, persister } = useWorkspace();
   const { connection, queuedCount, rejectedCount, hasStorageError } = useSelector(state => ({
     connection: state.connection,
-    queuedCount: state.connection === 'online' ? 0 : state.pendingMutations.length,
+    queuedCount: state.connection === 'online' ? 0 : selectQueuedChangeCount(state),
     rejectedCount: state.rejectedChanges.length,
     hasStorageError: state.hasStorageError,
   }));

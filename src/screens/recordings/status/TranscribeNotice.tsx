@@ -49,7 +49,10 @@ export function TranscribeNotice(props: TranscribeNoticeProps): ReactNode {
   // After `no_speech` the minutes are already charged, so another attempt needs none.
   const needsMinutes = needsTranscript && failureReason !== 'no_speech';
   if (needsMinutes && exceedsMinutes(durationSec, remainingMinutes)) {
-    const action = { label: t('media.seePlans'), onPress: () => navigation.navigate('Plans', {}) };
+    const action = {
+      label: t('media.seePlans'),
+      onPress: () => navigation.navigate('Plans', { reachedLimit: 'transcriptionMinutes' }),
+    };
     return <Notice hue="amber" message={t('recordings.notEnoughMinutes')} action={action} />;
   }
   const hasFailed = failureReason !== null && failureReason !== 'transcription_limit_reached';

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Task } from '../../../api/types';
@@ -10,19 +10,20 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useTaskMeta } from '../useTaskMeta';
 
-interface TaskPickerSheetProps {
+interface TaskPickerSheetProps extends PropsWithChildren {
   title: string;
   tasks: Task[];
   emptyMessage: string;
   onSelect: (task: Task) => void;
 }
 
-/** Chooses one of `tasks` and closes. */
+/** Chooses one of `tasks` and closes. `children` appear above the list. */
 export function TaskPickerSheet({
   title,
   tasks,
   emptyMessage,
   onSelect,
+  children,
 }: TaskPickerSheetProps): ReactNode {
   const closeSheet = useCloseSheet();
   const selectTask = (task: Task): void => {
@@ -32,6 +33,7 @@ export function TaskPickerSheet({
   return (
     <>
       <SheetHeader title={title} />
+      {children}
       <SearchableList
         items={tasks.map(task => ({ id: task.id, label: task.title, task }))}
         emptyMessage={emptyMessage}
