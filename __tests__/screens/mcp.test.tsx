@@ -104,12 +104,19 @@ describe('revocation', () => {
 });
 
 describe('creation', () => {
-  it('sends the label and shows the secret', async () => {
+  it('sends the label', async () => {
     const { api } = await openTokens([]);
 
     await createToken('Laptop');
 
     expect(api.listRequests('POST /mcp/tokens')).toMatchObject([{ body: { label: 'Laptop' } }]);
+  });
+
+  it('shows the secret', async () => {
+    await openTokens([]);
+
+    await createToken('Laptop');
+
     expect(screen.getByText('dk_mcp_secret')).toBeOnTheScreen();
   });
 
@@ -121,13 +128,21 @@ describe('creation', () => {
     expect(screen.getByText(/^Add a label/)).toBeOnTheScreen();
   });
 
-  it('explains the token limit and keeps the label', async () => {
+  it('explains the token limit', async () => {
     const { api } = await openTokens([]);
     api.scriptReply('POST /mcp/tokens', () => buildProblemResponse(409, 'invalid_state'));
 
     await createToken('Laptop');
 
     expect(screen.getByText(/^You can have up to 20 tokens/)).toBeOnTheScreen();
+  });
+
+  it('keeps the label after a refusal', async () => {
+    const { api } = await openTokens([]);
+    api.scriptReply('POST /mcp/tokens', () => buildProblemResponse(409, 'invalid_state'));
+
+    await createToken('Laptop');
+
     expect(screen.getByLabelText('Label')).toHaveDisplayValue('Laptop');
   });
 

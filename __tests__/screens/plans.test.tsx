@@ -96,13 +96,21 @@ it.each([
 });
 
 describe('redeeming a code', () => {
-  it('reports what the code added', async () => {
+  it('sends the code as typed', async () => {
     const { api } = await openPlans();
     scriptUpgrade(api);
 
     await redeemCode('abcd efgh');
 
     expect(api.listRequests(REDEEM_ROUTE)).toMatchObject([{ body: { code: 'abcd efgh' } }]);
+  });
+
+  it('reports what the code added', async () => {
+    const { api } = await openPlans();
+    scriptUpgrade(api);
+
+    await redeemCode('abcd efgh');
+
     expect(screen.getByText('12 months of Pro added')).toBeOnTheScreen();
   });
 
@@ -117,7 +125,7 @@ describe('redeeming a code', () => {
     expect(message).not.toBeOnTheScreen();
   });
 
-  it('keeps a refused code in the field', async () => {
+  it('explains a refused code', async () => {
     const { api } = await openPlans();
     api.scriptReply(REDEEM_ROUTE, () => buildProblemResponse(400, 'invalid_code'));
 
@@ -126,6 +134,14 @@ describe('redeeming a code', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(
       'That code is wrong or has already been used.',
     );
+  });
+
+  it('keeps a refused code in the field', async () => {
+    const { api } = await openPlans();
+    api.scriptReply(REDEEM_ROUTE, () => buildProblemResponse(400, 'invalid_code'));
+
+    await redeemCode('ABCD');
+
     expect(screen.getByDisplayValue('ABCD')).toBeOnTheScreen();
   });
 

@@ -73,12 +73,19 @@ describe("the owner's sheet", () => {
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
-  it('explains the rate limit and keeps the address', async () => {
+  it('explains the rate limit', async () => {
     api.scriptReply('POST /shares', () => buildProblemResponse(429, 'rate_limited'));
 
     await submitText('Invite by e-mail', 'linus@example.test');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/a lot of invitations/);
+  });
+
+  it('keeps the address after a refusal', async () => {
+    api.scriptReply('POST /shares', () => buildProblemResponse(429, 'rate_limited'));
+
+    await submitText('Invite by e-mail', 'linus@example.test');
+
     expect(screen.getByLabelText('Invite by e-mail')).toHaveDisplayValue('linus@example.test');
   });
 

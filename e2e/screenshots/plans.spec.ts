@@ -1,5 +1,6 @@
 import { VOICE_MEMO_TITLE } from '../../server/dev/seed/demo-recordings';
 import { test } from '../support/fixtures';
+import { addFiles, buildAudioFile, openBase } from '../support/knowledge';
 import { overrideCapabilities } from '../support/overrideCapabilities';
 import { openRecordings } from '../support/recordings';
 import { createSubscriptionCode, grantTier } from '../support/subscriptions';
@@ -42,6 +43,26 @@ test('the transcription limit', async ({
   await device.pressButton(translateText(VOICE_MEMO_TITLE));
   await device.pressButton(t('media.seePlans'));
   await saveScreenshot('plans-transcription-limit');
+});
+
+test('a file that exceeds the remaining minutes', async ({
+  device,
+  createAccount,
+  t,
+  saveScreenshot,
+}) => {
+  const account = await createAccount({ aiConsentCategories: ['audio', 'knowledge'] });
+  await account.addUsage('transcriptionMinutes', 28);
+  await openBase(
+    device,
+    t,
+    account,
+    await account.createRecord('/knowledge-bases', { name: 'Calls' }),
+  );
+  await addFiles(device, t, [buildAudioFile('call.wav', 240)]);
+  await device.pressButton('call.wav');
+  await device.pressButton(t('media.seePlans'));
+  await saveScreenshot('plans-remaining-minutes');
 });
 
 test('the highest tier', async ({ device, page, createAccount, t, saveScreenshot }) => {

@@ -64,15 +64,22 @@ export function FormRowLayout({
 interface FormRowProps extends Omit<FormRowLayoutProps, 'children'> {
   /** Without it the row is read-only. */
   onPress?: () => void;
+  /** Says what `onPress` opens. Null for a row that acts at once. */
+  trailingIcon?: IconName | null;
 }
 
 /** A row that shows a value and opens its picker or screen. */
-export function FormRow({ value, onPress, ...layoutProps }: FormRowProps): ReactNode {
+export function FormRow({
+  value,
+  onPress,
+  trailingIcon = 'chevron-right',
+  ...layoutProps
+}: FormRowProps): ReactNode {
   const content = (
     <FormRowLayout {...layoutProps} value={value}>
-      {onPress && !layoutProps.isDestructive && (
+      {onPress && trailingIcon && !layoutProps.isDestructive && (
         <View style={styles.chevron}>
-          <Icon name="chevron-right" color="mutedText" />
+          <Icon name={trailingIcon} color="mutedText" />
         </View>
       )}
     </FormRowLayout>

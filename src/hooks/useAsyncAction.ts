@@ -14,9 +14,13 @@ export interface AsyncAction<Parameters extends unknown[]> {
 
 const IDLE_STATE = { isRunning: false, errorCode: null };
 
-/** The progress and error state of an action that needs the network. Unmounting cancels it. */
+/**
+ * The progress and error state of an action that needs the network. Unmounting cancels it.
+ * `errorMessages` replace the general messages of their codes.
+ */
 export function useAsyncAction<Parameters extends unknown[]>(
   action: (signal: AbortSignal, ...parameters: Parameters) => Promise<unknown>,
+  errorMessages: Partial<Record<ErrorCode, string>> = {},
 ): AsyncAction<Parameters> {
   const { t } = useTranslation();
   const [state, setState] = useState<{ isRunning: boolean; errorCode: ErrorCode | null }>(
@@ -39,5 +43,7 @@ export function useAsyncAction<Parameters extends unknown[]>(
     controller.current?.abort();
     setState(IDLE_STATE);
   };
-  return { ...state, run, cancel, errorMessage: state.errorCode && t(`errors.${state.errorCode}`) };
+  const { errorCode } = state;
+  const errorMessage = errorCode && (errorMessages[errorCode] ?? t(`errors.${errorCode}`));
+  return { ...state, run, cancel, errorMessage };
 }

@@ -22,10 +22,12 @@ export function TokenLabelStep({ onCreated }: TokenLabelStepProps): ReactNode {
   const { t } = useTranslation();
   const { api } = useWorkspace();
   const { control, handleSubmit, formState } = useForm({ defaultValues: { label: '' } });
-  const creation = useAsyncAction(async (_signal, body: { label: string }) =>
-    onCreated(
-      await api.sendRequest((client, signal) => client.POST('/mcp/tokens', { body, signal })),
-    ),
+  const creation = useAsyncAction(
+    async (_signal, body: { label: string }) =>
+      onCreated(
+        await api.sendRequest((client, signal) => client.POST('/mcp/tokens', { body, signal })),
+      ),
+    { invalid_state: t('mcp.tooManyTokens', { limit: MAX_MCP_TOKEN_COUNT }) },
   );
   useDiscardGuard(formState.isDirty);
 
@@ -34,10 +36,6 @@ export function TokenLabelStep({ onCreated }: TokenLabelStepProps): ReactNode {
       handleSubmit(values => creation.run(values))();
     }
   };
-  const errorMessage =
-    creation.errorCode === 'invalid_state'
-      ? t('mcp.tooManyTokens', { limit: MAX_MCP_TOKEN_COUNT })
-      : creation.errorMessage;
 
   return (
     <Screen
@@ -65,7 +63,7 @@ export function TokenLabelStep({ onCreated }: TokenLabelStepProps): ReactNode {
           returnKeyType="done"
           onSubmitEditing={submitForm}
         />
-        {errorMessage !== null && <Notice message={errorMessage} />}
+        {creation.errorMessage !== null && <Notice message={creation.errorMessage} />}
         <TokenPermissions />
       </ScreenScrollView>
     </Screen>

@@ -28,6 +28,7 @@ export function AccountCard(): ReactNode {
         <FormRow
           icon="shield-lock-outline"
           label={t('settings.privacyPolicy')}
+          trailingIcon="arrow-top-right"
           onPress={() => Linking.openURL(privacyPolicyUrl)}
         />
       ) : null}
@@ -35,6 +36,7 @@ export function AccountCard(): ReactNode {
         icon="logout"
         label={t('settings.signOut')}
         value={signOut.isRunning && isPushing ? t('settings.syncing') : undefined}
+        trailingIcon={null}
         onPress={signOut.run}
       />
       <FormRow

@@ -41,7 +41,7 @@ export function CollaboratorRow({ share, canManage }: CollaboratorRowProps): Rea
   const pickRole = (): Promise<void> =>
     openSheet(
       <RoleSheet
-        title={name}
+        title={share.email}
         value={share.role}
         onSelect={role => request.run(() => changeRole(share.id, role))}
         onRemove={removeCollaborator}

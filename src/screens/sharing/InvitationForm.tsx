@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Composer } from '../../components/Composer';
 import { ErrorText } from '../../components/ErrorText';
 import { Icon } from '../../components/Icon';
@@ -12,6 +12,9 @@ import { RoleSheet } from './RoleSheet';
 import { useInvitationForm } from './useInvitationForm';
 import type { ItemKey } from './useSharesApi';
 
+/** A longer address does not fit beside the role on a narrow phone, so the role moves below it. */
+const MAX_INLINE_EMAIL_LENGTH = 15;
+
 export function InvitationForm({
   isDisabled,
   ...itemKey
@@ -19,6 +22,7 @@ export function InvitationForm({
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const form = useInvitationForm(itemKey);
+  const isRoleInline = form.email.length <= MAX_INLINE_EMAIL_LENGTH;
   const roleName = t(`projects.roles.${form.role}`);
   const pickRole = (): Promise<void> =>
     openSheet(
@@ -48,19 +52,35 @@ export function InvitationForm({
         autoCapitalize="none"
         autoCorrect={false}
         submitBehavior="submit"
-        accessory={roleButton}
+        accessory={isRoleInline && roleButton}
         isDisabled={isDisabled}
         isSending={form.isSending}
         value={form.email}
         onChangeText={form.changeEmail}
         onSend={() => form.submitForm()}
       />
+      {!isRoleInline && (
+        <View style={styles.roleRow}>
+          <Text aria-hidden variant="control" color="mutedText">
+            {t('sharing.inviteAs')}
+          </Text>
+          {roleButton}
+        </View>
+      )}
       <ErrorText message={form.errorMessage} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  roleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    marginVertical: -10,
+    paddingLeft: 16,
+  },
   roleButton: {
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',

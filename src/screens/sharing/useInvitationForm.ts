@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ErrorCode } from '../../api/ApiError';
 import type { Share } from '../../api/types';
 import { useSelector } from '../../context/WorkspaceProvider';
 import { isEmailAddress } from '../../domain/email';
@@ -34,10 +33,13 @@ export function useInvitationForm(itemKey: ItemKey): InvitationFormState {
     selectUser(state).email,
     ...selectShares(state, itemKey.itemId).map(share => share.email),
   ]);
-  const invitation = useAsyncAction(async (_signal, address: string) => {
-    await createShare({ ...itemKey, email: address, role });
-    setEmail('');
-  });
+  const invitation = useAsyncAction(
+    async (_signal, address: string) => {
+      await createShare({ ...itemKey, email: address, role });
+      setEmail('');
+    },
+    { validation_failed: t('signIn.invalidEmail'), rate_limited: t('sharing.rateLimited') },
+  );
 
   const changeEmail = (newEmail: string): void => {
     if (!invitation.isRunning) {
@@ -58,17 +60,11 @@ export function useInvitationForm(itemKey: ItemKey): InvitationFormState {
     }
   };
 
-  const messagesByCode: Partial<Record<ErrorCode, string>> = {
-    validation_failed: t('signIn.invalidEmail'),
-    rate_limited: t('sharing.rateLimited'),
-  };
-  const requestMessage =
-    invitation.errorCode && (messagesByCode[invitation.errorCode] ?? invitation.errorMessage);
   return {
     email,
     role,
     isSending: invitation.isRunning,
-    errorMessage: validationMessage ?? requestMessage,
+    errorMessage: validationMessage ?? invitation.errorMessage,
     changeEmail,
     changeRole,
     submitForm,

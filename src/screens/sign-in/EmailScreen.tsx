@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
-import { ApiError, type ErrorCode } from '../../api/ApiError';
+import { ApiError } from '../../api/ApiError';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
 import { FormField } from '../../components/FormField';
@@ -36,7 +36,7 @@ export function EmailScreen({
     defaultValues: { email: endedSession?.reason === 'sessionExpired' ? endedSession.email : '' },
   });
 
-  const codeRequest = useAsyncAction(async (signal, email: string) => {
+  const sendCode = async (signal: AbortSignal, email: string): Promise<void> => {
     try {
       await requestCode(email, signal);
     } catch (error) {
@@ -46,17 +46,15 @@ export function EmailScreen({
       }
     }
     navigation.navigate('Code', { email });
+  };
+  const codeRequest = useAsyncAction(sendCode, {
+    validation_failed: t('signIn.invalidEmail'),
+    network_error: t('signIn.unreachable'),
   });
   const editServerAddress = (): Promise<void> => openSheet(<ServerAddressSheet />);
   const submitForm = handleSubmit(({ email }) =>
     serverUrl ? codeRequest.run(email.trim().toLowerCase()) : editServerAddress(),
   );
-  const messagesByCode: Partial<Record<ErrorCode, string>> = {
-    validation_failed: t('signIn.invalidEmail'),
-    network_error: t('signIn.unreachable'),
-  };
-  const errorMessage =
-    codeRequest.errorCode && (messagesByCode[codeRequest.errorCode] ?? codeRequest.errorMessage);
 
   return (
     <Screen leading="none">
@@ -76,7 +74,7 @@ export function EmailScreen({
           returnKeyType="go"
           onSubmitEditing={() => submitForm()}
         />
-        <ErrorText message={errorMessage} />
+        <ErrorText message={codeRequest.errorMessage} />
         <Button
           label={t('signIn.sendCode')}
           isLoading={codeRequest.isRunning}

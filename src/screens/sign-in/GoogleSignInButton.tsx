@@ -23,7 +23,7 @@ export function GoogleSignInButton({
   const { googleSignIn } = useServices();
   const { signInWithGoogle } = useSignInApi();
 
-  const signIn = useAsyncAction(async signal => {
+  const requestSession = async (signal: AbortSignal): Promise<void> => {
     const identity = await googleSignIn.requestIdentity(webClientId);
     if (!identity) {
       return;
@@ -36,14 +36,16 @@ export function GoogleSignInButton({
       }
       onCodeSent(identity);
     }
+  };
+  // An error of Google's SDK has code internal_error, and a refused ID token has unauthorized.
+  const signIn = useAsyncAction(requestSession, {
+    internal_error: t('google.signInFailed'),
+    unauthorized: t('google.signInFailed'),
   });
 
   if (!googleSignIn.isSupported) {
     return null;
   }
-  // An error of Google's SDK has code internal_error, and a refused ID token has unauthorized.
-  const isGoogleFailure =
-    signIn.errorCode === 'internal_error' || signIn.errorCode === 'unauthorized';
   return (
     <>
       <Button
@@ -53,10 +55,7 @@ export function GoogleSignInButton({
         isLoading={signIn.isRunning}
         onPress={signIn.run}
       />
-      <ErrorText
-        message={isGoogleFailure ? t('google.signInFailed') : signIn.errorMessage}
-        align="center"
-      />
+      <ErrorText message={signIn.errorMessage} align="center" />
     </>
   );
 }
