@@ -200,7 +200,6 @@ describe('a manual edit', () => {
     await pressButton(BLOCK_NAME);
 
     await pressButton(/^Move to 11:00/);
-    await pressButton('Save');
 
     expect(api.listRecords('dailyPlan')).toMatchObject([{ blocks: [{ start: '11:00' }] }]);
   });

@@ -60,9 +60,9 @@ export function BlockSheet({ plan, task, initialBlock, onEdit }: BlockSheetProps
       />,
     );
   };
-  const saveBlock = (): void => {
+  const saveBlock = (newBlock: PlanBlock): void => {
     closeSheet();
-    onEdit(current => setBlock(current, block));
+    onEdit(current => setBlock(current, newBlock));
   };
   const removeFromPlan = (): void => {
     closeSheet();
@@ -97,8 +97,11 @@ export function BlockSheet({ plan, task, initialBlock, onEdit }: BlockSheetProps
           />
         </FormRowLayout>
       </View>
-      <ConflictNotice plan={plan} block={block} onMove={setStart} />
-      <Button label={t(isNew ? 'dailyPlan.addToPlan' : 'common.save')} onPress={saveBlock} />
+      <ConflictNotice plan={plan} block={block} onMove={saveBlock} />
+      <Button
+        label={t(isNew ? 'dailyPlan.addToPlan' : 'common.save')}
+        onPress={() => saveBlock(block)}
+      />
       {!isNew && (
         <ChipRow>
           <Button

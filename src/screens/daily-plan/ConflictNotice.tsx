@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  formatMinuteOfDay,
-  getDurationMin,
-  parseMinuteOfDay,
-} from '../../../server/src/domain/day-intervals';
+import { getDurationMin, parseMinuteOfDay } from '../../../server/src/domain/day-intervals';
 import { Notice } from '../../components/Notice';
 import {
+  buildBlock,
   findFreeStartMinute,
   type Plan,
   type PlanBlock,
@@ -20,7 +17,7 @@ import { usePlannedTasks } from './usePlannedTasks';
 interface ConflictNoticeProps {
   plan: Plan;
   block: PlanBlock;
-  onMove: (start: string) => void;
+  onMove: (movedBlock: PlanBlock) => void;
 }
 
 /** Names what `block` would overlap in `plan` and offers the next free time. Renders nothing without an overlap. */
@@ -33,22 +30,22 @@ export function ConflictNotice({ plan, block, onMove }: ConflictNoticeProps): Re
   if (!conflict) {
     return null;
   }
-  const freeStart = formatMinuteOfDay(
-    findFreeStartMinute(
-      removeBlock(plan, block.taskId),
-      busyIntervals,
-      parseMinuteOfDay(block.start),
-      getDurationMin(block),
-    ),
+  const durationMin = getDurationMin(block);
+  const startMinute = findFreeStartMinute(
+    removeBlock(plan, block.taskId),
+    busyIntervals,
+    parseMinuteOfDay(block.start),
+    durationMin,
   );
+  const movedBlock = buildBlock(block.taskId, startMinute, durationMin);
   const moveAction = {
-    label: t('dailyPlan.moveTo', { time: formatTime(freeStart) }),
-    onPress: () => onMove(freeStart),
+    label: t('dailyPlan.moveTo', { time: formatTime(movedBlock.start) }),
+    onPress: () => onMove(movedBlock),
   };
   return (
     <Notice
       message={t('dailyPlan.overlaps', { title: conflict.title || t('common.untitled') })}
-      action={freeStart === block.start ? undefined : moveAction}
+      action={movedBlock.start === block.start ? undefined : moveAction}
     />
   );
 }

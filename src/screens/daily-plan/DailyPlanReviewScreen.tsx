@@ -7,12 +7,12 @@ import { Notice } from '../../components/Notice';
 import { ProgressRow } from '../../components/ProgressRow';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScrollView } from '../../components/screen/ScreenScrollView';
-import { SkeletonRows } from '../../components/SkeletonRows';
 import { useWorkspace } from '../../context/WorkspaceProvider';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { saveProposal } from '../../store/dailyPlans';
 import { InstructionField } from './InstructionField';
+import { PlanSkeleton } from './PlanSkeleton';
 import { ProposalList } from './ProposalList';
 import { usePlanAccess } from './usePlanAccess';
 import { usePlanProposal } from './usePlanProposal';
@@ -59,7 +59,7 @@ export function DailyPlanReviewScreen({
     return (
       <Screen {...headerProps} footer={progress}>
         <ScreenScrollView>
-          <SkeletonRows isFlush />
+          <PlanSkeleton />
         </ScreenScrollView>
       </Screen>
     );
