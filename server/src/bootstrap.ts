@@ -4,6 +4,7 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import type { RequestHandler } from 'express';
 import { AppModule } from './app.module.js';
 import { createValidationError } from './common/api-error.js';
+import { configureHttpServer } from './common/configure-http-server.js';
 import { createLogger, createNestLogger } from './common/logger.js';
 import { ProblemFilter } from './common/problem.filter.js';
 import { createRequestLogger } from './common/request-logger.js';
@@ -12,9 +13,6 @@ import { checkDatabase } from './database/check-database.js';
 import { MAX_JSON_BODY_BYTES } from './domain/limits.js';
 import { IntervalRunner } from './jobs/interval-runner.js';
 import { JobRunner } from './jobs/job-runner.js';
-
-/** Node's default of 5 minutes would abort a 100 MB upload on a slow mobile connection. */
-const REQUEST_TIMEOUT_MS = 60 * 60 * 1000;
 
 // Phones would otherwise keep responses in their HTTP cache after sign-out.
 const disableCaching: RequestHandler = (_request, response, next) => {
@@ -36,7 +34,7 @@ export async function startApi(
   });
   app.set('trust proxy', config.TRUST_PROXY);
   app.set('etag', false);
-  app.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
+  configureHttpServer(app.getHttpServer());
   app.use(createRequestLogger(logger), disableCaching);
   app.useSecurityHeaders();
   configureApp?.(app);

@@ -93,6 +93,17 @@ describe('SIGTERM', () => {
     expect(result).toMatchObject({ response: { changes: [], cursor }, exitCode: 0 });
   });
 
+  it('does not wait for the keep-alive connection of an answered request', async () => {
+    const api = await spawnApi();
+
+    const { exitCode } = await stopDuringWork('sessions', () => ({
+      stopProcess: api.stopProcess,
+      response: fetch(`${api.url}/account`).then(response => response.text()),
+    }));
+
+    expect(exitCode).toBe(0);
+  });
+
   it('finishes a running job before the worker exits', async () => {
     const user = await server.createUser();
     await user.http.delete('/account');
