@@ -28,9 +28,11 @@ export function FormRowLayout({
   const hasLargeText = useHasLargeText();
   const hasValueBelow = Boolean(value) && hasLargeText;
   const hasValueBeside = Boolean(value) && !hasLargeText;
+  // Large text needs the icon's width, unless the icon's colour carries meaning.
+  const hasIconSpace = !hasLargeText || iconTint !== undefined;
   return (
     <View style={styles.row}>
-      {icon && (
+      {icon && hasIconSpace && (
         <Icon
           name={icon}
           size={22}
@@ -38,7 +40,13 @@ export function FormRowLayout({
           tint={iconTint}
         />
       )}
-      <View style={[styles.labels, hasValueBeside && styles.labelsBesideValue]}>
+      <View
+        style={[
+          styles.labels,
+          hasValueBeside && styles.labelsBesideValue,
+          hasLargeText && styles.largeLabels,
+        ]}
+      >
         <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
         {hasValueBelow && (
           <Text variant="control" color="mutedText" numberOfLines={2}>
@@ -103,6 +111,7 @@ const styles = StyleSheet.create({
   labels: { flexGrow: 1, flexShrink: 1, paddingVertical: 10, gap: 1 },
   // A long value is truncated, so it never forces a break inside a word of the label.
   labelsBesideValue: { flexGrow: 0, maxWidth: '55%' },
+  largeLabels: { minWidth: '35%' },
   value: { flex: 1, textAlign: 'right' },
   chevron: { marginLeft: -8, marginRight: -4 },
 });
