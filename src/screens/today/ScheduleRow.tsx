@@ -13,7 +13,7 @@ import { useWorkspaceNavigation } from '../../navigation/routes';
 import { selectBookedEventIds } from '../../store/events/eventSelectors';
 import { selectProject } from '../../store/projects/projectSelectors';
 import { usePalette } from '../../theme/ThemeProvider';
-import { GUTTERS } from '../../theme/tokens';
+import { GUTTERS, MAX_FONT_SCALE } from '../../theme/tokens';
 
 /** An event in the list of `date`. */
 export function ScheduleRow({ event, date }: { event: CalendarEvent; date: string }): ReactNode {
@@ -23,7 +23,8 @@ export function ScheduleRow({ event, date }: { event: CalendarEvent; date: strin
   const navigation = useWorkspaceNavigation();
   const project = useSelector(state => selectProject(state, event.projectId));
   const isBooked = useSelector(state => selectBookedEventIds(state).has(event.id));
-  const timesWidth = (uses24HourClock ? 48 : 68) * useWindowDimensions().fontScale;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const timesWidth = (uses24HourClock ? 48 : 68) * fontScale;
 
   const { startDate, startTime, endDate, endTime } = getWallClockTimes(event);
   const timeLabels = getDayInterval(event, date)
