@@ -214,6 +214,17 @@ describe('an item', () => {
     expect(api.listRecords('itemLink')).toMatchObject([{ deletedAt: expect.any(String) }]);
   });
 
+  it('lists its linked items first', async () => {
+    const quote = buildItem(base, { title: 'Quote', createdAt: '2027-01-11T08:00:00.000Z' });
+    const records = { itemLink: [buildItemLink(contract, menu)] };
+    await openKnowledgeBase(base, [quote, contract, menu], { records });
+    await pressButton('Menu');
+
+    await pressButton('1 linked');
+
+    expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Contract');
+  });
+
   it('is renamed', async () => {
     await openKnowledgeBase(base, [contract]);
     await pressButton('Contract');

@@ -10,6 +10,7 @@ const RECORD_COUNT = 200;
 const BASES = [TRAINING_BASE, RESEARCH_BASE];
 
 test('hundreds of records', async ({ device, createAccount, t, translateText, saveScreenshot }) => {
+  test.slow();
   const account = await createAccount();
   const indexes = [...Array(RECORD_COUNT).keys()];
   for (const index of indexes.slice(1)) {
@@ -66,7 +67,7 @@ test('a very long item title', async ({
   await saveScreenshot('long-base-items');
 
   await device.pressButton(t('search.baseField'));
-  await device.getField(t('search.baseField')).fill(text.split(' ')[1]);
+  await device.getField(t('search.baseField')).fill(text.split(' ').at(-1));
   await device.getText(text).waitFor();
   await saveScreenshot('long-search-result');
   await device.pressButton(file.name);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KnowledgeItem } from '../../../api/types';
 import { useSelector, useWorkspace } from '../../../context/WorkspaceProvider';
@@ -12,7 +12,7 @@ import {
 import { TILES_BY_ITEM_TYPE } from '../itemTiles';
 import { SelectionSheet } from './SelectionSheet';
 
-/** Chooses the items that are linked to `item`. Those of its own base come first. */
+/** Chooses the items that are linked to `item`. Linked items come first, then those of its own base. */
 export function LinkItemsSheet({ item }: { item: KnowledgeItem }): ReactNode {
   const { t } = useTranslation();
   const { store } = useWorkspace();
@@ -25,11 +25,17 @@ export function LinkItemsSheet({ item }: { item: KnowledgeItem }): ReactNode {
       .flatMap(baseId => selectBaseItems(state, baseId))
       .filter(({ id }) => id !== item.id),
   );
+  // The order is fixed when the sheet opens, so that a row does not move when it is toggled.
+  const [initiallyLinkedIds] = useState(() => new Set(linkedItems.map(({ id }) => id)));
+  const orderedCandidates = [
+    ...candidates.filter(({ id }) => initiallyLinkedIds.has(id)),
+    ...candidates.filter(({ id }) => !initiallyLinkedIds.has(id)),
+  ];
   return (
     <SelectionSheet
       title={t('knowledge.linkItems')}
       emptyMessage={t('knowledge.noOtherItems')}
-      options={candidates.map(candidate => ({
+      options={orderedCandidates.map(candidate => ({
         id: candidate.id,
         icon: TILES_BY_ITEM_TYPE[candidate.type].icon,
         label: selectItemTitle(store.getState(), candidate),
