@@ -27,6 +27,10 @@ async function arrangeItem(fields) {
   return { services, scriptText };
 }
 
+function throwNetworkError() {
+  throw new TypeError('Network request failed');
+}
+
 describe('a PDF', () => {
   let services;
   beforeEach(async () => {
@@ -145,6 +149,16 @@ describe('audio', () => {
   });
 });
 
+it.each(['audio', 'video'])('says once that %s needs a connection', async type => {
+  const { services, scriptText } = await arrangeItem({ type });
+  await act(() => services.connectivity.setOnline(false));
+  scriptText(throwNetworkError);
+
+  await pressButton('Contract');
+
+  expect(screen.getAllByText(/^Needs connection/)).toHaveLength(1);
+});
+
 it('plays a video from a pressed timestamp', async () => {
   await arrangeItem({ type: 'video' });
   await pressButton('Contract');
@@ -189,9 +203,7 @@ describe('extracted text', () => {
   async function openTextOffline() {
     const { services, scriptText } = await arrangeItem({ mime: 'text/plain' });
     await act(() => services.connectivity.setOnline(false));
-    scriptText(() => {
-      throw new TypeError('Network request failed');
-    });
+    scriptText(throwNetworkError);
     await pressButton('Contract');
     return { services, scriptText };
   }

@@ -1,5 +1,6 @@
 import { DESIGN_REVIEW_EVENT } from '../../server/dev/seed/demo-events';
 import { test } from '../support/fixtures';
+import { holdNextRequest } from '../support/holdNextRequest';
 
 const findButton = (device, prefix) =>
   device.page.getByRole('button', { name: new RegExp(`^${prefix}`) });
@@ -39,7 +40,7 @@ test('the calendar with data', async ({
 });
 
 test('an empty calendar', async ({ device, createAccount, t, saveScreenshot }) => {
-  const heldRoute = new Promise(resolve => device.page.route('**/sync?*', resolve, { times: 1 }));
+  const heldRoute = holdNextRequest(device, '/sync?*');
   await device.openApp(await createAccount());
   await device.openTab(t('calendar.title'));
   await saveScreenshot('calendar-loading');

@@ -1,5 +1,5 @@
 import { test } from '../support/fixtures';
-import { UPLOAD_URL } from '../support/media';
+import { reconnectAndHoldTransfer, UPLOAD_URL } from '../support/media';
 import {
   createIncompleteRecording,
   openRecordings,
@@ -83,9 +83,7 @@ test('the recorder', async ({ device, page, context, createAccount, t, saveScree
   await device.getText(t('recordings.uploadOffline')).waitFor();
   await saveScreenshot('recording-offline');
 
-  const pausedUpload = new Promise(resolve => page.route(UPLOAD_URL, resolve, { times: 1 }));
-  await device.setOffline(false);
-  await pausedUpload;
+  await reconnectAndHoldTransfer(device, 'upload');
   await saveScreenshot('recording-uploading');
 
   await device.pressButton(t('common.cancel'));

@@ -2,6 +2,7 @@ import { WORKSHOP_PROJECT } from '../../server/dev/seed/demo-projects';
 import { PRICE_LIST_NOTE, STUDIO_PROJECT } from '../../server/dev/seed/demo-shares';
 import { createShare } from '../support/createShare';
 import { test } from '../support/fixtures';
+import { holdNextRequest } from '../support/holdNextRequest';
 import { openLibraryNote } from '../support/openLibraryNote';
 
 test("the owner's sheet", async ({ device, createAccount, t, translateText, saveScreenshot }) => {
@@ -17,7 +18,7 @@ test("the owner's sheet", async ({ device, createAccount, t, translateText, save
   await saveScreenshot('sharing-remove');
   await device.pressButton(t('common.cancel'));
 
-  const heldRoute = new Promise(resolve => device.page.route('**/shares', resolve, { times: 1 }));
+  const heldRoute = holdNextRequest(device, '/shares');
   await device.submitText(t('sharing.email'), 'sam@example.com');
   await saveScreenshot('sharing-loading');
   await (await heldRoute).abort();

@@ -1,12 +1,12 @@
 const MAX_SCALE = 5;
 
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }
 
 /** `x` and `y` are the offset of the content's centre from the viewport's. */
-export interface Zoom {
+interface Zoom {
   scale: number;
   x: number;
   y: number;
