@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { overrideCapabilities } from '../support/overrideCapabilities';
 import { TestGoogleAccount } from '../support/TestGoogleAccount';
 
 test('Google sign-in', async ({ device, t, saveScreenshot }) => {
@@ -52,10 +53,7 @@ test('Google Calendar', async ({ device, createAccount, t, saveScreenshot }) => 
 });
 
 test('a server without Google', async ({ device, page, createAccount, t, saveScreenshot }) => {
-  await page.route('**/capabilities', async route => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), googleCalendar: false } });
-  });
+  await overrideCapabilities(page, { googleCalendar: false });
   await device.openApp(await createAccount({ name: 'Alex Rivera' }));
   await device.pressButton(t('settings.title'));
   await device.getText(t('google.notConfigured')).waitFor();

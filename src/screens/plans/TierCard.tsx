@@ -43,7 +43,7 @@ export function TierCard({ tier, isCurrent, isSelected, onSelect }: TierCardProp
         </View>
         <View style={styles.limits}>
           {LIMIT_NAMES.map(limitName => (
-            <View key={limitName}>
+            <View key={limitName} style={styles.limit}>
               <Text variant="section" color="secondaryText">
                 {formatAmount(limitName, TIER_LIMITS[tier][limitName])}
               </Text>
@@ -71,4 +71,6 @@ const useStyles = createStyles(palette => ({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   badge: { flex: 1, alignItems: 'flex-start' },
   limits: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 8 },
+  // Wider than every amount, so that the columns of all tiers line up.
+  limit: { minWidth: 64 },
 }));

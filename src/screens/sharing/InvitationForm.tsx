@@ -59,6 +59,7 @@ export function InvitationForm({
         onChangeText={form.changeEmail}
         onSend={() => form.submitForm()}
       />
+      <ErrorText message={form.errorMessage} />
       {!isRoleInline && (
         <View style={styles.roleRow}>
           <Text aria-hidden variant="control" color="mutedText">
@@ -67,7 +68,6 @@ export function InvitationForm({
           {roleButton}
         </View>
       )}
-      <ErrorText message={form.errorMessage} />
     </>
   );
 }
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 8,
     marginVertical: -10,
-    paddingLeft: 16,
+    paddingLeft: 4,
   },
   roleButton: {
     minHeight: SIZES.touchTarget,

@@ -28,9 +28,7 @@ export function MemberRow({ name, email, memberRole, control }: MemberRowProps):
     <View style={styles.row}>
       <Avatar name={name || email} hue={memberRole === 'owner' ? 'blue' : collaboratorHue} />
       <View style={styles.labels}>
-        <Text numberOfLines={1} ellipsizeMode="middle">
-          {title}
-        </Text>
+        <Text numberOfLines={2}>{title}</Text>
         {subtitle !== title && (
           <Text variant="subtitle" color="mutedText" numberOfLines={1} ellipsizeMode="middle">
             {subtitle}
