@@ -11,7 +11,6 @@ export const plans = {
       storageMb: 'Your {{limit}} of storage is full',
     },
     remainderTitles: {
-      aiRequests: 'AI requests left this month: {{amount}}',
       transcriptionMinutes: 'Only {{amount}} of transcription left this month',
       storageMb: 'Only {{amount}} of storage left',
     },
@@ -62,7 +61,6 @@ export const plans = {
       storageMb: 'Хранилище на {{limit}} заполнено',
     },
     remainderTitles: {
-      aiRequests: 'Осталось запросов к ИИ в этом месяце: {{amount}}',
       transcriptionMinutes: 'До конца месяца у вас всего {{amount}} расшифровки',
       storageMb: 'В хранилище свободно всего {{amount}}',
     },
@@ -113,7 +111,6 @@ export const plans = {
       storageMb: 'Tu espacio de {{limit}} está\u00a0lleno',
     },
     remainderTitles: {
-      aiRequests: 'Consultas de IA restantes este mes: {{amount}}',
       transcriptionMinutes: 'Solo tienes {{amount}} de transcripción para este mes',
       storageMb: 'Solo tienes {{amount}} de espacio libre',
     },

@@ -19,11 +19,13 @@ export function LimitSummary({ limitName }: { limitName: LimitName }): ReactNode
     return null;
   }
   const limit = usage.limits[limitName];
-  const remainingAmount = limit - usage[limitName];
+  // An action costs one AI request, so a refusal means that none remain, even if `usage` is stale.
+  const isAiLimit = limitName === 'aiRequests';
+  const usedAmount = isAiLimit ? limit : usage[limitName];
   const title =
-    remainingAmount > 0
+    !isAiLimit && usedAmount < limit
       ? t(`plans.remainderTitles.${limitName}`, {
-          amount: formatAmount(limitName, remainingAmount),
+          amount: formatAmount(limitName, limit - usedAmount),
         })
       : t(`plans.limitTitles.${limitName}`, { limit: formatAmount(limitName, limit) });
 
@@ -35,7 +37,7 @@ export function LimitSummary({ limitName }: { limitName: LimitName }): ReactNode
       <Text variant="control" color="secondaryText">
         {t(`plans.limitMessages.${limitName}`, { date: formatDayOfMonth(getResetDate(usage)) })}
       </Text>
-      <ProgressBar label={title} fraction={usage[limitName] / limit} isDanger />
+      <ProgressBar label={title} fraction={usedAmount / limit} isDanger />
     </View>
   );
 }
