@@ -119,6 +119,15 @@ describe('completing a task', () => {
     expect(screen.getByText('Done today · 1')).toBeOnTheScreen();
   });
 
+  it('moves a subtask that is due today to Done today', async () => {
+    const parent = buildTask({ title: 'Shopping' });
+    await renderTasks(parent, { ...DUE_TODAY, parentTaskId: parent.id });
+
+    await pressControl('checkbox', 'Buy milk');
+
+    expect(screen.getByText('Done today · 1')).toBeOnTheScreen();
+  });
+
   it('restores the previous status on Undo', async () => {
     const { api } = await renderTasks({ ...DUE_TODAY, status: 'in_progress' });
     await pressControl('checkbox', 'Buy milk');

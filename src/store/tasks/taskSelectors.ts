@@ -52,7 +52,7 @@ const buildTaskIndex = memoizeLatest(
         task => task.status !== 'done' && projects.get(task.projectId ?? '')?.status !== 'archived',
       ),
       completedTasks: liveTasks.filter(
-        task => task.status === 'done' && task.parentTaskId === null,
+        task => task.status === 'done' && (task.parentTaskId === null || task.dueDate !== null),
       ),
       tasksByProjectId,
       subtasksByParentId: groupByKey(subtasks, task => task.parentTaskId),
@@ -80,7 +80,7 @@ export function selectOpenTasks(state: WorkspaceState): Task[] {
   return selectTaskIndex(state).openTasks;
 }
 
-/** Unsorted, without subtasks. */
+/** Unsorted. Includes only the subtasks with a due date, which Today and Upcoming also list. */
 export function selectCompletedTasks(state: WorkspaceState): Task[] {
   return selectTaskIndex(state).completedTasks;
 }
