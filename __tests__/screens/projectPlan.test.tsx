@@ -73,6 +73,16 @@ describe('the review', () => {
     ).toEqual(['Reorder Book a venue', 'Reorder Invite guests']);
   });
 
+  it('offers no Undo for a removed task after Accept', async () => {
+    await renderWithConsent();
+    await draftPlan();
+    await pressButton('Remove Book a venue');
+
+    await pressButton('Accept');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   it('saves nothing on Cancel', async () => {
     const { api } = await renderWithConsent();
     await draftPlan();

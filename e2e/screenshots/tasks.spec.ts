@@ -55,4 +55,12 @@ test('an overdue repeating task', async ({
   await device.pressButton(new RegExp(`^${t('tasks.project')}:`));
   await device.getControl('radio', project.title).click();
   await saveScreenshot('task-transfer');
+  await device.dismissSheet();
+
+  await device.pressButton(new RegExp(`^${t('tasks.repeat')}:`));
+  await device.getControl('radio', t('dates.daily')).click();
+  await device.dismissSheet();
+  await device.getControl('checkbox', title).click();
+  await device.getButton(t('common.undo')).waitFor();
+  await saveScreenshot('task-completed');
 });

@@ -4,11 +4,12 @@ import {
   type PropsWithChildren,
   type ReactNode,
   type SetStateAction,
+  useCallback,
   useEffect,
   useLayoutEffect,
   useState,
 } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,11 +31,17 @@ export interface Toast {
   actions?: { label: string; onPress: () => void }[];
 }
 
-const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
+const ShowToastContext = createContext<((toast: Toast | null) => void) | null>(null);
 const SetOpenSheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
 export function useShowToast(): (toast: Toast) => void {
   return useRequiredContext(ShowToastContext, 'ToastProvider');
+}
+
+/** For a component whose toast actions change its own state, and so stop working when it unmounts. */
+export function useDismissToastOnUnmount(): void {
+  const setToast = useRequiredContext(ShowToastContext, 'ToastProvider');
+  useEffect(() => () => setToast(null), [setToast]);
 }
 
 /** Moves the toast to the top of the screen while `isSheetOpen`, so that it does not cover the sheet. */
@@ -53,7 +60,13 @@ export function ToastProvider({
   deviceSettings,
   children,
 }: PropsWithChildren<{ deviceSettings: DeviceSettings }>): ReactNode {
-  const [toast, setToast] = useState<Toast | null>(null);
+  const [{ toast, toastKey }, setState] = useState({ toast: null as Toast | null, toastKey: 0 });
+  // A new key animates and announces a toast that has the same message as the previous one.
+  const setToast = useCallback(
+    (newToast: Toast | null) =>
+      setState(state => ({ toast: newToast, toastKey: state.toastKey + 1 })),
+    [],
+  );
   const [openSheetCount, setOpenSheetCount] = useState(0);
   const [durationMs, setDurationMs] = useState(TOAST_DURATION_MS);
   useEffect(() => {
@@ -66,13 +79,18 @@ export function ToastProvider({
       const timer = setTimeout(() => setToast(null), durationMs);
       return () => clearTimeout(timer);
     }
-  }, [toast, durationMs, deviceSettings]);
+  }, [toast, setToast, durationMs, deviceSettings]);
 
   return (
     <ShowToastContext value={setToast}>
       <SetOpenSheetCountContext value={setOpenSheetCount}>{children}</SetOpenSheetCountContext>
       {toast && (
-        <ToastView {...toast} isAtTop={openSheetCount > 0} onDismiss={() => setToast(null)} />
+        <ToastView
+          key={toastKey}
+          {...toast}
+          isAtTop={openSheetCount > 0}
+          onDismiss={() => setToast(null)}
+        />
       )}
     </ShowToastContext>
   );
@@ -96,9 +114,11 @@ function ToastView({
       style={[styles.container, isAtTop ? { top } : { bottom }]}
     >
       <Animated.View entering={FadeInDown.duration(180)} style={styles.toast}>
-        <Text role="status" variant="control" color="onPrimary" style={styles.message}>
-          {message}
-        </Text>
+        <Pressable accessible={false} onPress={onDismiss} style={styles.message}>
+          <Text role="status" variant="control" color="onPrimary">
+            {message}
+          </Text>
+        </Pressable>
         <View style={styles.actions}>
           {actions.map(({ label, onPress }) => (
             <Touchable
@@ -109,7 +129,7 @@ function ToastView({
               }}
               style={styles.action}
             >
-              <Text variant="button" color="onPrimary">
+              <Text variant="section" color="onPrimary">
                 {label}
               </Text>
             </Touchable>
@@ -134,6 +154,6 @@ const useStyles = createStyles(palette => ({
     boxShadow: SHADOWS.floating,
   },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: 14 },
-  actions: { flexDirection: 'row' },
+  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   action: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingHorizontal: 10 },
 }));

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { ReorderableScreenList } from '../../components/screen/ReorderableScreenList';
 import { Screen } from '../../components/screen/Screen';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
-import { useShowToast } from '../../components/ToastProvider';
+import { useDismissToastOnUnmount, useShowToast } from '../../components/ToastProvider';
 import { useServices } from '../../context/ServicesContext';
 import { useConfirmDiscard, useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useWorkspaceNavigation } from '../../navigation/routes';
@@ -41,6 +41,7 @@ export function ReviewStep({
   const [tasks, setTasks] = useState(proposal.tasks);
   const isEdited = JSON.stringify({ title, tasks }) !== JSON.stringify(proposal);
   const allowLeaving = useDiscardGuard(isEdited);
+  useDismissToastOnUnmount();
 
   const editTask = async (task: TaskDraft): Promise<void> => {
     await openSheet(
