@@ -7,6 +7,8 @@ const MAX_KEYS_PER_READ = 999;
 export class FakeStorage implements KeyValueStorage {
   readonly values = new Map<string, string>();
   isFull = false;
+  /** A lower limit simulates a device that has space for small values only. */
+  maxValueLength = MAX_VALUE_LENGTH;
 
   async getAllKeys(): Promise<string[]> {
     return [...this.values.keys()];
@@ -23,8 +25,8 @@ export class FakeStorage implements KeyValueStorage {
     if (this.isFull) {
       throw new Error('Storage is full');
     }
-    if (Object.values(entries).some(value => value.length > MAX_VALUE_LENGTH)) {
-      throw new Error(`A value exceeds ${MAX_VALUE_LENGTH} characters`);
+    if (Object.values(entries).some(value => value.length > this.maxValueLength)) {
+      throw new Error(`A value exceeds ${this.maxValueLength} characters`);
     }
     Object.entries(entries).forEach(([key, value]) => this.values.set(key, value));
   }

@@ -2,12 +2,10 @@ import { ENTITY_TYPES } from '../../server/src/domain/entity-types';
 import { findChangedKeys } from '../domain/collections';
 import type { PersistedState, WorkspaceStore } from '../store/workspaceStore';
 import { buildShards } from './recordShards';
+import { type StorageChange, UnsavedChanges } from './UnsavedChanges';
 import type { WorkspaceStorage } from './WorkspaceStorage';
 
 type Collection = ReadonlyMap<string, unknown>;
-
-/** An undefined value removes the key. */
-type StorageChange = [key: string, value: unknown];
 
 const LOCAL_COLLECTIONS: Record<string, (state: PersistedState) => Collection> = {
   mutation: state => new Map(state.pendingMutations.map(pending => [pending.mutation.id, pending])),
@@ -18,7 +16,10 @@ const LOCAL_COLLECTIONS: Record<string, (state: PersistedState) => Collection> =
 
 /** Mirrors the store to device storage, writing only the entries whose identity changed. */
 export class StatePersister {
-  private savedState: PersistedState;
+  private readonly unsavedLocalData: UnsavedChanges;
+  private readonly unsavedRecords: UnsavedChanges;
+  private lastDiffedState: PersistedState;
+  private savedCursor: string | null;
   private lastSave: Promise<void> = Promise.resolve();
   private readonly unsubscribe: () => void;
 
@@ -27,7 +28,10 @@ export class StatePersister {
     private readonly store: WorkspaceStore,
     private readonly storage: WorkspaceStorage,
   ) {
-    this.savedState = store.getState();
+    this.unsavedLocalData = new UnsavedChanges(storage);
+    this.unsavedRecords = new UnsavedChanges(storage);
+    this.lastDiffedState = store.getState();
+    this.savedCursor = store.getState().cursor;
     this.unsubscribe = store.subscribe((state, previousState) => {
       if (state.hasStorageError === previousState.hasStorageError) {
         this.saveChanges();
@@ -55,37 +59,40 @@ export class StatePersister {
   }
 
   private async writeState(state: PersistedState): Promise<void> {
-    // What exists only on this device is written before what the server can send again.
-    const changes = [
-      ...diffLocalData(this.savedState, state),
-      ...diffRecords(this.savedState, state),
-    ];
-    const changedEntries = changes.filter(([, value]) => value !== undefined);
-    const removedKeys = changes.filter(([, value]) => value === undefined).map(([key]) => key);
+    this.unsavedLocalData.addChanges(diffLocalData(this.lastDiffedState, state));
+    this.unsavedRecords.addChanges(diffRecords(this.lastDiffedState, state));
+    this.lastDiffedState = state;
+
+    // What exists only on this device is written before, and apart from, what the server can send again.
     // After a crash between these steps, a mutation is replayed or a page is pulled again; both are harmless.
-    await this.storage.writeEntries(changedEntries);
-    await this.storage.removeKeys(removedKeys);
-    if (state.cursor !== this.savedState.cursor) {
-      await this.storage.writeEntries([['meta:cursor', state.cursor]]);
+    await this.unsavedLocalData.saveWrites();
+    try {
+      await this.unsavedRecords.saveWrites();
+    } finally {
+      await this.unsavedLocalData.saveRemovals();
+      await this.unsavedRecords.saveRemovals();
     }
-    this.savedState = state;
+    if (state.cursor !== this.savedCursor) {
+      await this.storage.writeEntries([['meta:cursor', state.cursor]]);
+      this.savedCursor = state.cursor;
+    }
   }
 }
 
-function diffLocalData(savedState: PersistedState, state: PersistedState): StorageChange[] {
+function diffLocalData(previousState: PersistedState, state: PersistedState): StorageChange[] {
   return Object.entries(LOCAL_COLLECTIONS).flatMap(([name, getCollection]) => {
     const collection = getCollection(state);
-    return findChangedKeys(getCollection(savedState), collection).map((id): StorageChange => [
+    return findChangedKeys(getCollection(previousState), collection).map((id): StorageChange => [
       `${name}:${id}`,
       collection.get(id),
     ]);
   });
 }
 
-function diffRecords(savedState: PersistedState, state: PersistedState): StorageChange[] {
+function diffRecords(previousState: PersistedState, state: PersistedState): StorageChange[] {
   return ENTITY_TYPES.flatMap(entityType => {
     const table = state.confirmedRecords[entityType];
-    const changedIds = findChangedKeys(savedState.confirmedRecords[entityType], table);
+    const changedIds = findChangedKeys(previousState.confirmedRecords[entityType], table);
     return [...buildShards(entityType, table, changedIds)].map(
       ([shardId, records]): StorageChange => [
         `${entityType}:${shardId}`,

@@ -1,5 +1,6 @@
 import { ENTITY_TYPES } from '../../server/src/domain/entity-types';
 import type { Capabilities } from '../api/types';
+import { isDraftKey } from '../store/localKeys';
 import { type EntityRecord, TablesDraft } from '../store/records';
 import {
   createEmptyPersistedState,
@@ -15,8 +16,7 @@ export async function loadPersistedState(storage: WorkspaceStorage): Promise<Per
   const collections = new Map<string, Map<string, unknown>>();
   const corruptEntries: [key: string, json: string][] = [];
   for (const [key, json] of await storage.readEntries()) {
-    const separatorIndex = key.indexOf(':');
-    const [name, id] = [key.slice(0, separatorIndex), key.slice(separatorIndex + 1)];
+    const [name, id] = splitKey(key);
     const value = parseEntry(name, id, json);
     if (value === undefined) {
       corruptEntries.push([key, json]);
@@ -28,6 +28,11 @@ export async function loadPersistedState(storage: WorkspaceStorage): Promise<Per
   return corruptEntries.length === 0
     ? state
     : recoverFromCorruption(storage, state, corruptEntries);
+}
+
+function splitKey(key: string): [collectionName: string, id: string] {
+  const separatorIndex = key.indexOf(':');
+  return [key.slice(0, separatorIndex), key.slice(separatorIndex + 1)];
 }
 
 /** Returns undefined for text that is not JSON, and for a value that does not belong under its key. */
@@ -77,7 +82,7 @@ async function recoverFromCorruption(
   corruptEntries: [key: string, json: string][],
 ): Promise<PersistedState> {
   const unreadableChanges = corruptEntries
-    .filter(([key]) => key.startsWith('mutation:'))
+    .filter(([key]) => holdsUnsyncedText(key))
     .map(([key, text]): RejectedChange => ({
       id: key,
       entityType: null,
@@ -86,11 +91,21 @@ async function recoverFromCorruption(
       reason: 'unreadable',
       rejectedAt: new Date().toISOString(),
     }));
-  await storage.writeEntries(unreadableChanges.map(change => [`rejected:${change.id}`, change]));
-  await storage.removeKeys(['meta:cursor', ...corruptEntries.map(([key]) => key)]);
+  const replaceCorruptEntries = async (): Promise<void> => {
+    await storage.removeKeys(['meta:cursor']);
+    await storage.writeEntries(unreadableChanges.map(change => [`rejected:${change.id}`, change]));
+    await storage.removeKeys(corruptEntries.map(([key]) => key));
+  };
+  // The app must open on a full device too. The entries then stay, and the next launch repeats this.
+  await Promise.allSettled([replaceCorruptEntries()]);
   return {
     ...state,
     cursor: null,
     rejectedChanges: [...state.rejectedChanges, ...unreadableChanges],
   };
+}
+
+function holdsUnsyncedText(key: string): boolean {
+  const [name, id] = splitKey(key);
+  return name === 'mutation' || name === 'rejected' || (name === 'local' && isDraftKey(id));
 }
