@@ -1,3 +1,4 @@
+import { setLocalValue } from '../../src/store/localValues';
 import { createTask, updateTask } from '../../src/store/tasks/taskActions';
 import { createFakeApi } from '../../test-support/createFakeApi';
 import { buildTask, OTHER_USER_ID } from '../../test-support/factories';
@@ -132,6 +133,35 @@ it('keeps the text of a corrupt mutation', async () => {
   ]);
 });
 
+it('keeps the text of a corrupt draft', async () => {
+  const device = await openOfflineDevice();
+  setLocalValue(
+    device.store,
+    { key: 'planGoal', defaultValue: '' },
+    'Run a workshop in the spring',
+  );
+  await runSync();
+  corruptEntry(device, 'local:planGoal');
+
+  const { store } = await device.restartApp();
+
+  expect(store.getState().rejectedChanges).toMatchObject([
+    { reason: 'unreadable', text: expect.stringContaining('Run a workshop') },
+  ]);
+});
+
+it('opens with a corrupt mutation on full storage', async () => {
+  const device = await openOfflineDevice();
+  createTask(device.store, { title: 'Queued' });
+  await runSync();
+  corruptEntry(device, 'mutation:');
+  device.services.storage.isFull = true;
+
+  const { store } = await device.restartApp();
+
+  expect(store.getState().rejectedChanges).toMatchObject([{ reason: 'unreadable' }]);
+});
+
 it('writes an edit that failed on full storage with the next save', async () => {
   const device = await openOfflineDevice([]);
   device.services.storage.isFull = true;
@@ -142,4 +172,60 @@ it('writes an edit that failed on full storage with the next save', async () => 
   await device.persister.saveChanges();
 
   expect((await device.restartApp()).listRecords('task')).toMatchObject([{ title: 'Queued' }]);
+});
+
+describe('storage without space for a pulled record', () => {
+  const largeTask = buildTask({ notes: 'x'.repeat(5000) });
+  let api, device;
+  beforeEach(async () => {
+    api = createFakeApi();
+    device = await openTestWorkspace(api);
+    device.services.storage.maxValueLength = 2000;
+    api.setRecord('task', largeTask);
+    await runSync();
+    device.services.connectivity.setOnline(false);
+  });
+
+  it('still stores an edit', async () => {
+    createTask(device.store, { title: 'Queued' });
+
+    expect((await device.restartApp()).listRecords('task')).toMatchObject([{ title: 'Queued' }]);
+  });
+
+  it('still removes an autosave that a later one replaced', async () => {
+    updateTask(device.store, largeTask.id, { title: 'Br' }, { isAutosave: true });
+    await runSync();
+    updateTask(device.store, largeTask.id, { title: 'Bread' }, { isAutosave: true });
+
+    const { store } = await device.restartApp();
+
+    expect(store.getState().pendingMutations).toMatchObject([
+      { mutation: { fields: { title: 'Bread' } } },
+    ]);
+  });
+
+  it('pulls the record again after a restart', async () => {
+    device.services.connectivity.setOnline(true);
+
+    expect((await device.restartApp()).listRecords('task')).toMatchObject([{ id: largeTask.id }]);
+  });
+});
+
+it('removes a revoked record that a partly failed save had written', async () => {
+  const api = createFakeApi();
+  const device = await openTestWorkspace(api);
+  const { storage } = device.services;
+  const setMany = storage.setMany.bind(storage);
+  jest.spyOn(storage, 'setMany').mockImplementationOnce(async entries => {
+    await setMany(entries);
+    storage.isFull = true;
+  });
+  api.setRecord('task', task);
+  await runSync();
+  storage.isFull = false;
+
+  api.removeRecord('task', task.id);
+  await runSync();
+
+  expect((await device.restartApp()).listRecords('task')).toEqual([]);
 });

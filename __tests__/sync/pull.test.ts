@@ -54,6 +54,21 @@ describe('pull', () => {
     expect(device.listRecords('task')).toMatchObject([{ title: 'Newer' }]);
   });
 
+  it('discards the pages that precede a reset', async () => {
+    const orphanedTask = buildTask({ title: 'Orphaned' });
+    const stopScript = api.scriptReply('GET /sync', () => {
+      stopScript();
+      api.restoreEmptyBackup();
+      const change = { entityType: 'task', entityId: orphanedTask.id, record: orphanedTask };
+      return Response.json({ changes: [{ ...change, sequence: 4 }], cursor: '1.4', hasMore: true });
+    });
+
+    device.syncEngine.syncNow();
+    await runSync();
+
+    expect(device.listRecords('task')).toEqual([]);
+  });
+
   it('removes a record that the server removed, also from storage', async () => {
     api.removeRecord('task', task.id);
     await runSync();
@@ -83,6 +98,22 @@ describe('a server restored from a backup', () => {
       { text: 'Buy milk', reason: 'server_restored' },
     ]);
   });
+});
+
+it('keeps text that a restore lost from a record with a queued edit', async () => {
+  updateTask(device.store, task.id, { title: 'Renamed after the backup' });
+  await runSync();
+  device.services.connectivity.setOnline(false);
+  updateTask(device.store, task.id, { priority: 3 });
+  api.restoreEmptyBackup();
+  api.setRecord('task', task);
+
+  device.services.connectivity.setOnline(true);
+  await runSync();
+
+  expect(device.store.getState().rejectedChanges).toMatchObject([
+    { text: 'Renamed after the backup', reason: 'server_restored' },
+  ]);
 });
 
 describe('completing a repeating task offline', () => {

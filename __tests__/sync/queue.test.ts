@@ -1,4 +1,5 @@
 import { buildProblemResponse } from '../../dev/fakes/FakeApi';
+import { createItem } from '../../src/store/knowledge/knowledgeActions';
 import { createTask, createTasks, updateTask } from '../../src/store/tasks/taskActions';
 import { createFakeApi } from '../../test-support/createFakeApi';
 import { buildTask } from '../../test-support/factories';
@@ -106,42 +107,50 @@ describe('push', () => {
   });
 });
 
-describe('failure', () => {
-  it.each([
-    ['a lost response', () => Promise.reject(new TypeError('Network request failed'))],
-    ['status 500', () => buildProblemResponse(500, 'internal_error')],
-    ['status 400', () => buildProblemResponse(400, 'validation_failed')],
-    ['status 429', () => buildProblemResponse(429, 'rate_limited')],
-    ["a captive portal's page", () => new Response('<html>Sign in to Wi-Fi</html>')],
-  ])('resends the same mutation after %s', async (_description, buildReply) => {
+describe.each([
+  ['a lost response', () => Promise.reject(new TypeError('Network request failed'))],
+  ['status 500', () => buildProblemResponse(500, 'internal_error')],
+  ['status 400', () => buildProblemResponse(400, 'validation_failed')],
+  ['status 409', () => buildProblemResponse(409, 'invalid_state')],
+  ['status 429', () => buildProblemResponse(429, 'rate_limited')],
+  ["a captive portal's page", () => new Response('<html>Sign in to Wi-Fi</html>')],
+])('a push that fails with %s', (_description, buildReply) => {
+  beforeEach(async () => {
     const stopFailing = api.scriptReply('POST /sync', buildReply);
     createTask(device.store, { title: 'Once' });
     await runSync(120_000);
-
     stopFailing();
     await runSync(30_000);
-
-    expect(listTitles(api)).toEqual(['Buy milk', 'Once']);
-    expect(
-      new Set(
-        listPushedBatches()
-          .flat()
-          .map(mutation => mutation.id),
-      ).size,
-    ).toBe(1);
   });
 
-  it('keeps the queue through a 401 for the next sign-in', async () => {
+  it('is retried until it succeeds', () => {
+    expect(listTitles(api)).toEqual(['Buy milk', 'Once']);
+  });
+
+  it('keeps its mutation id in every retry', () => {
+    const mutationIds = listPushedBatches().flatMap(batch => batch.map(({ id }) => id));
+
+    expect(new Set(mutationIds).size).toBe(1);
+  });
+});
+
+describe('a push that fails with status 401', () => {
+  beforeEach(async () => {
     const stopFailing = api.scriptReply('POST /sync', () =>
       buildProblemResponse(401, 'unauthorized'),
     );
     createTask(device.store, { title: 'Queued' });
     await runSync(0);
     stopFailing();
+  });
 
+  it('ends the session', () => {
+    expect(device.onUnauthorized).toHaveBeenCalledWith('sessionExpired');
+  });
+
+  it('keeps the queue for the next sign-in', async () => {
     await device.restartApp();
 
-    expect(device.onUnauthorized).toHaveBeenCalled();
     expect(listTitles(api)).toEqual(['Buy milk', 'Queued']);
   });
 });
@@ -166,4 +175,15 @@ describe('rejection', () => {
       { recordTitle: 'Buy milk', text: 'Second', reason: 'forbidden' },
     ]);
   });
+});
+
+it('keeps the address of a rejected link', async () => {
+  api.getRejectionCode = () => 'not_found';
+
+  createItem(device.store, 'deleted-base', { type: 'link', url: 'https://example.test/venues' });
+  await runSync();
+
+  expect(device.store.getState().rejectedChanges).toMatchObject([
+    { text: 'https://example.test/venues' },
+  ]);
 });

@@ -104,11 +104,7 @@ export class FakeApi {
       case 'POST /auth/verify':
         return Response.json({ token: `token-${this.requests.length}`, user: this.user });
       case 'POST /sync':
-        return Response.json({
-          results: fakeRequest.body.mutations.map((mutation: Mutation) =>
-            this.storeMutation(mutation),
-          ),
-        });
+        return this.answerPush(fakeRequest.body);
       case 'GET /sync':
         return Response.json(await this.readChanges(url.searchParams, request.signal));
       default:
@@ -129,6 +125,12 @@ export class FakeApi {
     });
     this.changeListeners.forEach(listener => listener());
     this.changeListeners.clear();
+  }
+
+  private answerPush({ mutations, cursor }: { mutations: Mutation[]; cursor?: string }): Response {
+    return cursor === undefined || cursor.startsWith(`${this.epoch}.`)
+      ? Response.json({ results: mutations.map(mutation => this.storeMutation(mutation)) })
+      : buildProblemResponse(409, 'invalid_state');
   }
 
   /** Confirms the app's own prediction of the mutation, so the fake needs no rules of its own. */

@@ -24,7 +24,8 @@ type OtherKeyPrefix =
   | 'mcpTokens'
   | 'notificationPermission'
   | 'pendingUploads'
-  | 'reviewedNoteVersionIds';
+  | 'reviewedNoteVersionIds'
+  | 'skippedEntityTypes';
 
 /** The key of a local value: a prefix from one of the two lists above, and an optional suffix such as an id. */
 export type LocalKey = `${(typeof DRAFT_KEY_PREFIXES)[number] | OtherKeyPrefix}${string}`;

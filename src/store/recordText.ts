@@ -6,6 +6,7 @@ const TEXT_FIELD_NAMES = [
   'description',
   'notes',
   'location',
+  'url',
   'instructions',
   'input',
   'text',

@@ -12,6 +12,7 @@ import { MediaFiles } from './MediaFiles';
 import { RecordingSession } from './RecordingSession';
 import { StatePersister } from './StatePersister';
 import { SyncEngine } from './SyncEngine';
+import { refetchSkippedEntityTypes } from './unknownEntityTypes';
 import { UploadQueue } from './UploadQueue';
 import { WorkspaceStorage } from './WorkspaceStorage';
 
@@ -53,6 +54,7 @@ export async function openWorkspace(
     confirmedRecords: draft.tables,
     records: applyPendingMutations(draft.tables, persistedState.pendingMutations, user.id),
   });
+  refetchSkippedEntityTypes(store);
 
   // Must precede MediaFiles, which removes the files that nothing references.
   recoverPendingClip(store);

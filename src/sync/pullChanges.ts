@@ -1,6 +1,7 @@
 import type { ApiClient } from '../api/ApiClient';
 import type { Schemas } from '../api/types';
 import type { SyncContext } from './pushMutations';
+import { skipUnknownEntityTypes } from './unknownEntityTypes';
 
 /** Covers the wait of a long poll and the download of a full page. */
 const PULL_TIMEOUT_MS = 90_000;
@@ -13,13 +14,15 @@ export async function pullChanges(
 ): Promise<void> {
   const { cursor } = store.getState();
   let page = await fetchPage(api, { since: cursor ?? undefined, timeoutSec }, signal);
-  const pages = [page];
+  let pages = [page];
   while (page.hasMore) {
     page = await fetchPage(api, { since: page.cursor }, signal);
-    pages.push(page);
+    // The pages before a reset come from a database that no longer exists.
+    pages = page.isReset ? [page] : [...pages, page];
   }
   // All pages apply at once, so that screens never see a task without its project.
-  const changes = pages.flatMap(pulledPage => pulledPage.changes);
+  const pulledChanges = pages.flatMap(pulledPage => pulledPage.changes);
+  const changes = skipUnknownEntityTypes(store, pulledChanges);
   if (pages.some(pulledPage => pulledPage.isReset)) {
     reconciler.replaceRecords(changes, page.cursor);
   } else if (page.cursor !== cursor) {

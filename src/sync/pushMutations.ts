@@ -20,12 +20,13 @@ export async function pushMutations(
   { store, api, reconciler }: SyncContext,
   signal: AbortSignal,
 ): Promise<void> {
-  while (store.getState().pendingMutations.length > 0) {
+  while (!signal.aborted && store.getState().pendingMutations.length > 0) {
     markQueueAsSent(store);
-    const mutations = takeBatch(store.getState().pendingMutations);
+    const { pendingMutations, cursor } = store.getState();
+    const mutations = takeBatch(pendingMutations);
+    const body = { mutations, cursor: cursor ?? undefined };
     const { results } = await api.sendRequest(
-      (client, requestSignal) =>
-        client.POST('/sync', { body: { mutations }, signal: requestSignal }),
+      (client, requestSignal) => client.POST('/sync', { body, signal: requestSignal }),
       { signal, timeoutMs: PUSH_TIMEOUT_MS },
     );
     const outcomes = mutations.map((mutation, index) => {

@@ -44,11 +44,17 @@ export class ChangeListener implements OnModuleInit, OnModuleDestroy {
   subscribe(userId: string, timeoutMs: number, signal: AbortSignal): ChangeSubscription {
     let unsubscribe = (): void => undefined;
     const hasChanged = new Promise<boolean>(resolve => {
-      const timer = setTimeout(resolve, this.isShuttingDown ? 0 : timeoutMs, false);
-      signal.addEventListener('abort', () => resolve(false));
+      const timer = setTimeout(
+        resolve,
+        this.isShuttingDown || signal.aborted ? 0 : timeoutMs,
+        false,
+      );
+      const handleAbort = (): void => resolve(false);
+      signal.addEventListener('abort', handleAbort);
       this.emitter.on(userId, resolve);
       unsubscribe = () => {
         clearTimeout(timer);
+        signal.removeEventListener('abort', handleAbort);
         this.emitter.off(userId, resolve);
       };
     });

@@ -3,8 +3,9 @@ import { ApiError } from '../common/api-error.js';
 import { Database } from '../database/database.js';
 import { ChangeListener } from './change-listener.js';
 import { RecordLoader } from './record-loader.js';
+import { formatCursor, parseCursor, predatesRestore } from './sync-cursor.js';
 import type { PullQuery, PullResponse } from './sync.dto.js';
-import { type SyncPosition, SyncRepository } from './sync.repository.js';
+import { SyncRepository } from './sync.repository.js';
 
 const PAGE_SIZE = 2000;
 
@@ -22,16 +23,23 @@ export class PullService {
     { since, timeoutSec }: PullQuery,
     signal: AbortSignal,
   ): Promise<PullResponse> {
-    // Subscribe before reading, so that a commit between the read and the wait is not missed.
-    const subscription = this.changeListener.subscribe(userId, timeoutSec * 1000, signal);
-    try {
-      const page = await this.readPageIfChanged(userId, since);
-      if (page.changes.length > 0 || page.isReset || timeoutSec === 0) {
-        return page;
+    const deadlineMs = performance.now() + timeoutSec * 1000;
+    // A subscription can also settle without a change, after LISTEN reconnects. The poll then waits again.
+    for (let isFirstRead = true; ; isFirstRead = false) {
+      // Subscribe before reading, so that a commit between the read and the wait is not missed.
+      const remainingMs = Math.max(0, deadlineMs - performance.now());
+      const subscription = this.changeListener.subscribe(userId, remainingMs, signal);
+      try {
+        const page = isFirstRead
+          ? await this.readPageIfChanged(userId, since)
+          : await this.readPage(userId, since);
+        const shouldWait = page.changes.length === 0 && !page.isReset && remainingMs > 0;
+        if (!shouldWait || !(await subscription.hasChanged)) {
+          return page;
+        }
+      } finally {
+        subscription.unsubscribe();
       }
-      return (await subscription.hasChanged) ? await this.readPage(userId, since) : page;
-    } finally {
-      subscription.unsubscribe();
     }
   }
 
@@ -54,7 +62,7 @@ export class PullService {
       }
       const position =
         since === undefined ? { epoch: latest.epoch, sequence: 0 } : parseCursor(since);
-      const isReset = position.epoch !== latest.epoch || position.sequence > latest.sequence;
+      const isReset = predatesRestore(position, latest);
       const startSequence = isReset ? 0 : position.sequence;
       const entries =
         startSequence < latest.sequence
@@ -69,13 +77,4 @@ export class PullService {
       };
     });
   }
-}
-
-function formatCursor({ epoch, sequence }: SyncPosition): string {
-  return `${epoch}.${sequence}`;
-}
-
-function parseCursor(cursor: string): SyncPosition {
-  const [epoch = '', sequence] = cursor.split('.');
-  return { epoch, sequence: Number(sequence) };
 }

@@ -7,6 +7,7 @@ import type { Transaction } from '../database/transaction.js';
 import { OnSchedule } from '../jobs/job.js';
 import { MutationDispatcher } from './mutation-dispatcher.js';
 import { RecordLoader } from './record-loader.js';
+import { parseCursor, predatesRestore } from './sync-cursor.js';
 import {
   type Mutation,
   mutationSchema,
@@ -32,7 +33,10 @@ export class PushService {
     private readonly recordLoader: RecordLoader,
   ) {}
 
-  async pushMutations(userId: string, mutations: ReceivedMutation[]): Promise<PushResponse> {
+  async pushMutations(userId: string, { mutations, cursor }: PushRequest): Promise<PushResponse> {
+    if (cursor !== undefined) {
+      await this.requireNoRestoreSince(userId, cursor);
+    }
     const entityIds = mutations.flatMap(
       mutation => idSchema.safeParse(mutation.entityId).data ?? [],
     );
@@ -44,7 +48,7 @@ export class PushService {
         status: rejections[index] ? 'rejected' : 'applied',
         code: rejections[index]?.code,
         detail: rejections[index]?.message,
-        ...(states.get(`${mutation.entityType}:${mutation.entityId}`) ?? {
+        ...(states.get(getRecordKey(mutation.entityType, mutation.entityId)) ?? {
           record: null,
           sequence: 0,
         }),
@@ -55,6 +59,20 @@ export class PushService {
   @OnSchedule('delete_old_applied_mutations', '30 3 * * *')
   deleteOldAppliedMutations(): Promise<void> {
     return this.repository.deleteOldAppliedMutations(this.database);
+  }
+
+  /**
+   * A device finds the text that a restore lost by comparing `updatedAt`. Its own mutations would
+   * raise the server's value and hide the loss, so it must pull first.
+   */
+  private async requireNoRestoreSince(userId: string, cursor: string): Promise<void> {
+    const latest = await this.repository.findLatestPosition(this.database, userId);
+    if (latest && predatesRestore(parseCursor(cursor), latest)) {
+      throw new ApiError(
+        'invalid_state',
+        `cursor ${cursor} predates a restore of the database; pull before pushing`,
+      );
+    }
   }
 
   /** Returns the reasons for rejections, at the indexes of their mutations. */
@@ -147,9 +165,17 @@ export class PushService {
       ),
     );
     return new Map(
-      changes.map(({ entityType, entityId, ...state }) => [`${entityType}:${entityId}`, state]),
+      changes.map(({ entityType, entityId, ...state }) => [
+        getRecordKey(entityType, entityId),
+        state,
+      ]),
     );
   }
+}
+
+/** An invalid mutation can have any JSON value in these fields, and some cannot be converted to a string. */
+function getRecordKey(entityType: unknown, entityId: unknown): string {
+  return JSON.stringify([entityType, entityId]);
 }
 
 function parseMutation(received: ReceivedMutation): Mutation {

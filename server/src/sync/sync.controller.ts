@@ -32,7 +32,7 @@ export class SyncController {
     @UserId() userId: string,
     @Body({ schema: pushRequestSchema }) body: PushRequest,
   ): Promise<PushResponse> {
-    return this.pushService.pushMutations(userId, body.mutations);
+    return this.pushService.pushMutations(userId, body);
   }
 
   @Get()

@@ -121,8 +121,17 @@ export type Mutation = z.infer<typeof mutationSchema>;
 /** A mutation that fails `mutationSchema` is rejected alone, so the request requires only its id. */
 const invalidMutationSchema = z.looseObject({ id: z.string() });
 
+const cursorSchema = z
+  .string()
+  .regex(/^[0-9a-f]+\.\d{1,15}$/, 'must be the cursor of an earlier response');
+
 export const pushRequestSchema = z.object({
   mutations: z.array(z.union([mutationSchema, invalidMutationSchema])).max(MAX_MUTATIONS_PER_PUSH),
+  cursor: cursorSchema
+    .optional()
+    .describe(
+      'The cursor of the last pull. If the database was restored since, the push returns 409',
+    ),
 });
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 
@@ -147,10 +156,7 @@ export const pushResponseSchema = z.object({
 export type PushResponse = z.infer<typeof pushResponseSchema>;
 
 export const pullQuerySchema = z.object({
-  since: z
-    .string()
-    .regex(/^[0-9a-f]+\.\d{1,15}$/, 'must be the cursor of an earlier response')
-    .optional(),
+  since: cursorSchema.optional(),
   timeoutSec: z.coerce.number().int().min(0).max(MAX_POLL_TIMEOUT_SEC).default(0),
 });
 export type PullQuery = z.infer<typeof pullQuerySchema>;

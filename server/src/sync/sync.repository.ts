@@ -2,17 +2,13 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../database/queryable.js';
 import type { Transaction } from '../database/transaction.js';
 import type { EntityType } from '../domain/entity-types.js';
+import type { SyncPosition } from './sync-cursor.js';
 
 export interface ChangeLogEntry {
   entityType: EntityType;
   entityId: string;
   sequence: number;
   isRemoved: boolean;
-}
-
-export interface SyncPosition {
-  epoch: string;
-  sequence: number;
 }
 
 const ENTRY_COLUMNS =

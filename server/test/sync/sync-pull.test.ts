@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { SessionsService } from '../../src/auth/sessions.service.js';
+import { CHANGE_CHANNEL } from '../../src/database/write-change-log.js';
 import { buildWrite } from '../../src/records/record-write.js';
 import { ChangeListener } from '../../src/sync/change-listener.js';
 import { TasksService } from '../../src/tasks/tasks.service.js';
@@ -14,14 +15,17 @@ beforeEach(async () => {
   ({ cursor } = await user.pullChanges());
 });
 
-/** Resolves once the poll has subscribed. */
-async function startLongPoll() {
+/** Resolves once `startAction` has made a poll subscribe, without waiting for the action to end. */
+async function waitForSubscription(startAction) {
   const subscribe = vi.spyOn(server.app.get(ChangeListener), 'subscribe');
-  const response = Promise.resolve(user.http.get('/sync').query({ since: cursor, timeoutSec: 60 }));
+  const response = Promise.resolve(startAction());
   await vi.waitUntil(() => subscribe.mock.calls.length > 0, 30_000);
   subscribe.mockRestore();
   return { response };
 }
+
+const startLongPoll = () =>
+  waitForSubscription(() => user.http.get('/sync').query({ since: cursor, timeoutSec: 60 }));
 
 it('delivers only the account and its usage to a new user', async () => {
   const { changes } = await user.pullChanges();
@@ -78,6 +82,17 @@ it('ends a long poll with the next change', async () => {
   expect((await poll.response).body.changes).toMatchObject([
     { record: { title: 'From another device' } },
   ]);
+});
+
+it('keeps a long poll open after a notification without a change', async () => {
+  const poll = await startLongPoll();
+  await waitForSubscription(() =>
+    server.database.query('SELECT pg_notify($1, $2)', [CHANGE_CHANNEL, user.id]),
+  );
+
+  await user.createRecord('/tasks');
+
+  expect((await poll.response).body.changes).toHaveLength(1);
 });
 
 it('ends a long poll after the LISTEN connection was lost', async () => {

@@ -164,8 +164,11 @@ describe('rejection', () => {
     expect(result).toMatchObject({ status: 'rejected', code: 'not_found' });
   });
 
-  it('rejects an unknown entityType', async () => {
-    const [result] = await user.pushMutations(buildMutation('invoice', randomUUID(), {}));
+  it.each([
+    ['unknown', 'invoice'],
+    ['not convertible to a string', { toString: null }],
+  ])('rejects an entityType that is %s', async (_description, entityType) => {
+    const [result] = await user.pushMutations(buildMutation(entityType, randomUUID(), {}));
 
     expect(result.code).toBe('validation_failed');
   });
@@ -174,5 +177,37 @@ describe('rejection', () => {
     const mutations = Array.from({ length: 201 }, () => buildEdit('10:00', {}));
 
     expect((await user.http.post('/sync').send({ mutations })).status).toBe(400);
+  });
+});
+
+describe('a push with a cursor', () => {
+  let cursor;
+  beforeEach(async () => {
+    ({ cursor } = await user.pullChanges());
+  });
+
+  const sendRename = () =>
+    user.http.post('/sync').send({ cursor, mutations: [buildEdit('10:00', { title: 'Renamed' })] });
+  const simulateRestore = () =>
+    server.database.query('UPDATE sync_epoch SET seed = gen_random_uuid()');
+
+  it('is applied although there are later changes to pull', async () => {
+    await user.createRecord('/tasks');
+
+    expect((await sendRename()).body.results).toMatchObject([{ status: 'applied' }]);
+  });
+
+  it('returns 409 after a restore', async () => {
+    await simulateRestore();
+
+    expect((await sendRename()).body).toMatchObject({ status: 409, code: 'invalid_state' });
+  });
+
+  it('writes nothing after a restore', async () => {
+    await simulateRestore();
+
+    await sendRename();
+
+    expect(await user.pullRecord('task', task.id)).toEqual(task);
   });
 });
