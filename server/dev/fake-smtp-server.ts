@@ -40,6 +40,11 @@ export class FakeSmtpServer {
     return new Promise(resolve => this.smtpServer.close(resolve));
   }
 
+  resetFaults(): void {
+    this.isRefusing = false;
+    this.isFailingAfterDelivery = false;
+  }
+
   findMessages(email: string): Email[] {
     return this.messages.filter(message =>
       message.to?.some(recipient => recipient.address === email),

@@ -2,17 +2,14 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import { Router } from 'express';
 import { addDemoEvents } from './fake-google/add-demo-events.js';
 import type { Fakes } from './fakes.js';
+import { getLoopbackUrl } from './loopback.js';
 import { COLLABORATOR_EMAIL, DEMO_EMAIL, SeedClient } from './seed/seed-client.js';
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 const TEST_LOGINS = [DEMO_EMAIL, COLLABORATOR_EMAIL];
 
 /** What the browser preview needs: cross-origin access, the test logins, the latest sign-in code and a Google login. */
-export function addPreviewRoutes(
-  app: NestExpressApplication,
-  fakes: Fakes,
-  serverUrl: string,
-): void {
+export function addPreviewRoutes(app: NestExpressApplication, fakes: Fakes): void {
   app.enableCors({ origin: LOOPBACK_ORIGIN, maxAge: 3600 });
   const router = Router();
   router.use((_request, response, next) => {
@@ -32,7 +29,7 @@ export function addPreviewRoutes(
       return;
     }
     const client = await SeedClient.signIn(
-      { app, url: serverUrl },
+      { app, url: getLoopbackUrl(app.getHttpServer()) },
       { email: request.params.email },
     );
     response.json(client.session);

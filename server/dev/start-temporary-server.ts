@@ -2,7 +2,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { copyDatabase, createTemporaryDatabaseUrl, dropDatabase } from './databases.js';
-import { findFreePort } from './loopback.js';
 import { type DevServer, startDevServer } from './start-dev-server.js';
 
 /** Starts a dev server on a free port, with a database and a media directory that `stop` deletes. */
@@ -16,7 +15,7 @@ export async function startTemporaryServer(
   }
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'daykeel-media-'));
   const server = await startDevServer({
-    PORT: String(await findFreePort()),
+    PORT: '0',
     DATABASE_URL: databaseUrl,
     MEDIA_DIRECTORY: mediaDirectory,
     OCR_DATA_DIRECTORY: process.env.OCR_DATA_DIRECTORY,

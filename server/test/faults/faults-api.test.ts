@@ -14,9 +14,16 @@ const server = useTestServer();
 const { startApi } = useServerProcesses(server);
 
 const buildTaskCreate = title => buildMutation('task', randomUUID(), { title });
-const getUsedRequestCount = async user => (await user.http.get('/account/usage')).body.aiRequests;
-const getUsedMinuteCount = async user =>
-  (await user.http.get('/account/usage')).body.transcriptionMinutes;
+
+/** Gives every reservation the `age` of an SQL interval, runs the refund jobs and returns the usage. */
+async function refundAtAge(user, age) {
+  for (const tableName of ['pending_ai_requests', 'transcription_charges']) {
+    await server.database.query(`UPDATE ${tableName} SET created_at = now() - $1::interval`, [age]);
+  }
+  await server.runScheduledJob('refund_abandoned_ai_requests');
+  await server.runScheduledJob('refund_abandoned_transcriptions');
+  return user.getUsage();
+}
 
 async function listSyncedTitles(user, query) {
   const { changes } = await user.pullChanges(query);
@@ -40,10 +47,10 @@ async function interruptPush(api, injectFault) {
 }
 
 describe('an API process that is killed', () => {
-  let push, aiUser;
+  let push, titlesAfterKill, usageAfterKill, usageAfterTimeout;
   beforeAll(async () => {
     const api = await startApi();
-    aiUser = await server.createUser({ aiConsentCategories: ['tasks', 'audio'] });
+    const aiUser = await server.createUser({ aiConsentCategories: ['tasks', 'audio'] });
     const requestPlan = () =>
       api.createClient(aiUser).http.post('/ai/project-plan').send({ goal: 'Run a workshop' });
     await requestPlan().expect(200);
@@ -63,10 +70,13 @@ describe('an API process that is killed', () => {
 
     push = await interruptPush(api, () => api.kill());
     await Promise.all([interruptedRequest, interruptedDictation]);
+    titlesAfterKill = await listSyncedTitles(push.user);
+    usageAfterKill = await refundAtAge(aiUser, '0 minutes');
+    usageAfterTimeout = await refundAtAge(aiUser, '3 minutes');
   });
 
-  it('keeps the acknowledged push and no part of the interrupted one', async () => {
-    expect(await listSyncedTitles(push.user)).toEqual(['A']);
+  it('keeps the acknowledged push and no part of the interrupted one', () => {
+    expect(titlesAfterKill).toEqual(['A']);
   });
 
   it('applies the interrupted push once when it is replayed twice', async () => {
@@ -75,40 +85,20 @@ describe('an API process that is killed', () => {
     expect(await listSyncedTitles(push.user)).toEqual(['A', 'B', 'C']);
   });
 
-  it('keeps an AI request reserved for as long as it could be running', async () => {
-    await server.database.query('UPDATE pending_ai_requests SET created_at = now()');
-
-    await server.runScheduledJob('refund_abandoned_ai_requests');
-
-    expect(await getUsedRequestCount(aiUser)).toBe(2);
+  it('keeps an AI request reserved for as long as it could be running', () => {
+    expect(usageAfterKill.aiRequests).toBe(2);
   });
 
-  it('refunds only the interrupted AI request after three minutes', async () => {
-    await server.database.query(
-      `UPDATE pending_ai_requests SET created_at = now() - interval '3 minutes'`,
-    );
-
-    await server.runScheduledJob('refund_abandoned_ai_requests');
-
-    expect(await getUsedRequestCount(aiUser)).toBe(1);
+  it('refunds only the interrupted AI request after three minutes', () => {
+    expect(usageAfterTimeout.aiRequests).toBe(1);
   });
 
-  it('keeps a dictation charged for as long as it could be running', async () => {
-    await server.database.query('UPDATE transcription_charges SET created_at = now()');
-
-    await server.runScheduledJob('refund_abandoned_transcriptions');
-
-    expect(await getUsedMinuteCount(aiUser)).toBe(2);
+  it('keeps a dictation charged for as long as it could be running', () => {
+    expect(usageAfterKill.transcriptionMinutes).toBe(2);
   });
 
-  it('refunds only the interrupted dictation after three minutes', async () => {
-    await server.database.query(
-      `UPDATE transcription_charges SET created_at = now() - interval '3 minutes'`,
-    );
-
-    await server.runScheduledJob('refund_abandoned_transcriptions');
-
-    expect(await getUsedMinuteCount(aiUser)).toBe(1);
+  it('refunds only the interrupted dictation after three minutes', () => {
+    expect(usageAfterTimeout.transcriptionMinutes).toBe(1);
   });
 });
 

@@ -5,14 +5,20 @@ import { createGoogleAccount, GoogleTestUser } from '../support/google-test-user
 import { PENDING_PROMISE, waitUntil } from '../support/server-processes.js';
 import { useTestServer } from '../support/test-server.js';
 
-/** Fake timers do not cover `AbortSignal.timeout`, so it is rebuilt on `setTimeout`. */
-function useFakeTimeouts() {
+async function runWithFakeTimeouts(work) {
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
-  vi.spyOn(AbortSignal, 'timeout').mockImplementation(timeoutMs => {
+  // Fake timers do not cover `AbortSignal.timeout`, so it is rebuilt on `setTimeout`.
+  const timeoutSpy = vi.spyOn(AbortSignal, 'timeout').mockImplementation(timeoutMs => {
     const controller = new AbortController();
     setTimeout(() => controller.abort(new DOMException('Timed out', 'TimeoutError')), timeoutMs);
     return controller.signal;
   });
+  try {
+    await work();
+  } finally {
+    timeoutSpy.mockRestore();
+    vi.useRealTimers();
+  }
 }
 
 const createStallingHook = () => vi.fn().mockReturnValueOnce(PENDING_PROMISE);
@@ -79,16 +85,15 @@ describe('a service that does not respond', () => {
     beforeAll(async () => {
       const user = await server.createUser({ aiConsentCategories: ['tasks', 'audio'] });
       const { sendRequest, isStalled } = await stallService(server, user);
-      useFakeTimeouts();
-      const pendingResponse = Promise.resolve(sendRequest());
-      await waitUntil(isStalled);
-
-      concurrentTask = await user.createRecord('/tasks', { title: 'Order paper' });
-      vi.advanceTimersByTime(timeoutMs);
-      vi.useRealTimers();
-      vi.restoreAllMocks();
+      let pendingResponse;
+      await runWithFakeTimeouts(async () => {
+        pendingResponse = Promise.resolve(sendRequest());
+        await waitUntil(isStalled);
+        concurrentTask = await user.createRecord('/tasks', { title: 'Order paper' });
+        vi.advanceTimersByTime(timeoutMs);
+      });
       timeoutResponse = await pendingResponse;
-      usageAfterTimeout = (await user.http.get('/account/usage')).body;
+      usageAfterTimeout = await user.getUsage();
       retryResponse = await sendRequest();
     });
 

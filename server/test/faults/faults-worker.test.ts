@@ -16,7 +16,6 @@ const server = useTestServer();
 const { startWorker } = useServerProcesses(server);
 let worker;
 
-const getUsage = async user => (await user.http.get('/account/usage')).body;
 const getState = async ({ user, id }) => (await user.pullRecord('recording', id)).state;
 const getIndexStatus = async ({ user }, { id }) =>
   (await user.pullRecord('knowledgeItem', id)).indexStatus;
@@ -113,16 +112,20 @@ describe('60 s after a worker is killed', () => {
     await expect.poll(() => getIndexStatus(base, audioItem)).toBe('ready');
   });
 
-  it('runs the job that was queued behind it, and charges each file once', async () => {
+  it('runs the job that was queued behind it', async () => {
     await expect.poll(() => getIndexStatus(base, queuedItem)).toBe('ready');
+  });
 
-    expect(await getUsage(base.user)).toMatchObject({ transcriptionMinutes: 2 });
+  it('charges each indexed file once', async () => {
+    await waitUntil(async () => (await getIndexStatus(base, queuedItem)) === 'ready');
+
+    expect(await base.user.getUsage()).toMatchObject({ transcriptionMinutes: 2 });
   });
 
   it('finishes the interrupted transcription for one charge', async () => {
     await expect.poll(() => getState(recording)).toBe('ready');
 
-    expect(await getUsage(recording.user)).toMatchObject({
+    expect(await recording.user.getUsage()).toMatchObject({
       transcriptionMinutes: 1,
       aiRequests: 1,
     });
@@ -131,17 +134,21 @@ describe('60 s after a worker is killed', () => {
   it('finishes the interrupted agent run for one charge', async () => {
     await expect.poll(async () => (await agent.getLatestRun()).state).toMatch(/done|needs_input/);
 
-    expect(await getUsage(agent.user)).toMatchObject({ aiRequests: 1 });
+    expect(await agent.user.getUsage()).toMatchObject({ aiRequests: 1 });
   });
 
   it('repeats a job that was on its last attempt', async () => {
     await expect.poll(() => getState(lastAttemptRecording)).toBe('ready');
   });
 
-  it('fails and refunds a job whose repeated last attempt was interrupted too', async () => {
+  it('fails a job whose repeated last attempt was interrupted too', async () => {
     await expect.poll(() => getState(crashingRecording)).toBe('failed');
+  });
 
-    expect(await getUsage(crashingRecording.user)).toMatchObject({ transcriptionMinutes: 0 });
+  it('refunds a job whose repeated last attempt was interrupted too', async () => {
+    await waitUntil(async () => (await getState(crashingRecording)) === 'failed');
+
+    expect(await crashingRecording.user.getUsage()).toMatchObject({ transcriptionMinutes: 0 });
   });
 });
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
+import { PURGEABLE_COLLECTIONS } from '../support/collections.js';
 import { useTestServer } from '../support/test-server.js';
 import { buildMutation } from '../support/test-user.js';
 
@@ -49,16 +50,7 @@ it('keeps a task that was deleted less than 30 days ago', async () => {
   expect(await user.pullRecord('task', task.id)).toMatchObject({ id: task.id });
 });
 
-it.each([
-  ['project', '/projects'],
-  ['task', '/tasks'],
-  ['note', '/notes'],
-  ['event', '/events'],
-  ['knowledgeBase', '/knowledge-bases'],
-  ['bookingLink', '/booking-links'],
-  ['recording', '/recordings'],
-  ['agent', '/agents'],
-])(
+it.each(PURGEABLE_COLLECTIONS)(
   'keeps the %s whose deletion was queued for over 30 days',
   async (entityType, collectionPath) => {
     const { id } = await user.createRecord(collectionPath);

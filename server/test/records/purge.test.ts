@@ -1,5 +1,6 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createBooking, createLink } from '../support/booking-fixtures.js';
+import { PURGEABLE_COLLECTIONS } from '../support/collections.js';
 import { GoogleTestUser } from '../support/google-test-user.js';
 import { getStorageMb, listStoredFiles } from '../support/media.js';
 import { createShare } from '../support/shares.js';
@@ -18,24 +19,17 @@ beforeEach(async () => {
 const purgeDeletedRecords = (owner = user) =>
   owner.http.delete('/account/deleted-records').expect(204);
 
-it.each([
-  ['project', '/projects'],
-  ['task', '/tasks'],
-  ['note', '/notes'],
-  ['event', '/events'],
-  ['knowledgeBase', '/knowledge-bases'],
-  ['bookingLink', '/booking-links'],
-  ['recording', '/recordings'],
-  ['agent', '/agents'],
-  ['capture', '/captures'],
-])('purges a deleted %s at once', async (entityType, collectionPath) => {
-  const { id } = await user.createRecord(collectionPath);
-  await user.deleteRecord(collectionPath, id);
+it.each(PURGEABLE_COLLECTIONS)(
+  'purges a deleted %s at once',
+  async (entityType, collectionPath) => {
+    const { id } = await user.createRecord(collectionPath);
+    await user.deleteRecord(collectionPath, id);
 
-  await purgeDeletedRecords();
+    await purgeDeletedRecords();
 
-  expect(await user.pullRecord(entityType, id)).toBeNull();
-});
+    expect(await user.pullRecord(entityType, id)).toBeNull();
+  },
+);
 
 it('releases the quota of a deleted item', async () => {
   await user.deleteRecord('/knowledge-items', (await base.addFile('menu.txt', 'Soup')).id);
@@ -108,15 +102,23 @@ it("keeps the deleted task of another user's shared project", async () => {
   expect(await owner.pullRecord('task', id)).toMatchObject({ id });
 });
 
-it('purges an event only after Google has received its deletion', async () => {
-  const googleUser = await GoogleTestUser.createConnected(server);
-  const event = await googleUser.createPushedEvent({ title: 'Dentist' });
-  await googleUser.deleteLocalEvent(event);
+describe('a deleted event that Google still has', () => {
+  let googleUser, event;
+  beforeEach(async () => {
+    googleUser = await GoogleTestUser.createConnected(server);
+    event = await googleUser.createPushedEvent({ title: 'Dentist' });
+    await googleUser.deleteLocalEvent(event);
+    await purgeDeletedRecords(googleUser.api);
+    await server.runDueJobs();
+  });
 
-  await purgeDeletedRecords(googleUser.api);
-  await server.runDueJobs();
-  await purgeDeletedRecords(googleUser.api);
+  it('is deleted at Google despite an earlier purge', async () => {
+    expect(await googleUser.listTitles()).toEqual({ local: [], remote: [] });
+  });
 
-  expect(await googleUser.listTitles()).toEqual({ local: [], remote: [] });
-  expect(await googleUser.api.pullRecord('event', event.id)).toBeNull();
+  it('is purged once Google has received its deletion', async () => {
+    await purgeDeletedRecords(googleUser.api);
+
+    expect(await googleUser.api.pullRecord('event', event.id)).toBeNull();
+  });
 });

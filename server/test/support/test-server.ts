@@ -71,7 +71,7 @@ export function useTestServer(settings = {}) {
   });
   beforeEach(async () => {
     server.fakes.ai.resetState();
-    server.fakes.smtp.isRefusing = false;
+    server.fakes.smtp.resetFaults();
     await server.database.query('DELETE FROM rate_limits');
   });
   afterAll(() => server.stop?.());

@@ -47,6 +47,10 @@ export class TestUser {
     return (await getSuccessBody(this.http.get(collectionPath).query(query))).items;
   }
 
+  getUsage() {
+    return getSuccessBody(this.http.get('/account/usage'));
+  }
+
   async pushMutations(...mutations) {
     return (await getSuccessBody(this.http.post('/sync').send({ mutations }))).results;
   }
