@@ -157,7 +157,7 @@ describe('the permission', () => {
     const { pushService } = await renderDenied();
     await pressButton(/^Review/);
 
-    await pressButton('Open settings');
+    await pressButton('Open Settings');
 
     expect(pushService.calls).toContain('openSettings');
   });

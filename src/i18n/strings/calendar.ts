@@ -58,7 +58,7 @@ export const calendar = {
     emptyDay: 'Nada planeado. Toca una hora para añadir\u00a0un\u00a0evento.',
     showAll: 'Mostrar todo',
     moreEntries: '{{entryCount}} más, inicio: {{startTime}}',
-    planned: 'Planificada',
+    planned: 'Planeada',
     tasksDue_one: '{{count}} tarea',
     tasksDue_many: '{{count}} de tareas',
     tasksDue_other: '{{count}} tareas',

@@ -78,7 +78,7 @@ export const errors = {
     ai_disabled: 'La IA está desactivada en Ajustes.',
     ai_consent_required: 'La IA necesita tu permiso. Puedes darlo en Ajustes.',
     ai_owner_consent_required:
-      'Su propietario no permite que la IA vea esto, así que no se ha enviado nada.',
+      'El propietario no permite que la IA vea esto, así que no se ha enviado nada.',
     ai_input_too_large: 'Es demasiado largo para el modelo de IA. Acórtalo e inténtalo de nuevo.',
     ai_unavailable: 'El modelo de IA no dio una respuesta válida. No se descontó de tu plan.',
     mail_unavailable: 'No se pudo enviar el correo. Inténtalo en un momento.',

@@ -35,7 +35,7 @@ export const events = {
     add: 'Добавить событие',
     delete: 'Удалить событие',
     title: 'Название',
-    titleRequired: 'Укажите название события.',
+    titleRequired: 'Введите название события.',
     location: 'Место',
     notes: 'Описание',
     openLink: 'Ссылка',

@@ -146,7 +146,7 @@ export const knowledge = {
     textOffline: 'Нужно подключение. Текст загрузится, когда появится сеть.',
     allowTranscription: 'Разрешить',
     consentMessage:
-      'Чтобы искать по словам из записей, Daykeel отправит эти данные в модель ИИ. Расшифровка расходует минуты тарифа.',
+      'Для поиска по словам из записей Daykeel отправит эти данные в модель ИИ. Расшифровка расходует минуты тарифа.',
     consentItem: 'Все аудио и видео в ваших базах знаний',
     reasons: indexReasons.ru,
   },
@@ -176,7 +176,7 @@ export const knowledge = {
     noTargets: 'Crea primero un proyecto o un agente y luego adjúntale esta base.',
     attachBase: 'Adjuntar una base',
     detach: 'Quitar',
-    detached: 'Se ha quitado la base',
+    detached: 'Se quitó la base',
     noAttachedTitle: 'No hay bases adjuntas',
     noAttachedMessage: 'Ten a mano los archivos y enlaces de este trabajo. Solo tú puedes verlos.',
     noItemsTitle: 'Aún no hay nada',

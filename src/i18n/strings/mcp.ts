@@ -72,9 +72,9 @@ export const mcp = {
     created: 'Токен создан',
     shownOnce: 'Скопируйте токен сейчас: больше мы его не покажем. Храните его как пароль.',
     token: 'Ваш токен',
-    copyToken: 'Скопировать токен',
+    copyToken: 'Копировать токен',
     connect: 'Подключите приложение',
-    copyConfiguration: 'Скопировать настройки',
+    copyConfiguration: 'Копировать настройки',
     clients: { ...CLIENT_NAMES, other: 'Другое' },
     clientHints: {
       claudeCode: 'Выполните команду в терминале на компьютере.',
@@ -99,7 +99,7 @@ export const mcp = {
     emptyTitle: 'Aún no hay tokens',
     emptyMessage:
       'Con un token, una app de IA como Claude Code o Cursor puede trabajar con tus tareas y notas.',
-    offline: 'Se necesita conexión. Podrás crear y revocar tokens cuando vuelvas a conectarte.',
+    offline: 'Se necesita conexión. Podrás crear y revocar tokens cuando vuelvas a tenerla.',
     lastUsed: 'Último uso: {{date}}, {{time}}',
     neverUsed: 'Aún sin usar',
     permissionsTitle: 'Una app con un token',
@@ -109,7 +109,7 @@ export const mcp = {
       excluded: 'No puede eliminar elementos, invitar a nadie ni cambiar tus ajustes',
     },
     consentHint:
-      'Tus ajustes de IA en Daykeel no limitan un token. Funciona hasta que lo revoques.',
+      'Tus ajustes de IA en Daykeel no limitan el token. Funciona hasta que lo revoques.',
     newToken: 'Nuevo token',
     label: 'Nombre',
     labelPlaceholder: 'Cursor en mi portátil',
@@ -124,7 +124,7 @@ export const mcp = {
     copyConfiguration: 'Copiar configuración',
     clients: { ...CLIENT_NAMES, other: 'Otra' },
     clientHints: {
-      claudeCode: 'Ejecuta esto en una terminal de tu equipo.',
+      claudeCode: 'Ejecuta esto en un terminal de tu equipo.',
       cursor: 'Añade esto a ~/.cursor/mcp.json.',
       vsCode: 'Añade esto a .vscode/mcp.json y pega el token cuando VS Code lo pida.',
       other:

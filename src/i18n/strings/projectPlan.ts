@@ -38,7 +38,7 @@ export const projectPlan = {
     aboutDuration: 'около {{duration}}',
     notSaved: 'не сохранено',
     accept: 'Принять',
-    removed: 'Задача убрана из плана',
+    removed: 'Убрано из плана',
     editTask: 'Задача из плана',
   },
   es: {
@@ -47,7 +47,7 @@ export const projectPlan = {
     hint: 'Indica la fecha límite si la tienes. Revisarás el plan antes de guardar nada.',
     placeholder: 'Organizar un taller de grabado para doce personas antes del 20 de marzo',
     draft: 'Crear un plan',
-    drafting: 'Preparando tu plan…',
+    drafting: 'Creando el plan…',
     redraft: 'Cambiar el objetivo',
     consentMessage:
       'Para preparar el plan, Daykeel envía lo siguiente al modelo de IA configurado en tu servidor.',
@@ -59,7 +59,7 @@ export const projectPlan = {
     aboutDuration: 'aprox. {{duration}}',
     notSaved: 'sin guardar',
     accept: 'Aceptar',
-    removed: 'Tarea quitada del plan',
+    removed: 'Se quitó del plan',
     editTask: 'Tarea propuesta',
   },
 };

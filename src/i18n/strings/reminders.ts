@@ -14,7 +14,7 @@ export const reminders = {
     denied: 'Notifications are off for Daykeel, so reminders won’t appear on this phone.',
     deniedToast: 'Reminders need notifications',
     allow: 'Turn on',
-    openSettings: 'Open settings',
+    openSettings: 'Open Settings',
     scheduleFailed: 'Couldn’t set reminders on this phone',
   },
   ru: {
@@ -34,7 +34,7 @@ export const reminders = {
     denied: 'Уведомления для Daykeel отключены, поэтому напоминания на этом телефоне не появятся.',
     deniedToast: 'Для напоминаний нужны уведомления',
     allow: 'Включить',
-    openSettings: 'Открыть настройки',
+    openSettings: 'В настройки',
     scheduleFailed: 'Не удалось установить напоминания',
   },
   es: {

@@ -125,10 +125,10 @@ export const settings = {
     name: 'Nombre',
     namePlaceholder: 'Tu nombre',
     language: 'Idioma',
-    appearance: 'Apariencia',
+    appearance: 'Aspecto',
     appearances: { system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
     useAi: 'Usar IA',
-    aiNotConfigured: 'Este servidor no tiene un modelo de IA, así que sus funciones están ocultas.',
+    aiNotConfigured: 'Este servidor no tiene modelo de IA. Las funciones de IA están ocultas.',
     aiConsent: 'Qué puede ver la IA',
     aiConsentHint:
       'Solo lo que permitas aquí llega al modelo de IA configurado en tu servidor. Daykeel también funciona sin IA.',

@@ -80,7 +80,7 @@ export const sharing = {
     removeMessage: '{{name}} dejará de estar en esta lista. Sus cambios se conservarán.',
     leave: { project: 'Salir del proyecto', note: 'Salir de la nota' },
     leaveTitle: '¿Salir de «{{title}}»?',
-    leaveMessage: 'Se quitará de tus dispositivos. Solo su propietario puede volver a invitarte.',
+    leaveMessage: 'Se quitará de tus dispositivos. Solo el propietario puede volver a invitarte.',
     leaveKeepsAccess: 'Seguirás teniendo acceso a esta nota a través de su proyecto.',
   },
 };

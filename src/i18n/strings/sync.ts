@@ -103,7 +103,7 @@ export const sync = {
       note: 'Nota',
       event: 'Evento',
       knowledgeBase: 'Base de conocimiento',
-      knowledgeItem: 'Material',
+      knowledgeItem: 'Elemento',
       bookingLink: 'Enlace de reserva',
       recording: 'Grabación',
       agent: 'Agente',

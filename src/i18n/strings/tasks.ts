@@ -73,7 +73,7 @@ export const tasks = {
     subtaskCount_other: '{{count}}\u00a0подзадачи',
     start: 'Начать',
     stop: 'Приостановить',
-    reopen: 'Вернуть в работу',
+    reopen: 'Открыть заново',
     reschedule: 'Перенести',
     move: 'Переместить в проект',
     moved: 'Задача перемещена',

@@ -69,9 +69,9 @@ export const MAIL_STRINGS: Record<Locale, typeof en> = {
           'Tu reserva está confirmada. Abre el archivo adjunto para añadirla a tu calendario.',
       },
       moved: {
-        subject: 'Nuevo horario',
+        subject: 'Nueva hora',
         summary:
-          'Tu reunión ha cambiado de horario. Abre el archivo adjunto para actualizar tu calendario.',
+          'Tu reunión ha cambiado de hora. Abre el archivo adjunto para actualizar tu calendario.',
       },
       cancelled: { subject: 'Reserva cancelada', summary: 'Tu reserva se ha cancelado.' },
     },

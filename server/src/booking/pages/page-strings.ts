@@ -72,7 +72,7 @@ export const PAGE_STRINGS: Record<Locale, typeof en> = {
       guestName: { label: 'Ваше имя', error: 'Введите имя.' },
       guestContact: {
         label: 'Почта или телефон',
-        error: 'Введите один адрес почты целиком или номер телефона.',
+        error: 'Введите один полный адрес почты или номер телефона.',
       },
     },
     book: 'Записаться',
@@ -162,7 +162,7 @@ export const PAGE_STRINGS: Record<Locale, typeof en> = {
         title: 'Demasiadas solicitudes',
         message: 'Espera un minuto y vuelve a cargar la página.',
       },
-      failed: { title: 'Algo ha salido mal', message: 'Vuelve a intentarlo en un minuto.' },
+      failed: { title: 'Algo salió mal', message: 'Vuelve a intentarlo en un minuto.' },
       confirmed: {
         title: 'Reserva confirmada',
         message: 'Te hemos enviado los detalles por correo.',
