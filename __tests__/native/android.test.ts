@@ -37,11 +37,13 @@ describe('the manifest', () => {
     ]);
   });
 
-  it('removes the shared-storage permissions that libraries add', () => {
+  it('removes the shared-storage and biometric permissions that libraries add', () => {
     expect(listPermissions('remove')).toEqual([
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
       'DOWNLOAD_WITHOUT_NOTIFICATION',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
     ]);
   });
 

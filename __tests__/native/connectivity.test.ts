@@ -8,6 +8,20 @@ jest.mock('@react-native-community/netinfo', () =>
 
 beforeEach(() => jest.clearAllMocks());
 
+it.each([
+  { type: 'wifi', isConnected: true, expectedIsOnline: true },
+  { type: 'unknown', isConnected: false, expectedIsOnline: true },
+  { type: 'none', isConnected: false, expectedIsOnline: false },
+])('reports isOnline $expectedIsOnline for type $type', ({ expectedIsOnline, ...state }) => {
+  const listener = jest.fn();
+  createNativeConnectivity().subscribe(listener);
+  const [[handleNetworkChange]] = NetInfo.addEventListener.mock.calls;
+
+  handleNetworkChange(state);
+
+  expect(listener).toHaveBeenCalledWith(expectedIsOnline);
+});
+
 it('reads the network state again on foreground', () => {
   createNativeConnectivity();
   const [[, handleAppStateChange]] = AppState.addEventListener.mock.calls;

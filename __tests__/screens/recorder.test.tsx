@@ -47,6 +47,14 @@ it('saves the options that were chosen before and during the recording', async (
   ]);
 });
 
+it('sets a light status bar on its native iOS screen', async () => {
+  await openRecorder();
+
+  const nativeScreens = screen.container.queryAll(element => element.type === 'RNSScreen');
+
+  expect(nativeScreens.at(-1)).toHaveProp('statusBarStyle', 'light');
+});
+
 it('starts when the microphone is pressed', async () => {
   await openRecorder();
 

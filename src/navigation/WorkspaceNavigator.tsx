@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AgentEditorScreen } from '../screens/agents/AgentEditorScreen';
 import { AgentScreen } from '../screens/agents/AgentScreen';
@@ -41,6 +42,9 @@ import { TabNavigator } from './TabNavigator';
 import { WorkspaceEffects } from './WorkspaceEffects';
 
 const Stack = createNativeStackNavigator<WorkspaceRoutes>();
+
+// On iOS, react-native-screens overrides <StatusBar>. On Android, this option would also apply to every other screen.
+const DARK_SCREEN_OPTIONS = Platform.select({ ios: { statusBarStyle: 'light' as const } });
 
 export function WorkspaceNavigator(): ReactNode {
   const isMotionReduced = useReducedMotion();
@@ -110,7 +114,7 @@ export function WorkspaceNavigator(): ReactNode {
           <Stack.Screen name="NewEvent" component={NewEventScreen} />
           <Stack.Screen name="BookingLinkEditor" component={BookingLinkEditorScreen} />
           <Stack.Screen name="CaptureReview" component={CaptureReviewScreen} />
-          <Stack.Screen name="Recorder" component={RecorderScreen} />
+          <Stack.Screen name="Recorder" component={RecorderScreen} options={DARK_SCREEN_OPTIONS} />
           <Stack.Screen name="DailyPlanReview" component={DailyPlanReviewScreen} />
           <Stack.Screen name="AgentEditor" component={AgentEditorScreen} />
           <Stack.Screen name="NewMcpToken" component={NewMcpTokenScreen} />

@@ -1,6 +1,7 @@
 import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetFlatList,
+  type BottomSheetFlatListMethods,
 } from '@gorhom/bottom-sheet';
 import {
   type PropsWithChildren,
@@ -27,10 +28,14 @@ import { GUTTERS, RADII } from '../../theme/tokens';
 import { useToastAtTop } from '../ToastProvider';
 import { SheetBackdrop } from './SheetBackdrop';
 import { CloseSheetContext } from './sheetContexts';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 import { useRouteChange } from './useRouteChange';
 import { useSheetLayout } from './useSheetLayout';
 
 const ANIMATION = { duration: 240, easing: Easing.out(Easing.cubic) };
+const HANDLE_BAR_HEIGHT = 5;
+const HANDLE_MARGIN = 9;
+const HANDLE_HEIGHT = HANDLE_BAR_HEIGHT + 2 * HANDLE_MARGIN;
 
 interface SheetFrameProps extends PropsWithChildren {
   isCovered: boolean;
@@ -43,9 +48,13 @@ export function SheetFrame({ isCovered, onClosed, children }: SheetFrameProps): 
   const styles = useStyles();
   const dialog = useRef<ViewInstance>(null);
   const sheet = useRef<BottomSheet>(null);
+  const list = useRef<BottomSheetFlatListMethods>(null);
+  const contentView = useRef<ViewInstance>(null);
   const [isClosing, setIsClosing] = useState(false);
   const sheetIndex = useSharedValue(-1);
   const { topInset, paddingBottom, keyboardOverlap, maxHeight } = useSheetLayout();
+  const visibleHeight = maxHeight && maxHeight - HANDLE_HEIGHT - paddingBottom;
+  const scrollToFocusedInput = useFocusedInputScroll(list, contentView, visibleHeight);
 
   const startClosing = useCallback(() => {
     setIsClosing(true);
@@ -80,7 +89,10 @@ export function SheetFrame({ isCovered, onClosed, children }: SheetFrameProps): 
 
   // A closing sheet ignores touches, so that a double tap cannot run its action twice.
   const content = (
-    <View style={[styles.content, { paddingBottom }, isClosing && touchStyles.ignored]}>
+    <View
+      ref={contentView}
+      style={[styles.content, { paddingBottom }, isClosing && touchStyles.ignored]}
+    >
       <CloseSheetContext value={closeSheet}>{children}</CloseSheetContext>
     </View>
   );
@@ -119,9 +131,11 @@ export function SheetFrame({ isCovered, onClosed, children }: SheetFrameProps): 
         >
           {/* Unlike a scroll view, an empty list passes its viewport to a virtualized list in `content`. */}
           <BottomSheetFlatList
+            ref={list}
             data={[]}
             renderItem={() => null}
             ListHeaderComponent={content}
+            onContentSizeChange={scrollToFocusedInput}
             removeClippedSubviews={false}
             keyboardDismissMode="none"
             keyboardShouldPersistTaps="handled"
@@ -151,8 +165,8 @@ const useStyles = createStyles(palette => ({
   handle: {
     alignSelf: 'center',
     width: 36,
-    height: 5,
-    marginVertical: 9,
+    height: HANDLE_BAR_HEIGHT,
+    marginVertical: HANDLE_MARGIN,
     borderRadius: RADII.capsule,
     backgroundColor: palette.border,
   },

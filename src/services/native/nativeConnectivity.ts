@@ -15,7 +15,8 @@ export function createNativeConnectivity(): Connectivity {
   });
 
   return {
-    subscribe: listener => NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+    // isConnected is also false for a transport that NetInfo has no name for, such as USB.
+    subscribe: listener => NetInfo.addEventListener(state => listener(state.type !== 'none')),
 
     async requestLocalNetworkAccess() {
       if (Platform.OS === 'android' && Platform.Version >= ANDROID_17_API_LEVEL) {
