@@ -142,7 +142,7 @@ export const plans = {
     getCode: 'Conseguir un código de {{tier}}',
     codeRequired: 'Escribe primero tu código.',
     codeErrors: {
-      invalid_code: 'El código no es correcto o ya se ha usado.',
+      invalid_code: 'El código es incorrecto o ya se ha usado.',
       invalid_state:
         'Ya tienes este plan o uno superior sin fecha de fin, así que el código no se ha gastado.',
     },
