@@ -1,6 +1,7 @@
 import type { Session } from '../api/types';
 import { splitIntoBatches } from '../domain/collections';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
+import { joinEntries, splitEntry, type StorageEntry } from './valueChunks';
 
 /** Part of every key. A release that changes a stored shape increments it and migrates the older keys. */
 const FORMAT_VERSION = 1;
@@ -18,18 +19,21 @@ export class WorkspaceStorage {
   }
 
   async readEntries(): Promise<[key: string, json: string][]> {
-    const entries: [string, string][] = [];
+    const storedEntries: StorageEntry[] = [];
     for (const keys of splitIntoBatches(await this.listKeys(), BATCH_SIZE)) {
       const values = await this.storage.getMany(keys.map(key => this.prefix + key));
-      keys.forEach(key => entries.push([key, values[this.prefix + key] ?? '']));
+      keys.forEach(key => storedEntries.push([key, values[this.prefix + key] ?? '']));
     }
+    const { entries, staleKeys } = joinEntries(storedEntries);
+    await this.removeKeys(staleKeys);
     return entries;
   }
 
   async writeEntries(entries: [key: string, value: unknown][]): Promise<void> {
     for (const batch of splitIntoBatches(entries, BATCH_SIZE)) {
+      const storedEntries = batch.flatMap(([key, value]) => splitEntry(key, JSON.stringify(value)));
       await this.storage.setMany(
-        Object.fromEntries(batch.map(([key, value]) => [this.prefix + key, JSON.stringify(value)])),
+        Object.fromEntries(storedEntries.map(([key, text]) => [this.prefix + key, text])),
       );
     }
   }
