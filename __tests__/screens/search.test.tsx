@@ -123,7 +123,7 @@ describe('with queued edits', () => {
 
   /** Edits the note while pushes fail. Returns a function that lets them succeed. */
   async function editNote(label, text, serverResults = []) {
-    const records = { note: [note], knowledgeBase: [base], knowledgeItem: [noteItem] };
+    const records = { note: [note], knowledgeBase: [base], knowledgeItem: [noteItem, item] };
     const { api } = await renderApp({ records });
     api.scriptReply('POST /search', () => Response.json({ results: serverResults }));
     const allowPush = api.scriptReply('POST /sync', () =>
@@ -181,6 +181,16 @@ describe('with queued edits', () => {
     await typeQuery('parking');
 
     expect(queryButton('Outline')).toBeOnTheScreen();
+  });
+
+  it('does not correct a word that the server has matched', async () => {
+    const serverResult = buildResult('knowledgeItem', item, { excerpt: 'The price is fixed' });
+    await editNote('Paragraph', 'Choose a prize', [serverResult]);
+
+    await searchWorkspace('price');
+
+    expect(queryButton(item.title)).toBeOnTheScreen();
+    expect(queryButton('Outline')).toBeNull();
   });
 
   it('drops a match of the previous title', async () => {

@@ -9,6 +9,10 @@ const CORRECTION_OPTIONS = {
   findAllMatches: true,
 };
 
+export interface WordSearchOptions {
+  correctsTypos?: boolean;
+}
+
 interface WordSearchResult<Item> {
   /** Those in which the query matches the largest share of the words come first. */
   items: Item[];
@@ -20,6 +24,7 @@ interface WordSearchResult<Item> {
 export function createWordSearch<Item>(
   items: Item[],
   getText: (item: Item) => string,
+  { correctsTypos = true }: WordSearchOptions = {},
 ): (query: string) => WordSearchResult<Item> {
   const entries = items.map(item => ({ item, words: listWords(getText(item)) }));
   const vocabulary = [...new Set(entries.flatMap(entry => entry.words))];
@@ -28,9 +33,9 @@ export function createWordSearch<Item>(
   // As on the server, only a word without any match is corrected, and a number never is.
   const expandWord = (queryWord: string): string[] => {
     const completions = vocabulary.filter(word => word.startsWith(queryWord));
-    return completions.length > 0 || /\d/.test(queryWord)
-      ? completions
-      : fuse.search(queryWord).map(correction => correction.item);
+    return correctsTypos && completions.length === 0 && !/\d/.test(queryWord)
+      ? fuse.search(queryWord).map(correction => correction.item)
+      : completions;
   };
 
   return query => {

@@ -1,7 +1,7 @@
 import { mergeRanges, sliceExcerpt } from '../../../server/src/domain/excerpt';
 import { SEARCH_ENTITY_TYPES, type SearchEntityType } from '../../../server/src/domain/search';
 import { tokenizeText } from '../../../server/src/domain/tokenize';
-import { createWordSearch } from '../../domain/search/createWordSearch';
+import { createWordSearch, type WordSearchOptions } from '../../domain/search/createWordSearch';
 import { selectBaseItems, selectItemTitle } from '../knowledge/knowledgeSelectors';
 import { memoizeLatest } from '../memoizeLatest';
 import { selectNote } from '../notes/noteSelectors';
@@ -56,7 +56,9 @@ export function applyLocalEdits(
     return isTitleMatch ? [] : { ...result, title: document.title, titleHighlights: [] };
   });
   const foundIds = new Set(currentResults.map(result => result.entityId));
-  const localResults = createDocumentSearch(documents, getEditableText)(query);
+  // A word that the few edited records lack is no typo if the server has matched the query.
+  const correctsTypos = serverResults.length === 0;
+  const localResults = createDocumentSearch(documents, getEditableText, { correctsTypos })(query);
   return [...localResults.filter(result => !foundIds.has(result.entityId)), ...currentResults];
 }
 
@@ -89,10 +91,12 @@ function getEditableText({ source }: SearchDocument): string {
 function createDocumentSearch(
   documents: SearchDocument[],
   getText: (document: SearchDocument) => string,
+  options?: WordSearchOptions,
 ): (query: string) => SearchResult[] {
   const searchWords = createWordSearch(
     documents,
     document => `${document.title} ${getText(document)}`,
+    options,
   );
   return query => {
     const { items, matchedWords } = searchWords(query);
