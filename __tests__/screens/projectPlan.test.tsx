@@ -1,7 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildProblemResponse } from '../../dev/fakes/FakeApi';
-import { buildProject, buildUsage } from '../../test-support/factories';
-import { enterText, pressButton, pressControl, renderApp } from '../../test-support/renderApp';
+import { buildProject, buildTask, buildUsage } from '../../test-support/factories';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../test-support/renderApp';
 
 const PLAN = {
   title: 'Workshop',
@@ -106,6 +112,21 @@ describe('the review', () => {
       project.id,
       project.id,
     ]);
+  });
+
+  it('is not shown for another project while it is still in the stack', async () => {
+    const project = buildProject();
+    const task = buildTask({ projectId: project.id });
+    const { services } = await renderWithConsent({ project: [project], task: [task] });
+    await draftPlan();
+    await act(() => services.pushService.pressReminder({ entityType: 'task', id: task.id }));
+    await advanceTime();
+    await pressButton('More');
+    await pressButton('Open project');
+
+    await pressButton('Plan with AI');
+
+    expect(screen.getByRole('button', { name: 'Draft a plan' })).toBeOnTheScreen();
   });
 });
 

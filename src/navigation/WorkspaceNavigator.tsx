@@ -108,15 +108,27 @@ export function WorkspaceNavigator(): ReactNode {
           }}
         >
           <Stack.Screen name="NewProject" component={NewProjectScreen} />
-          <Stack.Screen name="ProjectPlan" component={ProjectPlanScreen} />
+          <Stack.Screen
+            name="ProjectPlan"
+            component={ProjectPlanScreen}
+            getId={({ params }) => params.projectId ?? 'new'}
+          />
           <Stack.Screen name="ReorderTasks" component={ReorderTasksScreen} />
           <Stack.Screen name="Plans" component={PlansScreen} />
           <Stack.Screen name="NewEvent" component={NewEventScreen} />
           <Stack.Screen name="BookingLinkEditor" component={BookingLinkEditorScreen} />
-          <Stack.Screen name="CaptureReview" component={CaptureReviewScreen} />
+          <Stack.Screen
+            name="CaptureReview"
+            component={CaptureReviewScreen}
+            getId={({ params }) => params.captureId}
+          />
           <Stack.Screen name="Recorder" component={RecorderScreen} options={DARK_SCREEN_OPTIONS} />
           <Stack.Screen name="DailyPlanReview" component={DailyPlanReviewScreen} />
-          <Stack.Screen name="AgentEditor" component={AgentEditorScreen} />
+          <Stack.Screen
+            name="AgentEditor"
+            component={AgentEditorScreen}
+            getId={({ params }) => params.agentId ?? 'new'}
+          />
           <Stack.Screen name="NewMcpToken" component={NewMcpTokenScreen} />
           <Stack.Screen name="Image" component={ImageScreen} />
         </Stack.Group>
