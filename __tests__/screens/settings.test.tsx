@@ -57,6 +57,17 @@ it('opens the privacy policy', async () => {
   expect(openUrl).toHaveBeenCalledWith('https://example.test/privacy');
 });
 
+it('reports a privacy policy that no app can open', async () => {
+  jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No activity handles the URL'));
+  const api = createFakeApi();
+  api.capabilities.privacyPolicyUrl = 'https://example.test/privacy';
+  await openSettings({ api });
+
+  await pressButton('Privacy policy');
+
+  expect(screen.getByText('Couldn’t open the link')).toBeOnTheScreen();
+});
+
 it('has no privacy link on a server without PRIVACY_POLICY_URL', async () => {
   await openSettings();
 

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { MAX_SUBSCRIPTION_CODE_LENGTH } from '../../../server/src/domain/limits';
 import type { Tier } from '../../../server/src/domain/tiers';
 import { getErrorCode } from '../../api/ApiError';
@@ -13,6 +12,7 @@ import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { useShowToast } from '../../components/ToastProvider';
 import { useSelector, useWorkspace } from '../../context/WorkspaceProvider';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 
 interface RedeemCodeSheetProps {
   /** Only tells which code to get. The code itself decides the tier. */
@@ -30,6 +30,7 @@ export function RedeemCodeSheet({
   const { api } = useWorkspace();
   const closeSheet = useCloseSheet();
   const showToast = useShowToast();
+  const openUrl = useOpenUrl();
   const upgradeUrl = useSelector(state => state.capabilities?.upgradeUrl);
   const { control, getValues, handleSubmit, setError, formState } = useForm({
     defaultValues: { code: initialCode },
@@ -87,7 +88,7 @@ export function RedeemCodeSheet({
         <TextButton
           label={t('plans.getCode', { tier })}
           icon="open-in-new"
-          onPress={() => Linking.openURL(upgradeUrl)}
+          onPress={() => openUrl(upgradeUrl)}
         />
       )}
     </>

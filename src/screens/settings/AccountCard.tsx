@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { RowCard } from '../../components/Card';
 import { FormRow } from '../../components/FormRow';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
 import { useSelector } from '../../context/WorkspaceProvider';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { ExportSheet } from './ExportSheet';
 import { useSignOut } from './useSignOut';
@@ -12,6 +12,7 @@ import { useSignOut } from './useSignOut';
 export function AccountCard(): ReactNode {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
+  const openUrl = useOpenUrl();
   const signOut = useSignOut();
   const privacyPolicyUrl = useSelector(state => state.capabilities?.privacyPolicyUrl);
   const isPushing = useSelector(
@@ -29,7 +30,7 @@ export function AccountCard(): ReactNode {
           icon="shield-lock-outline"
           label={t('settings.privacyPolicy')}
           trailingIcon="arrow-top-right"
-          onPress={() => Linking.openURL(privacyPolicyUrl)}
+          onPress={() => openUrl(privacyPolicyUrl)}
         />
       ) : null}
       <FormRow

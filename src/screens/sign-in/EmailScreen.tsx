@@ -2,7 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ApiError } from '../../api/ApiError';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
@@ -15,6 +15,7 @@ import { usePreferences } from '../../context/PreferencesProvider';
 import { useSession } from '../../context/SessionProvider';
 import { isEmailAddress } from '../../domain/email';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import type { SignInRoutes } from '../../navigation/routes';
 import { GoogleSignInButton } from './GoogleSignInButton';
 import { ServerAddressSheet } from './ServerAddressSheet';
@@ -29,6 +30,7 @@ export function EmailScreen({
   const { t } = useTranslation();
   const { serverUrl } = usePreferences();
   const openSheet = useOpenSheet();
+  const openUrl = useOpenUrl();
   const { requestCode } = useSignInApi();
   const { googleWebClientId, privacyPolicyUrl } = useServerCapabilities() ?? {};
   const { endedSession } = useSession();
@@ -94,7 +96,7 @@ export function EmailScreen({
             <TextButton
               label={t('settings.privacyPolicy')}
               color="mutedText"
-              onPress={() => Linking.openURL(privacyPolicyUrl)}
+              onPress={() => openUrl(privacyPolicyUrl)}
             />
           ) : null}
         </View>
