@@ -204,6 +204,15 @@ describe('a manual edit', () => {
     expect(api.listRecords('dailyPlan')).toMatchObject([{ blocks: [{ start: '11:00' }] }]);
   });
 
+  it('offers no time in the past for an overlapping block', async () => {
+    jest.setSystemTime(new Date('2027-01-12T14:02'));
+    await renderToday({ dailyPlan: [PLAN], event: [buildEvent()] });
+
+    await pressButton(BLOCK_NAME);
+
+    expect(screen.getByRole('button', { name: /^Move to 14:05/ })).toBeOnTheScreen();
+  });
+
   it('completes the task of a block', async () => {
     const { api } = await renderToday({ dailyPlan: [PLAN] });
     await pressButton(BLOCK_NAME);

@@ -24,19 +24,16 @@ export function buildBlock(taskId: string, startMinute: number, durationMin: num
   return { taskId, ...toTimeRange({ start: Math.min(startMinute, end - 1), end }) };
 }
 
-/** The start of the first gap from `earliestMinute`, or that minute itself if the day has no such gap. */
+/** The start of the first gap from `earliestMinute`, or undefined if the day has no such gap. */
 export function findFreeStartMinute(
   { blocks, constraints }: Plan,
   busyIntervals: Interval[],
   earliestMinute: number,
   durationMin: number,
-): number {
+): number | undefined {
   const plannedIntervals = [...blocks, ...constraints.breaks].map(toInterval);
   const bounds = { start: earliestMinute, end: LAST_MINUTE };
-  return (
-    findFreeInterval(bounds, [...busyIntervals, ...plannedIntervals], durationMin)?.start ??
-    earliestMinute
-  );
+  return findFreeInterval(bounds, [...busyIntervals, ...plannedIntervals], durationMin)?.start;
 }
 
 /** Adds or moves a block. The time also becomes a constraint, so that a later adjustment keeps it. */

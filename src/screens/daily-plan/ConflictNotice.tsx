@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getDurationMin, parseMinuteOfDay } from '../../../server/src/domain/day-intervals';
 import { Notice } from '../../components/Notice';
+import { getMinuteOfDay } from '../../domain/dates';
 import {
   buildBlock,
   findFreeStartMinute,
@@ -11,6 +12,7 @@ import {
   setBlock,
 } from '../../domain/planning/planEdits';
 import { useFormatters } from '../../i18n/LocaleProvider';
+import { useClockValue } from '../../utils/useNow';
 import { useBusyIntervals } from './useBusyIntervals';
 import { usePlannedTasks } from './usePlannedTasks';
 
@@ -24,6 +26,7 @@ interface ConflictNoticeProps {
 export function ConflictNotice({ plan, block, onMove }: ConflictNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
+  const currentMinute = useClockValue(getMinuteOfDay);
   const busyIntervals = useBusyIntervals(plan.date);
   const plannedTasks = usePlannedTasks(setBlock(plan, block));
   const conflict = plannedTasks.find(plannedTask => plannedTask.block === block)?.conflict;
@@ -34,18 +37,17 @@ export function ConflictNotice({ plan, block, onMove }: ConflictNoticeProps): Re
   const startMinute = findFreeStartMinute(
     removeBlock(plan, block.taskId),
     busyIntervals,
-    parseMinuteOfDay(block.start),
+    Math.max(parseMinuteOfDay(block.start), currentMinute),
     durationMin,
   );
+  const message = t('dailyPlan.overlaps', { title: conflict.title || t('common.untitled') });
+  if (startMinute === undefined) {
+    return <Notice message={message} />;
+  }
   const movedBlock = buildBlock(block.taskId, startMinute, durationMin);
   const moveAction = {
     label: t('dailyPlan.moveTo', { time: formatTime(movedBlock.start) }),
     onPress: () => onMove(movedBlock),
   };
-  return (
-    <Notice
-      message={t('dailyPlan.overlaps', { title: conflict.title || t('common.untitled') })}
-      action={movedBlock.start === block.start ? undefined : moveAction}
-    />
-  );
+  return <Notice message={message} action={moveAction} />;
 }

@@ -47,7 +47,9 @@ export function useBlockEditor({ plan, onEdit }: EditablePlan): BlockEditor {
     const durationMin = task.estimateMin ?? DEFAULT_ESTIMATE_MIN;
     const earliestMinute = Math.max(getMinuteOfDay(new Date()), parseMinuteOfDay(workdayStart));
     const start =
-      startMinute ?? findFreeStartMinute(plan, busyIntervals, earliestMinute, durationMin);
+      startMinute ??
+      findFreeStartMinute(plan, busyIntervals, earliestMinute, durationMin) ??
+      earliestMinute;
     editBlock(task, buildBlock(task.id, start, durationMin));
   };
 
