@@ -111,7 +111,7 @@ describe('in the background', () => {
     audioRecorder.captureAudio(21_600);
     await runSync();
 
-    expect(session.stateStore.getState().problem).toBe('lengthLimit');
+    expect(session.stateStore.getState().errorCode).toBe('lengthLimit');
     expect(listDurationsSec()).toEqual([21_600]);
   });
 
@@ -149,7 +149,7 @@ it('stays paused if Resume finds the microphone busy', async () => {
 
   expect(session.stateStore.getState()).toMatchObject({
     status: 'paused',
-    problem: 'microphoneUnavailable',
+    errorCode: 'microphoneUnavailable',
   });
 });
 

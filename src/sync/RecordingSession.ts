@@ -24,18 +24,18 @@ const MIN_SPEECH_LEVEL = 0.3;
 /** A single segment of this length still fits the upload limit. */
 const MAX_DURATION_SEC = 6 * 3600;
 
-export type RecordingProblem =
+export type RecordingErrorCode =
   'permissionDenied' | 'microphoneUnavailable' | 'interrupted' | 'saveFailed' | 'lengthLimit';
 
 export interface SessionState {
   status: 'idle' | 'recording' | 'paused';
   /** Why the session is not recording, unless the user chose that. */
-  problem: RecordingProblem | null;
+  errorCode: RecordingErrorCode | null;
   elapsedSec: number;
   inputLevel: number;
 }
 
-const IDLE_STATE: SessionState = { status: 'idle', problem: null, elapsedSec: 0, inputLevel: 0 };
+const IDLE_STATE: SessionState = { status: 'idle', errorCode: null, elapsedSec: 0, inputLevel: 0 };
 
 /** Records one meeting at a time as a series of audio files, independently of any screen. */
 export class RecordingSession {
@@ -60,7 +60,7 @@ export class RecordingSession {
   startRecording(options: RecordingOptions, notification: RecordingNotification): Promise<void> {
     return this.enqueueOperation(['idle'], async () => {
       if (!(await this.recorder.requestPermission())) {
-        this.stateStore.setState({ problem: 'permissionDenied' });
+        this.stateStore.setState({ errorCode: 'permissionDenied' });
       } else if (await this.openSegment()) {
         beginActiveRecording(this.store, options);
         await this.recorder.enableBackgroundRecording(notification);
@@ -68,9 +68,9 @@ export class RecordingSession {
     });
   }
 
-  pauseRecording(problem: RecordingProblem | null = null): Promise<void> {
+  pauseRecording(errorCode: RecordingErrorCode | null = null): Promise<void> {
     return this.enqueueOperation(['recording'], async () => {
-      this.setPaused(problem);
+      this.setPaused(errorCode);
       await this.closeSegment();
       await this.saveClosedSegments();
     });
@@ -93,10 +93,10 @@ export class RecordingSession {
     });
   }
 
-  /** Forgets why the last start failed, since its cause may be gone. */
-  clearStartProblem(): void {
+  /** Clears the `errorCode` of a failed start, since its cause may be gone. */
+  clearStartError(): void {
     if (this.stateStore.getState().status === 'idle') {
-      this.stateStore.setState({ problem: null });
+      this.stateStore.setState({ errorCode: null });
     }
   }
 
@@ -136,7 +136,7 @@ export class RecordingSession {
       this.setPaused('microphoneUnavailable');
       return false;
     }
-    this.stateStore.setState({ status: 'recording', problem: null });
+    this.stateStore.setState({ status: 'recording', errorCode: null });
     return true;
   }
 
@@ -184,11 +184,11 @@ export class RecordingSession {
     });
   }
 
-  /** An idle session stays idle and only reports `problem`. */
-  private setPaused(problem: RecordingProblem | null): void {
+  /** An idle session stays idle and only reports `errorCode`. */
+  private setPaused(errorCode: RecordingErrorCode | null): void {
     this.stateStore.setState(({ status }) => ({
       status: status === 'idle' ? 'idle' : 'paused',
-      problem,
+      errorCode,
       inputLevel: 0,
     }));
   }

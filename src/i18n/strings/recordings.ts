@@ -25,7 +25,7 @@ export const recordings = {
       'Not enough transcription minutes this month. The audio is kept, so you can transcribe it later.',
     microphoneDenied: 'Daykeel can’t use the microphone. To record, allow it in system settings.',
     playbackBlocked: 'Pause the recording to play audio.',
-    problems: {
+    errors: {
       microphoneUnavailable:
         'The microphone is busy. End the call or other recording, then try again.',
       interrupted: 'A call or another app took the microphone. Everything so far is saved.',
@@ -113,7 +113,7 @@ export const recordings = {
       'В этом месяце не хватает минут расшифровки. Аудио сохранится — его можно расшифровать позже.',
     microphoneDenied: 'Чтобы записывать, дайте Daykeel доступ к микрофону в настройках телефона.',
     playbackBlocked: 'Чтобы слушать, поставьте запись на паузу.',
-    problems: {
+    errors: {
       microphoneUnavailable: 'Микрофон занят. Завершите звонок или другую запись и повторите.',
       interrupted: 'Запись прервал звонок или другое приложение. Всё записанное сохранено.',
       saveFailed: 'Не удалось сохранить последнюю часть. Освободите место на телефоне и повторите.',
@@ -200,7 +200,7 @@ export const recordings = {
     microphoneDenied:
       'Daykeel no puede usar el micrófono. Para grabar, permítelo en los ajustes del sistema.',
     playbackBlocked: 'Pausa la grabación para reproducir audio.',
-    problems: {
+    errors: {
       microphoneUnavailable:
         'El micrófono está ocupado. Termina la llamada o la otra grabación e inténtalo de nuevo.',
       interrupted: 'Una llamada u otra app ha ocupado el micrófono. Lo grabado está guardado.',

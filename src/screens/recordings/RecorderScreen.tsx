@@ -29,16 +29,16 @@ export function RecorderScreen({ route, navigation }: ScreenProps<'Recorder'>): 
   const { store, recordingSession } = useWorkspace();
   const deleteRecord = useDeleteRecord();
   const status = useSessionState(state => state.status);
-  const problem = useSessionState(state => state.problem);
+  const errorCode = useSessionState(state => state.errorCode);
   const recording = useSelector(state => selectRecording(state, selectActiveRecordingId(state)));
   const [initialOptions, setInitialOptions] = useState<RecordingOptions>(() => ({
     ...selectDefaultOptions(store.getState()),
     projectId: route.params.projectId ?? null,
   }));
-  useEffect(() => () => recordingSession.clearStartProblem(), [recordingSession]);
+  useEffect(() => () => recordingSession.clearStartError(), [recordingSession]);
   useAppStateChange(isActive => {
     if (!isActive) {
-      recordingSession.clearStartProblem();
+      recordingSession.clearStartError();
     }
   });
 
@@ -89,10 +89,10 @@ export function RecorderScreen({ route, navigation }: ScreenProps<'Recorder'>): 
         footer={<RecorderControls onRecord={startOrResumeRecording} onStopped={openResult} />}
       >
         <ScreenScrollView>
-          <RecorderDisplay isCompact={problem !== null} onRecord={startOrResumeRecording} />
-          {problem === 'permissionDenied' && <MicrophoneDeniedNotice />}
-          {problem !== 'permissionDenied' && problem !== null && (
-            <Notice message={t(`recordings.problems.${problem}`)} />
+          <RecorderDisplay isCompact={errorCode !== null} onRecord={startOrResumeRecording} />
+          {errorCode === 'permissionDenied' && <MicrophoneDeniedNotice />}
+          {errorCode !== 'permissionDenied' && errorCode !== null && (
+            <Notice message={t(`recordings.errors.${errorCode}`)} />
           )}
           <RecordingOptionsCard options={recording ?? initialOptions} onChange={changeOptions} />
         </ScreenScrollView>
