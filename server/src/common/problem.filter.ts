@@ -3,6 +3,7 @@ import { type ArgumentsHost, Catch, type ExceptionFilter, Logger } from '@nestjs
 import type { Response } from 'express';
 import { z } from 'zod';
 import { MAX_JSON_BODY_BYTES } from '../domain/limits.js';
+import { LIMIT_NAMES } from '../domain/tiers.js';
 import { ApiError, type ErrorCode, STATUS_BY_ERROR_CODE } from './api-error.js';
 
 export const problemSchema = z.object({
@@ -10,7 +11,7 @@ export const problemSchema = z.object({
   status: z.int(),
   code: z.enum(Object.keys(STATUS_BY_ERROR_CODE) as ErrorCode[]),
   detail: z.string(),
-  limit: z.enum(['aiRequests', 'transcriptionMinutes', 'storageMb']).optional(),
+  limit: z.enum(LIMIT_NAMES).optional(),
   retryAfterSec: z.int().optional(),
   isCodePending: z.boolean().optional().describe('The address already has a recent sign-in code'),
   isAccountDeleted: z.boolean().optional().describe('The session ended with its account'),

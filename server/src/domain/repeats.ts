@@ -41,8 +41,11 @@ export function getNextDueDate(repeatRule: string, dueDate: string): string {
 
 /** The first occurrence on or after `startDate`. */
 export function getFirstDueDate(repeatRule: string, startDate: string): string {
-  const previousDate = formatISO(addDays(parseISO(startDate), -1), { representation: 'date' });
-  return getNextDueDate(repeatRule, previousDate);
+  return getNextDueDate(repeatRule, shiftDate(startDate, -1));
+}
+
+function shiftDate(date: string, dayCount: number): string {
+  return formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });
 }
 
 function getNextOccurrence(repeat: Repeat, date: Date): Date {
@@ -107,13 +110,11 @@ export function buildSuccessorTasks<Task extends RepeatableTask>(
     parseISO(getNextDueDate(repeatRule, dueDate)),
     parseISO(dueDate),
   );
-  const shiftDate = (date: string): string =>
-    formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });
   const buildOpenCopy = (source: Task, parentTaskId: string | null): Task => ({
     ...source,
     id: getSuccessorId(source.id),
     parentTaskId,
-    dueDate: source.dueDate && shiftDate(source.dueDate),
+    dueDate: source.dueDate && shiftDate(source.dueDate, dayCount),
     status: 'todo',
     completedAt: null,
     // An assignment starts a paid agent run, so only the user makes one.
