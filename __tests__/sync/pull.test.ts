@@ -37,6 +37,7 @@ describe('pull', () => {
       api.setRecord('task', { ...task, title: 'Newer' });
       await new Promise(resolve => setTimeout(resolve, 500));
       return Response.json({
+        sideEffects: [],
         results: [
           {
             id: body.mutations[0].id,

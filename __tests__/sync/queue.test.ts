@@ -32,6 +32,19 @@ describe('push', () => {
     expect(device.store.getState().records).toBe(records);
   });
 
+  it('keeps the next instance of a repeat when the push succeeds and the pull fails', async () => {
+    api.scriptReply('GET /sync', () => buildProblemResponse(500, 'internal_error'));
+    device.syncEngine.syncNow();
+
+    updateTask(device.store, task.id, { repeatRule: 'daily', status: 'done' });
+    await runSync();
+
+    expect(device.listRecords('task').map(record => record.dueDate)).toEqual([
+      '2027-02-01',
+      '2027-02-02',
+    ]);
+  });
+
   it('replays offline edits in order on reconnect', async () => {
     device.services.connectivity.setOnline(false);
     updateTask(device.store, createTask(device.store, { title: 'Draft' }), { title: 'Final' });

@@ -128,9 +128,16 @@ export class FakeApi {
   }
 
   private answerPush({ mutations, cursor }: { mutations: Mutation[]; cursor?: string }): Response {
-    return cursor === undefined || cursor.startsWith(`${this.epoch}.`)
-      ? Response.json({ results: mutations.map(mutation => this.storeMutation(mutation)) })
-      : buildProblemResponse(409, 'invalid_state');
+    if (cursor !== undefined && !cursor.startsWith(`${this.epoch}.`)) {
+      return buildProblemResponse(409, 'invalid_state');
+    }
+    const initialSequence = this.lastSequence;
+    const results = mutations.map(mutation => this.storeMutation(mutation));
+    const sideEffects = [...this.changesByKey.values()].filter(
+      ({ entityId, sequence }) =>
+        sequence > initialSequence && !mutations.some(mutation => mutation.entityId === entityId),
+    );
+    return Response.json({ results, sideEffects });
   }
 
   /** Confirms the app's own prediction of the mutation, so the fake needs no rules of its own. */

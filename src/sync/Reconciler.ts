@@ -51,7 +51,7 @@ export class Reconciler {
     });
   }
 
-  applyPushOutcomes(outcomes: PushOutcome[]): void {
+  applyPushOutcomes(outcomes: PushOutcome[], sideEffects: Change[]): void {
     const state = this.store.getState();
     const settledIds = new Set(outcomes.map(({ mutation }) => mutation.id));
     const changes = outcomes.map(
@@ -64,10 +64,10 @@ export class Reconciler {
     );
     this.commitState({
       // Sequence 0 means that the server has no state of the record for this user.
-      confirmedRecords: this.mergeChanges(
-        state.confirmedRecords,
-        changes.filter(change => change.sequence > 0),
-      ),
+      confirmedRecords: this.mergeChanges(state.confirmedRecords, [
+        ...changes.filter(change => change.sequence > 0),
+        ...sideEffects,
+      ]),
       pendingMutations: state.pendingMutations.filter(
         ({ mutation }) => !settledIds.has(mutation.id),
       ),

@@ -25,7 +25,7 @@ export async function pushMutations(
     const { pendingMutations, cursor } = store.getState();
     const mutations = takeBatch(pendingMutations);
     const body = { mutations, cursor: cursor ?? undefined };
-    const { results } = await api.sendRequest(
+    const { results, sideEffects } = await api.sendRequest(
       (client, requestSignal) => client.POST('/sync', { body, signal: requestSignal }),
       { signal, timeoutMs: PUSH_TIMEOUT_MS },
     );
@@ -36,7 +36,7 @@ export async function pushMutations(
       }
       return { mutation, result };
     });
-    reconciler.applyPushOutcomes(outcomes);
+    reconciler.applyPushOutcomes(outcomes, sideEffects);
   }
 }
 

@@ -9,15 +9,21 @@ import { MutationDispatcher } from './mutation-dispatcher.js';
 import { RecordLoader } from './record-loader.js';
 import { parseCursor, predatesRestore } from './sync-cursor.js';
 import {
+  type Change,
   type Mutation,
   mutationSchema,
   type PushRequest,
   type PushResponse,
-  type RecordState,
 } from './sync.dto.js';
 import { SyncRepository } from './sync.repository.js';
 
 type ReceivedMutation = PushRequest['mutations'][number];
+
+interface BatchOutcome {
+  /** The reasons for rejections, at the indexes of their mutations. */
+  rejections: (ApiError | undefined)[];
+  changedTaskIds: string[];
+}
 
 /** SQLSTATEs that every retry would repeat: a data exception, NOT NULL, CHECK and a size limit. */
 const REFUSED_VALUE_CODE_PATTERN = /^(22...|23502|23514|54000)$/;
@@ -40,8 +46,14 @@ export class PushService {
     const entityIds = mutations.flatMap(
       mutation => idSchema.safeParse(mutation.entityId).data ?? [],
     );
-    const rejections = await this.applyBatch(userId, entityIds, mutations);
-    const states = await this.loadRecordStates(userId, entityIds);
+    const { rejections, changedTaskIds } = await this.applyBatch(userId, entityIds, mutations);
+    const changes = await this.loadChanges(userId, [...entityIds, ...changedTaskIds]);
+    const states = new Map(
+      changes.map(({ entityType, entityId, ...state }) => [
+        getRecordKey(entityType, entityId),
+        state,
+      ]),
+    );
     return {
       results: mutations.map((mutation, index) => ({
         id: mutation.id,
@@ -53,6 +65,7 @@ export class PushService {
           sequence: 0,
         }),
       })),
+      sideEffects: changes.filter(change => !entityIds.includes(change.entityId)),
     };
   }
 
@@ -75,30 +88,37 @@ export class PushService {
     }
   }
 
-  /** Returns the reasons for rejections, at the indexes of their mutations. */
   private async applyBatch(
     userId: string,
     entityIds: string[],
     mutations: ReceivedMutation[],
-  ): Promise<(ApiError | undefined)[]> {
+  ): Promise<BatchOutcome> {
     // Most batches have no rejection, and applying one as a unit saves three statements per mutation.
-    const firstRejection = await this.catchRejection(mutations, () =>
-      this.runWithLocks(entityIds, transaction =>
-        this.applyMutations(transaction, userId, mutations),
-      ),
+    const outcome = await this.catchRejection(mutations, () =>
+      this.runWithLocks(entityIds, async transaction => {
+        await this.applyMutations(transaction, userId, mutations);
+        return { rejections: [], changedTaskIds: listChangedTaskIds(transaction, userId) };
+      }),
     );
-    if (!firstRejection) {
-      return [];
-    }
+    return outcome instanceof ApiError
+      ? this.applySeparately(userId, entityIds, mutations)
+      : outcome;
+  }
+
+  private applySeparately(
+    userId: string,
+    entityIds: string[],
+    mutations: ReceivedMutation[],
+  ): Promise<BatchOutcome> {
     return this.runWithLocks(entityIds, async transaction => {
-      const rejections: (ApiError | undefined)[] = [];
+      const rejections: BatchOutcome['rejections'] = [];
       for (const mutation of mutations) {
-        const rejection = await this.catchRejection([mutation], () =>
+        const outcome = await this.catchRejection([mutation], () =>
           transaction.runSavepoint(() => this.applyMutations(transaction, userId, [mutation])),
         );
-        rejections.push(rejection);
+        rejections.push(outcome instanceof ApiError ? outcome : undefined);
       }
-      return rejections;
+      return { rejections, changedTaskIds: listChangedTaskIds(transaction, userId) };
     });
   }
 
@@ -133,13 +153,12 @@ export class PushService {
   }
 
   /** Returns the reason for a rejection. An unexpected error fails the request, so that the client retries. */
-  private async catchRejection(
+  private async catchRejection<Result>(
     receivedMutations: ReceivedMutation[],
-    work: () => Promise<void>,
-  ): Promise<ApiError | undefined> {
+    work: () => Promise<Result>,
+  ): Promise<Result | ApiError> {
     try {
-      await work();
-      return undefined;
+      return await work();
     } catch (error) {
       if (error instanceof ApiError && error.status < 500) {
         return error;
@@ -154,21 +173,12 @@ export class PushService {
     }
   }
 
-  private async loadRecordStates(
-    userId: string,
-    entityIds: string[],
-  ): Promise<Map<string, RecordState>> {
-    const changes = await this.database.readSnapshot(async snapshot =>
+  private loadChanges(userId: string, entityIds: string[]): Promise<Change[]> {
+    return this.database.readSnapshot(async snapshot =>
       this.recordLoader.loadChanges(
         snapshot,
         await this.repository.findEntriesByEntityIds(snapshot, userId, entityIds),
       ),
-    );
-    return new Map(
-      changes.map(({ entityType, entityId, ...state }) => [
-        getRecordKey(entityType, entityId),
-        state,
-      ]),
     );
   }
 }
@@ -184,4 +194,10 @@ function parseMutation(received: ReceivedMutation): Mutation {
     throw createValidationError(error.issues);
   }
   return mutation;
+}
+
+function listChangedTaskIds(transaction: Transaction, userId: string): string[] {
+  return transaction.pendingChanges
+    .filter(change => change.userId === userId && change.entityType === 'task')
+    .map(change => change.entityId);
 }

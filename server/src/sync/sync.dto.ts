@@ -139,7 +139,11 @@ const recordStateSchema = z.object({
   record: recordSchema.nullable(),
   sequence: z.int().describe('Orders the states of one record across push and pull responses'),
 });
-export type RecordState = z.infer<typeof recordStateSchema>;
+
+const changeSchema = recordStateSchema
+  .extend({ entityType: z.enum(ENTITY_TYPES), entityId: idSchema })
+  .meta({ id: 'Change' });
+export type Change = z.infer<typeof changeSchema>;
 
 export const pushResponseSchema = z.object({
   results: z.array(
@@ -152,6 +156,9 @@ export const pushResponseSchema = z.object({
       })
       .meta({ id: 'MutationResult' }),
   ),
+  sideEffects: z
+    .array(changeSchema)
+    .describe('Other tasks that the mutations changed, such as the next instance of a repeat'),
 });
 export type PushResponse = z.infer<typeof pushResponseSchema>;
 
@@ -163,11 +170,7 @@ export type PullQuery = z.infer<typeof pullQuerySchema>;
 
 export const pullResponseSchema = z
   .object({
-    changes: z.array(
-      recordStateSchema
-        .extend({ entityType: z.enum(ENTITY_TYPES), entityId: idSchema })
-        .meta({ id: 'Change' }),
-    ),
+    changes: z.array(changeSchema),
     cursor: z.string(),
     hasMore: z.boolean(),
     isReset: z

@@ -17,6 +17,16 @@ beforeEach(async () => {
 const buildEdit = (time, fields) =>
   buildMutation('task', task.id, fields, { updatedAt: `2026-01-01T${time}:00Z`, isUpdate: true });
 
+it('returns the next instance of a completed repeat as a side effect', async () => {
+  const mutations = [buildEdit('10:00', { repeatRule: 'daily', status: 'done' })];
+
+  const { body } = await user.http.post('/sync').send({ mutations });
+
+  expect(body.sideEffects).toMatchObject([
+    { entityType: 'task', record: { dueDate: '2027-02-02' } },
+  ]);
+});
+
 describe('conflicts', () => {
   it('keeps both a rename and a later completion', async () => {
     await user.pushMutations(buildEdit('10:05', { status: 'done' }));
