@@ -28,7 +28,6 @@ export function useRecordingsSection(projectId?: string): ListSection {
     title: t('recordings.emptyTitle'),
     message: t(canTranscribe ? 'recordings.emptyMessage' : 'recordings.emptyMessageWithoutAi'),
     actions: [{ ...recordAction, icon: 'microphone' }],
-    isCompact: isProjectList,
   });
   const items = [
     { key: 'add-recording', element: <AddRow {...recordAction} /> },
