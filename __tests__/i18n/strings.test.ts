@@ -64,3 +64,10 @@ it.each([
 
   expect(formatDue({ dueDate: '2027-01-22', dueTime: '17:00' })).toBe(expectedText);
 });
+
+it.each([
+  ['1:30', 'Mover a la 1:30'],
+  ['13:30', 'Mover a las 13:30'],
+])('gives the time %s its Spanish article', (time, expectedText) => {
+  expect(createI18n('es').t('dailyPlan.moveTo', { time })).toBe(expectedText);
+});

@@ -57,6 +57,18 @@ describe('online', () => {
     expect(api.listRequests('POST /search')).toMatchObject([{ body: { query: 'deposit' } }]);
   });
 
+  it('says that a full list of one type holds only the best matches', async () => {
+    const tasks = Array.from({ length: 25 }, () => buildTask({ title: 'Send the deposit' }));
+    await openSearch(
+      [buildResult('project', project), ...tasks.map(match => buildResult('task', match))],
+      tasks,
+    );
+
+    await typeQuery('deposit');
+
+    expect(screen.getByText(/These are the best matches/)).toBeVisible();
+  });
+
   it('ignores a late response to an earlier query', async () => {
     const { api } = await openSearch();
     let sendLateResponse;

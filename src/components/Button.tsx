@@ -55,7 +55,7 @@ export function Button({
       onPress={onPress}
       style={[styles.target, isWide && styles.wide, isDisabled && styles.disabled]}
     >
-      <View style={[styles.capsule, styles[size], styles[variant]]}>
+      <View style={[styles.capsule, styles[size], isWide && styles.wideCapsule, styles[variant]]}>
         {isLoading && <ActivityIndicator aria-hidden color={palette[color]} />}
         {icon && !isLoading && !hasLargeText && (
           <Icon name={icon} size={size === 'large' ? SIZES.icon : 18} color={color} />
@@ -87,6 +87,8 @@ const useStyles = createStyles(palette => ({
   },
   large: { minHeight: SIZES.button, paddingHorizontal: 22 },
   small: { minHeight: 38, paddingHorizontal: 15 },
+  // A wide button is stretched, so its padding only limits the length of its label.
+  wideCapsule: { paddingHorizontal: 12 },
   primary: { backgroundColor: palette.primary },
   secondary: { backgroundColor: palette.selectedFill },
   surface: {

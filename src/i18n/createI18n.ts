@@ -22,5 +22,11 @@ export function createI18n(locale: Locale): I18n {
     interpolation: { escapeValue: false },
     initAsync: false,
   });
+  i18n.services.formatter?.add('withSpanishArticle', addSpanishArticle);
   return i18n;
+}
+
+/** The article of a time is singular only for the first hour: "la 1:30", but "las 2:00". */
+function addSpanishArticle(time: string): string {
+  return `${/^0?1:/.test(time) ? 'la' : 'las'} ${time}`;
 }

@@ -10,3 +10,4 @@ export const SEARCH_ENTITY_TYPES = [
 export type SearchEntityType = (typeof SEARCH_ENTITY_TYPES)[number];
 
 export const MAX_SEARCH_QUERY_LENGTH = 500;
+export const MAX_SEARCH_RESULTS_PER_TYPE = 25;

@@ -1,9 +1,9 @@
+import { MAX_SEARCH_RESULTS_PER_TYPE } from '../domain/search.js';
 import { getEntityKey } from './chunks.repository.js';
 import type { ChunkReference, KeywordMatch } from './score-candidates.js';
 
 const RECIPROCAL_RANK_K = 60;
 const MAX_CHUNKS_PER_ENTITY = 3;
-const MAX_CHUNKS_PER_TYPE = 25;
 
 /** Reciprocal rank fusion, after the chunks that contain the exact phrase. */
 export function fuseRankings(
@@ -37,7 +37,7 @@ export function selectResultChunks(ranking: ChunkReference[]): ChunkReference[] 
   return limitPerKey(
     limitPerKey([...new Set(chunks)], getEntityKey, MAX_CHUNKS_PER_ENTITY),
     chunk => chunk.entityType,
-    MAX_CHUNKS_PER_TYPE,
+    MAX_SEARCH_RESULTS_PER_TYPE,
   );
 }
 

@@ -122,8 +122,8 @@ export const dailyPlan = {
   },
   es: {
     title: 'Plan',
-    from: 'desde las {{time}}',
-    until: 'hasta las {{time}}',
+    from: 'desde {{time, withSpanishArticle}}',
+    until: 'hasta {{time, withSpanishArticle}}',
     build: 'Crear plan',
     rebuild: 'Rehacer',
     adjust: 'Ajustar el plan',
@@ -153,7 +153,7 @@ export const dailyPlan = {
     removed: 'Se quitó del plan',
     clear: 'Borrar el plan',
     cleared: 'Plan borrado',
-    moveTo: 'Mover a las {{time}}',
+    moveTo: 'Mover a {{time, withSpanishArticle}}',
     overlaps: 'Coincide con «{{title}}»',
     conflicts_one: '{{count}} bloque coincide con otra actividad. Tócalo para moverlo.',
     conflicts_many: '{{count}} bloques coinciden con otra actividad. Toca uno para moverlo.',
@@ -166,7 +166,7 @@ export const dailyPlan = {
       day_over: {
         title: 'Tu jornada ha terminado',
         message:
-          'Acaba a las {{time}}. Para seguir, añade un bloque a mano o cambia tu horario en Ajustes.',
+          'Acaba a {{time, withSpanishArticle}}. Para seguir, añade un bloque a mano o cambia tu horario en Ajustes.',
       },
       no_free_time: {
         title: 'Hoy no queda tiempo libre',

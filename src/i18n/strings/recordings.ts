@@ -96,7 +96,7 @@ export const recordings = {
     sessionStatus: { idle: 'Новая запись', recording: 'Идёт запись', paused: 'На паузе' },
     record: 'Начать запись',
     pause: 'Пауза',
-    resume: 'Дальше',
+    resume: 'Продолжить',
     stop: 'Стоп',
     minimize: 'Свернуть',
     openRecorder: 'Открывает диктофон',

@@ -52,6 +52,7 @@ export function RecorderControls({ onRecord, onStopped }: RecorderControlsProps)
     <>
       <View style={styles.half}>
         <Button
+          isWide
           variant="secondary"
           icon={isPaused ? 'microphone' : 'pause'}
           label={t(isPaused ? 'recordings.resume' : 'recordings.pause')}

@@ -1,7 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SEARCH_ENTITY_TYPES, type SearchEntityType } from '../../../server/src/domain/search';
+import {
+  MAX_SEARCH_RESULTS_PER_TYPE,
+  SEARCH_ENTITY_TYPES,
+  type SearchEntityType,
+} from '../../../server/src/domain/search';
 import { ChipStrip } from '../../components/ChipStrip';
 import { FloatingButton } from '../../components/FloatingButton';
 import { Notice } from '../../components/Notice';
@@ -59,6 +63,15 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
         />
       ),
     });
+  }
+  const isTruncated = filterOptions.some(
+    ({ key, count }) =>
+      key !== 'all' && [key, 'all'].includes(filter) && count >= MAX_SEARCH_RESULTS_PER_TYPE,
+  );
+  if (isTruncated) {
+    items.push(
+      buildInsetItem('limit', <Notice hue="gray" icon="magnify" message={t('search.truncated')} />),
+    );
   }
   if (search.isOffline) {
     items.unshift(
