@@ -17,3 +17,12 @@ test('a drag downwards closes a sheet', async ({ device }) => {
 
   await expect(device.page.getByRole('dialog')).toBeHidden();
 });
+
+test('a sheet that focuses its input rests on the bottom edge', async ({ device }) => {
+  const measureBottomGap = async () => {
+    const { y, height } = await device.getButton('Save').boundingBox();
+    return device.page.viewportSize().height - y - height;
+  };
+
+  await expect.poll(measureBottomGap).toBeLessThan(50);
+});

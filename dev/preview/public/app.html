@@ -35,7 +35,7 @@
         field-sizing: content;
       }
       /* Focusing an input of a sheet that is still sliding in must not scroll its container. */
-      [role='dialog'] > div {
+      [role='dialog'] > div > div {
         overflow: clip !important;
       }
       /* As on a phone, a covered screen keeps its size and so its scroll position. */
