@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { AppRegistry } from 'react-native';
 import { App } from '../../App';
 import { createBrowserServices } from '../browser/createBrowserServices';
-import { suppressClickAfterDrag } from './suppressClickAfterDrag';
+import { suppressClickAfterGesture } from './suppressClickAfterGesture';
 
 declare const apiUrl: string;
 
@@ -11,7 +11,7 @@ Object.assign(HTMLTextAreaElement.prototype, {
   setSelection: HTMLTextAreaElement.prototype.setSelectionRange,
 });
 
-suppressClickAfterDrag();
+suppressClickAfterGesture();
 
 const services = createBrowserServices(apiUrl);
 // Browser tests reach the fakes through this.
