@@ -154,7 +154,9 @@ it('names the limit instead of transcribing when no minutes are left', async () 
 
   await dictateClip(services);
 
-  expect(await screen.findByRole('heading', { name: /30 .*minutes/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('heading', { name: /30\smin of transcription/ }),
+  ).toBeOnTheScreen();
 });
 
 describe('after the app is killed', () => {
