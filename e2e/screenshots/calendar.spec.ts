@@ -142,6 +142,7 @@ test('the holiday country', async ({ device, createAccount, t, saveScreenshot })
   await device.openApp(await createAccount());
   await device.pressButton(t('settings.title'));
   await device.page.getByLabel(t('calendar.workdayStart')).fill('19:00');
+  await device.getText(t('calendar.workdayInvalid')).scrollIntoViewIfNeeded();
   await saveScreenshot('settings-workday-error');
 
   await device.setOffline(true);

@@ -52,6 +52,6 @@ const useStyles = createStyles(palette => ({
   raised: { borderRadius: RADII.card, backgroundColor: palette.surface, boxShadow: SHADOWS.card },
   muted: { borderRadius: RADII.smallCard, backgroundColor: palette.mutedSurface },
   rowCard: { paddingVertical: 2, gap: 0 },
-  divider: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: palette.border },
+  divider: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: palette.divider },
   caption: { paddingHorizontal: 12, marginTop: 2, marginBottom: -4 },
 }));

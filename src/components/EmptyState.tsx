@@ -75,6 +75,8 @@ const useStyles = createStyles(palette => ({
     justifyContent: 'center',
     columnGap: 8,
     marginTop: 10,
+    // Two buttons need part of the container's padding to fit one row on a narrow phone.
+    marginHorizontal: -12,
     alignSelf: 'stretch',
   },
 }));

@@ -32,5 +32,5 @@ export function HighlightedText({
 }
 
 const useStyles = createStyles(palette => ({
-  highlight: { fontWeight: '600', color: palette.text, backgroundColor: palette.hues.amber.fill },
+  highlight: { fontWeight: '600', color: palette.text, backgroundColor: palette.highlight },
 }));

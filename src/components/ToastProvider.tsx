@@ -153,7 +153,7 @@ const useStyles = createStyles(palette => ({
     backgroundColor: palette.primary,
     boxShadow: SHADOWS.floating,
   },
-  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 14 },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 14, paddingRight: 10 },
   actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   action: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingHorizontal: 10 },
 }));

@@ -8,8 +8,6 @@ import { RADII, SIZES } from '../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const DAY_GAP = 4;
-
 /** Picks one or more weekdays. The last selected one cannot be cleared. */
 export function WeekdayPicker({
   weekdays,
@@ -28,20 +26,21 @@ export function WeekdayPicker({
           <Touchable
             key={weekday}
             role="checkbox"
-            hitSlop={DAY_GAP / 2}
             aria-checked={isSelected}
             disabled={isSelected && weekdays.length === 1}
             onPress={() => onChange(toggleItem(weekdays, weekday))}
-            style={[styles.day, isSelected && styles.selected]}
+            style={styles.target}
           >
-            <Text
-              variant="subtitle"
-              color={isSelected ? 'onPrimary' : 'secondaryText'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {formatWeekday(weekday)}
-            </Text>
+            <View style={[styles.circle, isSelected && styles.selected]}>
+              <Text
+                variant="subtitle"
+                color={isSelected ? 'onPrimary' : 'secondaryText'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {formatWeekday(weekday)}
+              </Text>
+            </View>
           </Touchable>
         );
       })}
@@ -50,10 +49,11 @@ export function WeekdayPicker({
 }
 
 const useStyles = createStyles(palette => ({
-  row: { flexDirection: 'row', gap: DAY_GAP },
-  day: {
-    flex: 1,
-    minHeight: SIZES.touchTarget,
+  row: { flexDirection: 'row' },
+  target: { flex: 1, height: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  circle: {
+    width: SIZES.chip,
+    height: SIZES.chip,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.capsule,

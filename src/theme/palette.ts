@@ -13,6 +13,10 @@ export interface Palette {
   primary: string;
   onPrimary: string;
   border: string;
+  /** The line between the rows of a card, visible on `surface` and on `mutedSurface`. */
+  divider: string;
+  /** The background of a search match. */
+  highlight: string;
   danger: string;
   link: string;
   switchTrack: { on: string; off: string };
@@ -38,6 +42,8 @@ export const LIGHT_PALETTE: Palette = {
   primary: '#0f172a',
   onPrimary: '#ffffff',
   border: '#e5e7eb',
+  divider: '#e5e7eb',
+  highlight: '#fff3cd',
   danger: '#dc2626',
   link: '#2563eb',
   switchTrack: { on: '#374151', off: '#d1d5db' },
@@ -65,6 +71,8 @@ export const DARK_PALETTE: Palette = {
   primary: '#e2e8f0',
   onPrimary: '#0f172a',
   border: '#333338',
+  divider: 'rgba(255, 255, 255, 0.09)',
+  highlight: '#5c4514',
   danger: '#f87171',
   link: '#60a5fa',
   switchTrack: { on: '#2f9e44', off: '#4b4b52' },

@@ -21,6 +21,8 @@ export interface ScreenHeaderProps {
 }
 
 export const HEADER_HEIGHT = 68;
+/** Includes a gap between a round button and a truncated title. */
+const MIN_SIDE_WIDTH = SIZES.headerButton + 4;
 
 export function ScreenHeader({
   title,
@@ -32,7 +34,7 @@ export function ScreenHeader({
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   // Equal side widths keep the title centred.
-  const sideStyle = { width: SIZES.headerButton * Math.max(actions.length, 1) };
+  const sideStyle = { width: Math.max(SIZES.headerButton * actions.length, MIN_SIDE_WIDTH) };
   return (
     <View style={[styles.header, { top: top + 8 }]}>
       <View style={sideStyle}>{leading !== 'none' && <LeadingButton leading={leading} />}</View>
@@ -52,7 +54,7 @@ export function ScreenHeader({
           <Titles title={title} subtitle={subtitle} />
         )}
       </View>
-      <View style={sideStyle}>
+      <View style={[sideStyle, styles.trailing]}>
         <HeaderActions actions={actions} />
       </View>
     </View>
@@ -131,6 +133,7 @@ const useStyles = createStyles(palette => ({
     alignItems: 'center',
   },
   titles: { flex: 1, paddingHorizontal: 2 },
+  trailing: { alignItems: 'flex-end' },
   titleButton: {
     flexDirection: 'row',
     alignItems: 'flex-start',

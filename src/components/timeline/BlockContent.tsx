@@ -37,7 +37,7 @@ function useLineCount(position: Interval, variant: TextVariant): number {
   return Math.max(Math.floor(getTextHeight(position) / lineHeight), 1);
 }
 
-/** The title and the subtitle, beside the accent bar. */
+/** The title and, if it fits, the subtitle, beside the accent bar. */
 export function FullContent({
   position,
   title,
@@ -47,16 +47,17 @@ export function FullContent({
 }: BlockContentProps): ReactNode {
   const { fill, accent } = usePalette().hues[hue];
   const lineCount = useLineCount(position, 'chip');
-  const hasSubtitle = lineCount > 1;
+  const isMultiline = lineCount > 1;
   const isLessThanHalfWidth = position.laneSpan < position.laneCount / 2;
+  const hasSubtitle = isMultiline && !isLessThanHalfWidth;
   const text = isLessThanHalfWidth ? insertSoftHyphens(title) : title;
   return (
     <View style={[styles.block, { backgroundColor: fill }]}>
       <View style={[styles.sideBar, { backgroundColor: accent }]} />
-      <View style={[styles.labels, hasSubtitle ? styles.topAligned : styles.centered]}>
+      <View style={[styles.labels, isMultiline ? styles.topAligned : styles.centered]}>
         <Text
           variant={isShortBlock(position) ? 'badge' : 'chip'}
-          numberOfLines={hasSubtitle ? lineCount - 1 : 1}
+          numberOfLines={hasSubtitle ? lineCount - 1 : lineCount}
           // Android ignores soft hyphens while hyphenation is off.
           android_hyphenationFrequency="normal"
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}

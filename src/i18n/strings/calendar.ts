@@ -29,7 +29,7 @@ export const calendar = {
     weekView: 'Показать неделю',
     goToDate: 'Перейти к дате',
     backToToday: 'К сегодняшнему дню',
-    emptyDay: 'Планов нет. Нажмите на время, чтобы добавить событие.',
+    emptyDay: 'Планов нет. Нажмите на время, чтобы\u00a0добавить\u00a0событие.',
     showAll: 'Показать все',
     moreEntries: 'Ещё {{entryCount}}, начиная с {{startTime}}',
     planned: 'По плану',

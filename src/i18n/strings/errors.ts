@@ -30,7 +30,7 @@ export const errors = {
     email_confirmation_required: 'Confirm your address with the code we sent you.',
   },
   ru: {
-    network_error: 'Нужно подключение. Проверьте сеть и повторите.',
+    network_error: 'Нужно подключение. Проверьте сеть\u00a0и\u00a0повторите.',
     timeout: 'Сервер долго не отвечает. Попробуйте ещё раз.',
     cancelled: 'Отменено.',
     internal_error: 'Что-то пошло не так. Повторите чуть позже.',

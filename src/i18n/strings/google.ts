@@ -27,7 +27,7 @@ export const google = {
     connecting: 'Подключаем…',
     notConfigured: 'Сервер не настроен для работы с Google.',
     notSupported: 'В этой версии приложения нет входа через Google.',
-    lastSync: 'Обновлён',
+    lastSync: 'Синхронизация',
     firstSync: 'Загружаем события…',
     syncNow: 'Обновить',
     notSyncing: 'Нет доступа к Google Календарю',

@@ -24,7 +24,7 @@ export const reminders = {
     none: 'Нет',
     needsDate: 'Нужна дата',
     onTime: 'Вовремя',
-    onTheDay: 'В тот день',
+    onTheDay: 'В этот день',
     before: 'За {{duration}}',
     daysBefore_one: 'За {{count}} день',
     daysBefore_few: 'За {{count}} дня',

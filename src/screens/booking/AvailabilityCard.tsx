@@ -105,6 +105,6 @@ function TimeRow(props: UseControllerProps<BookingLinkForm, 'dayStart' | 'dayEnd
 
 const styles = StyleSheet.create({
   // Seven touch targets need part of the card's padding on a narrow phone.
-  weekdays: { marginHorizontal: -6, paddingTop: 12, paddingBottom: 14 },
+  weekdays: { marginHorizontal: -8, paddingVertical: 10 },
   invalidRow: { paddingBottom: 10 },
 });

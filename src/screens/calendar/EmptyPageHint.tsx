@@ -27,5 +27,5 @@ export function EmptyPageHint({ days }: { days: CalendarDay[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hint: { position: 'absolute', left: 0, right: 0, alignSelf: 'center' },
+  hint: { position: 'absolute', left: 0, right: 12, alignSelf: 'center' },
 });

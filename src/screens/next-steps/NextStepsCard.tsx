@@ -56,18 +56,18 @@ export function NextStepsCard({ rankedTasks }: { rankedTasks: Suggestion[] }): R
 }
 
 const useStyles = createStyles(palette => ({
-  card: { paddingTop: 2, paddingBottom: 10, gap: 0 },
+  card: { paddingTop: 4, paddingBottom: 14, gap: 0 },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: 12,
-    marginBottom: -4,
+    marginBottom: -2,
   },
   title: { minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 2 },
   restart: {
-    marginTop: 6,
-    paddingTop: 6,
+    marginTop: 8,
+    paddingTop: 8,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: palette.border,
   },

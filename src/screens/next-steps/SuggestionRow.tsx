@@ -64,5 +64,11 @@ export function SuggestionRow({ suggestion, isPrimary }: SuggestionRowProps): Re
 }
 
 const styles = StyleSheet.create({
-  labels: { flex: 1, minHeight: SIZES.touchTarget, justifyContent: 'center', gap: 1 },
+  labels: {
+    flex: 1,
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    gap: 1,
+    paddingVertical: 2,
+  },
 });

@@ -28,7 +28,13 @@ export function MemberRow({ name, email, memberRole, control }: MemberRowProps):
     <View style={styles.row}>
       <Avatar name={name || email} hue={memberRole === 'owner' ? 'blue' : collaboratorHue} />
       <View style={styles.labels}>
-        <Text numberOfLines={2}>{title}</Text>
+        {title === email ? (
+          <Text numberOfLines={1} ellipsizeMode="middle">
+            {email}
+          </Text>
+        ) : (
+          <Text numberOfLines={2}>{title}</Text>
+        )}
         {subtitle !== title && (
           <Text variant="subtitle" color="mutedText" numberOfLines={1} ellipsizeMode="middle">
             {subtitle}

@@ -72,5 +72,5 @@ export function ItemOverview({ item, sharing }: ItemOverviewProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notices: { paddingHorizontal: GUTTERS.card, paddingVertical: 6, gap: 10 },
+  notices: { paddingHorizontal: GUTTERS.card, paddingTop: 6, paddingBottom: 10, gap: 10 },
 });
