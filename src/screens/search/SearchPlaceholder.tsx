@@ -7,6 +7,7 @@ interface SearchPlaceholderProps {
   typedQuery: string;
   searchedQuery: string;
   isBaseSearch: boolean;
+  isIndexing: boolean;
 }
 
 /** Stands in for the results. It is compact, so that it stays above the keyboard. */
@@ -14,6 +15,7 @@ export function SearchPlaceholder({
   typedQuery,
   searchedQuery,
   isBaseSearch,
+  isIndexing,
 }: SearchPlaceholderProps): ReactNode {
   const { t } = useTranslation();
   if (typedQuery === '') {
@@ -34,7 +36,7 @@ export function SearchPlaceholder({
       isCompact
       icon="text-search"
       title={t('search.noMatchesTitle')}
-      message={t('search.noMatchesMessage')}
+      message={t(isIndexing ? 'search.indexingMessage' : 'search.noMatchesMessage')}
     />
   );
 }

@@ -60,6 +60,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
           typedQuery={typedQuery}
           searchedQuery={search.query}
           isBaseSearch={baseId !== undefined}
+          isIndexing={search.isIndexing}
         />
       ),
     });

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useSelector, useWorkspace } from '../../context/WorkspaceProvider';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { selectPendingItemCount } from '../../store/knowledge/knowledgeSelectors';
 import { applyLocalEdits, searchTitles } from '../../store/search/localSearch';
 import { type SearchResult, selectCanOpenRecord } from '../../store/search/searchSelectors';
 import { useEditedRecordIds } from './useEditedRecordIds';
@@ -14,6 +15,8 @@ interface SearchResponse {
 
 interface Search extends SearchResponse {
   isOffline: boolean;
+  /** True while a knowledge item in the search's scope awaits indexing. */
+  isIndexing: boolean;
   errorMessage: string | null;
   retry: () => void;
 }
@@ -26,6 +29,7 @@ export function useSearch(text: string, baseId: string | undefined): Search {
   const { api, store } = useWorkspace();
   const isFocused = useIsFocused();
   const isOffline = useSelector(state => state.connection === 'offline');
+  const pendingItemCount = useSelector(state => selectPendingItemCount(state, baseId));
   const query = useDebouncedText(text);
   const editedIds = useEditedRecordIds();
   const [response, setResponse] = useState(EMPTY_RESPONSE);
@@ -62,12 +66,12 @@ export function useSearch(text: string, baseId: string | undefined): Search {
     }
   });
   const runRequest = useEffectEvent(request.run);
-  // Also runs on returning from a result, which may have been edited.
+  // Also runs on returning from a result, which may have been edited, and when an item gets indexed.
   useEffect(() => {
     if (isFocused) {
       runRequest();
     }
-  }, [query, isOffline, isFocused]);
+  }, [query, isOffline, isFocused, pendingItemCount]);
 
   const results = useSelector(state =>
     response.results.filter(result =>
@@ -78,6 +82,7 @@ export function useSearch(text: string, baseId: string | undefined): Search {
     query: response.query,
     results,
     isOffline,
+    isIndexing: pendingItemCount > 0,
     errorMessage: request.errorMessage,
     retry: request.run,
   };

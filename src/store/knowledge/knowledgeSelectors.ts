@@ -58,6 +58,14 @@ export function selectBaseItems(state: WorkspaceState, baseId: string): Knowledg
   return selectBase(state, baseId) ? items.filter(item => !hasDeletedNote(state, item)) : [];
 }
 
+/** Counts the items that await indexing. An undefined `baseId` means every base. */
+export function selectPendingItemCount(state: WorkspaceState, baseId: string | undefined): number {
+  return selectBases(state)
+    .filter(base => baseId === undefined || base.id === baseId)
+    .flatMap(base => selectBaseItems(state, base.id))
+    .filter(item => item.indexStatus === 'pending').length;
+}
+
 export function selectLinkedItems(state: WorkspaceState, itemId: string): KnowledgeItem[] {
   const links = groupLinksByItemId(state.records.itemLink).get(itemId) ?? [];
   return links.flatMap(link => selectItem(state, link.linkedItemId) ?? []);
