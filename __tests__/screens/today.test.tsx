@@ -178,6 +178,15 @@ describe('sync states', () => {
     expect(screen.getByText('Offline · 1 change queued')).toBeOnTheScreen();
   });
 
+  it('explains the offline status when it is pressed', async () => {
+    const { services } = await renderTasks(DUE_TODAY);
+    await act(() => services.connectivity.setOnline(false));
+
+    await pressButton('Offline');
+
+    expect(screen.getByText(/Your changes will sync when you’re back online/)).toBeOnTheScreen();
+  });
+
   it('warns when storage is full', async () => {
     const { services } = await renderTasks(DUE_TODAY);
     services.storage.isFull = true;

@@ -1,6 +1,7 @@
 export const sync = {
   en: {
     offline: 'Offline',
+    offlineHint: 'Keep working. Your changes will sync when you’re back online.',
     unreachable: 'Can’t reach the server',
     offlineWithQueue_one: 'Offline · {{count}} change queued',
     offlineWithQueue_other: 'Offline · {{count}} changes queued',
@@ -40,6 +41,7 @@ export const sync = {
   },
   ru: {
     offline: 'Нет сети',
+    offlineHint: 'Работайте как обычно. Изменения синхронизируются, когда появится сеть.',
     unreachable: 'Сервер недоступен',
     offlineWithQueue_one: 'Нет сети · {{count}} изменение в очереди',
     offlineWithQueue_few: 'Нет сети · {{count}} изменения в очереди',
@@ -83,6 +85,7 @@ export const sync = {
   },
   es: {
     offline: 'Sin conexión',
+    offlineHint: 'Sigue trabajando. Tus cambios se sincronizarán cuando vuelva la conexión.',
     unreachable: 'Servidor no disponible',
     offlineWithQueue_one: 'Sin conexión · {{count}} cambio en cola',
     offlineWithQueue_many: 'Sin conexión · {{count}} cambios en cola',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
+import { useShowToast } from '../../components/ToastProvider';
 import { useSelector, useWorkspace } from '../../context/WorkspaceProvider';
 import { useWorkspaceNavigation } from '../../navigation/routes';
 import { selectQueuedChangeCount } from '../../store/queuedChanges';
@@ -14,6 +15,7 @@ export function SyncStatus({ isFlush }: { isFlush?: boolean }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useWorkspaceNavigation();
+  const showToast = useShowToast();
   const { syncEngine, persister } = useWorkspace();
   const { connection, queuedCount, rejectedCount, hasStorageError } = useSelector(state => ({
     connection: state.connection,
@@ -42,7 +44,11 @@ export function SyncStatus({ isFlush }: { isFlush?: boolean }): ReactNode {
                 ? t(`sync.${connection}WithQueue`, { count: queuedCount })
                 : t(`sync.${connection}`)
             }
-            onPress={() => syncEngine.syncNow()}
+            onPress={() =>
+              connection === 'offline'
+                ? showToast({ message: t('sync.offlineHint') })
+                : syncEngine.syncNow()
+            }
           />
         )}
         {rejectedCount > 0 && (
