@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildProblemResponse } from '../../dev/fakes/FakeApi';
+import { buildAgent } from '../../test-support/agentFactories';
 import { buildProject, buildTask, OTHER_USER_ID } from '../../test-support/factories';
 import {
   advanceTime,
@@ -71,6 +72,15 @@ it('is hidden on a subtask', async () => {
   const parent = buildTask({ title: 'Shop' });
 
   await openTask({ task: [parent, { ...TASK, parentTaskId: parent.id }] });
+
+  expect(screen.getByLabelText('Title')).toBeOnTheScreen();
+  expect(screen.queryByText('Help me start')).toBeNull();
+});
+
+it('is hidden on a task that is assigned to an agent', async () => {
+  const agent = buildAgent();
+
+  await openTask({ agent: [agent], task: [{ ...TASK, assigneeAgentId: agent.id }] });
 
   expect(screen.getByLabelText('Title')).toBeOnTheScreen();
   expect(screen.queryByText('Help me start')).toBeNull();

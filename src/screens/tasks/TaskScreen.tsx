@@ -9,6 +9,7 @@ import { useSelector } from '../../context/WorkspaceProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectRole } from '../../store/access';
 import { selectIsAiAvailable } from '../../store/account';
+import { selectHasAgent } from '../../store/agents/assignmentSelectors';
 import { selectTask } from '../../store/tasks/taskSelectors';
 import { TaskAgentSection } from '../agents/TaskAgentSection';
 import { SyncStatus } from '../sync/SyncStatus';
@@ -28,10 +29,12 @@ function TaskContent({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
   const role = useSelector(state => selectRole(state, task));
   const isAiAvailable = useSelector(selectIsAiAvailable);
+  const hasAgent = useSelector(state => selectHasAgent(state, task));
   const headerActions = useTaskHeaderActions(task, role);
   const canEdit = role !== 'viewer';
   const isSubtask = task.parentTaskId !== null;
-  const canSuggestSteps = isAiAvailable && canEdit && !isSubtask && task.status !== 'done';
+  const canSuggestSteps =
+    isAiAvailable && canEdit && !isSubtask && !hasAgent && task.status !== 'done';
 
   return (
     <Screen
