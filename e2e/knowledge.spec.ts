@@ -86,3 +86,17 @@ test('a note that is written offline in a base is indexed after reconnecting', a
     .poll(() => account.listRecords('/knowledge-items'))
     .toMatchObject([{ type: 'note', title: 'Questions', indexStatus: 'ready' }]);
 });
+
+test("the preview's PDF viewer reports that it cannot load offline", async ({
+  browser,
+  device,
+  t,
+}) => {
+  await addFiles(device, t, [await printPdfFile(browser, 'Contract.pdf', CONTRACT_PAGES)]);
+  await device.getText('6 pages').waitFor();
+  await device.setOffline(true);
+
+  await device.pressButton('Contract.pdf');
+
+  await expect(device.getText('Couldn’t load this file')).toBeVisible();
+});

@@ -21,6 +21,21 @@ export function BrowserPdfView({
     return () => listeners.abort();
   }, [onPageChange, onError]);
 
+  // Offline, the frame loads the browser's error page, whose `contentDocument` is null.
+  const reportLoadFailure = (): void => {
+    if (frame.current?.contentDocument === null) {
+      onError();
+    }
+  };
+
   const query = new URLSearchParams({ uri, page: String(initialPage) });
-  return <iframe ref={frame} title="PDF" src={`/pdf-viewer.html?${query}`} style={FRAME_STYLE} />;
+  return (
+    <iframe
+      ref={frame}
+      title="PDF"
+      src={`/pdf-viewer.html?${query}`}
+      onLoad={reportLoadFailure}
+      style={FRAME_STYLE}
+    />
+  );
 }
