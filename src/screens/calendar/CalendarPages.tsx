@@ -65,7 +65,7 @@ export function CalendarPages({
       <GestureDetector gesture={pager.gesture} touchAction="pan-y">
         <View collapsable={false} style={styles.fill}>
           <PagerTrack pager={pager} renderPage={renderHeader} style={insets} />
-          <TimelineScrollView insets={insets}>
+          <TimelineScrollView insets={insets} isScrollEnabled={!isLoading}>
             {isLoading ? (
               <TimelineSkeleton />
             ) : (

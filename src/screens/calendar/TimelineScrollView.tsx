@@ -7,8 +7,9 @@ import { getTimelineHeight, type TimelineInsets } from '../../components/timelin
 /** A 24-hour grid that opens scrolled to the hour before the current one. */
 export function TimelineScrollView({
   insets,
+  isScrollEnabled,
   children,
-}: PropsWithChildren<{ insets: TimelineInsets }>): ReactNode {
+}: PropsWithChildren<{ insets: TimelineInsets; isScrollEnabled: boolean }>): ReactNode {
   const { bottom } = useContentInsets();
   const scrollView = useRef<ScrollViewInstance>(null);
   const hasScrolled = useRef(false);
@@ -24,6 +25,7 @@ export function TimelineScrollView({
   return (
     <ScrollView
       ref={scrollView}
+      scrollEnabled={isScrollEnabled}
       onContentSizeChange={scrollToNowOnce}
       contentContainerStyle={{ paddingBottom: bottom }}
       showsVerticalScrollIndicator={false}

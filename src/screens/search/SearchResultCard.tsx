@@ -45,11 +45,7 @@ export const SearchResultCard = memo(function SearchResultCardContent({
               variant={isMuted ? 'section' : 'button'}
               numberOfLines={2}
             />
-            <Text
-              variant="subtitle"
-              color={isMuted ? 'secondaryText' : 'mutedText'}
-              numberOfLines={2}
-            >
+            <Text variant="subtitle" color="secondaryText" numberOfLines={2}>
               {subtitle}
             </Text>
           </View>
