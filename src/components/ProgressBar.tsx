@@ -28,7 +28,7 @@ export function ProgressBar({ label, fraction, isDanger }: ProgressBarProps): Re
 }
 
 const useStyles = createStyles(palette => ({
-  track: { height: 6, borderRadius: 3, backgroundColor: palette.border },
+  track: { height: 6, borderRadius: 3, backgroundColor: palette.divider },
   fill: { height: 6, borderRadius: 3, backgroundColor: palette.primary },
   dangerFill: { backgroundColor: palette.danger },
 }));

@@ -113,7 +113,10 @@ function ToastView({
       offset={{ opened: bottomBarOffset }}
       style={[styles.container, isAtTop ? { top } : { bottom }]}
     >
-      <Animated.View entering={FadeInDown.duration(180)} style={styles.toast}>
+      <Animated.View
+        entering={FadeInDown.duration(180)}
+        style={[styles.toast, actions.length === 0 && styles.compactToast]}
+      >
         <Pressable accessible={false} onPress={onDismiss} style={styles.message}>
           <Text role="status" variant="control" color="onPrimary">
             {message}
@@ -141,7 +144,12 @@ function ToastView({
 }
 
 const useStyles = createStyles(palette => ({
-  container: { position: 'absolute', left: GUTTERS.card, right: GUTTERS.card },
+  container: {
+    position: 'absolute',
+    left: GUTTERS.card,
+    right: GUTTERS.card,
+    pointerEvents: 'box-none',
+  },
   toast: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -153,6 +161,8 @@ const useStyles = createStyles(palette => ({
     backgroundColor: palette.primary,
     boxShadow: SHADOWS.floating,
   },
+  // At full width, a toast without actions looks like the primary button below it.
+  compactToast: { alignSelf: 'center', maxWidth: '100%' },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: 14, paddingRight: 10 },
   actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   action: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingHorizontal: 10 },

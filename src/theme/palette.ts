@@ -13,7 +13,7 @@ export interface Palette {
   primary: string;
   onPrimary: string;
   border: string;
-  /** The line between the rows of a card, visible on `surface` and on `mutedSurface`. */
+  /** Row dividers and progress tracks, visible on `surface` and on `mutedSurface`. */
   divider: string;
   /** The background of a search match. */
   highlight: string;

@@ -4,7 +4,7 @@ export const plans = {
     current: 'Current plan',
     tiers: { free: 'Free', starter: 'Starter', pro: 'Pro', max: 'Max' },
     minutes: '{{amount, number}}\u00a0min',
-    monthlyHint: 'AI requests and transcription minutes reset every month.',
+    monthlyHint: 'AI requests and transcription reset monthly.',
     limitTitles: {
       aiRequests: 'You’ve used this month’s {{limit}} AI requests',
       transcriptionMinutes: 'You’ve used this month’s {{limit}} of transcription',
@@ -35,9 +35,9 @@ export const plans = {
       '{{tier}} runs until {{date}}, then you’re on {{nextTier}}. Your data stays either way.',
     enterCode: 'Enter a code',
     code: 'Subscription code',
-    codeHint: 'A code switches your plan on right away. You keep any time you’ve already paid for.',
+    codeHint: 'A code activates your plan right away. Time you’ve already paid for is kept.',
     askOperator:
-      'Ask whoever runs your Daykeel server for a {{tier}} code. You keep any time you’ve already paid for.',
+      'Ask whoever runs your Daykeel server for a {{tier}} code. Time you’ve already paid for is kept.',
     getCode: 'Get a code for {{tier}}',
     codeRequired: 'Enter your code first.',
     codeErrors: {

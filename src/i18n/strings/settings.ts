@@ -50,7 +50,7 @@ export const settings = {
     },
     purge: {
       action: 'Delete permanently',
-      title: 'Empty Recently deleted?',
+      title: 'Erase all deleted items?',
       message:
         'Everything in Recently deleted is erased, along with files you no longer use. Their storage is freed right away. This can’t be undone.',
       done: 'Deleted permanently',

@@ -1,7 +1,7 @@
 export const signIn = {
   en: {
     title: 'Welcome to Daykeel',
-    tagline: 'Projects, tasks and notes that keep your day on course.',
+    tagline: 'Projects, tasks and notes\nthat keep your day on course.',
     email: 'E-mail',
     emailPlaceholder: 'you@example.com',
     invalidEmail: 'Enter an address like you@example.com.',

@@ -3,7 +3,7 @@ export const taskSteps = {
     title: 'Help me start',
     review: 'Review suggested steps',
     sheetTitle: 'Steps to get started',
-    loading: 'Breaking the task into small steps…',
+    loading: 'Finding the first steps…',
     hint: 'Pick the steps to keep. Tap one to reword it.',
     step: 'Step {{number}}',
     include: 'Keep: {{title}}',

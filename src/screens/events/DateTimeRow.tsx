@@ -35,11 +35,10 @@ export function DateTimeRow({
 
   if (isReadOnly) {
     return (
-      <FormRowLayout label={t(`events.${edge}`)}>
-        <Text variant="control" color="secondaryText">
-          {formatDue({ dueDate: date, dueTime: time })}
-        </Text>
-      </FormRowLayout>
+      <FormRowLayout
+        label={t(`events.${edge}`)}
+        value={formatDue({ dueDate: date, dueTime: time })}
+      />
     );
   }
   return (

@@ -81,6 +81,6 @@ export function TaskDraftSheet({
 
 const styles = StyleSheet.create({
   title: { fontSize: 18, lineHeight: 26 },
-  subtask: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  subtask: { flexDirection: 'row', alignItems: 'center', gap: 12, marginRight: -12 },
   subtaskTitle: { flex: 1, paddingTop: 11, paddingBottom: 11 },
 });

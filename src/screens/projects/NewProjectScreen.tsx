@@ -44,6 +44,7 @@ export function NewProjectScreen({ navigation }: ScreenProps<'NewProject'>): Rea
           name="title"
           rules={{ validate: title => title.trim() !== '' || t('projects.nameRequired') }}
           label={t('projects.name')}
+          placeholder={t('projects.namePlaceholder')}
           maxLength={MAX_TITLE_LENGTH}
           autoFocus
           returnKeyType="done"

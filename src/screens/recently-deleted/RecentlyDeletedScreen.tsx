@@ -16,6 +16,7 @@ import {
   selectDeletedRecords,
 } from '../../store/deletion';
 import { useClockValue } from '../../utils/useNow';
+import { BASE_ICON } from '../knowledge/baseIcons';
 import { buildEmptyItem, SyncedList } from '../sync/SyncedList';
 import { PurgeButton } from './PurgeButton';
 
@@ -24,7 +25,7 @@ const TYPE_ICONS: Record<RestorableType, IconName> = {
   task: 'check-circle-outline',
   note: 'note-text-outline',
   event: 'calendar-blank-outline',
-  knowledgeBase: 'book-open-variant-outline',
+  knowledgeBase: BASE_ICON,
   knowledgeItem: 'file-document-outline',
   bookingLink: 'link-variant',
   recording: 'microphone-outline',

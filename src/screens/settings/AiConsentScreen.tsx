@@ -10,12 +10,13 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useSelector, useWorkspace } from '../../context/WorkspaceProvider';
 import { toggleItem } from '../../domain/collections';
 import { selectUser, updateUser } from '../../store/account';
+import { BASE_ICON } from '../knowledge/baseIcons';
 
 const CATEGORY_ICONS: Record<ConsentCategory, IconName> = {
   tasks: 'format-list-checks',
   calendar: 'calendar-blank-outline',
   notes: 'note-text-outline',
-  knowledge: 'book-open-variant-outline',
+  knowledge: BASE_ICON,
   audio: 'microphone-outline',
 };
 

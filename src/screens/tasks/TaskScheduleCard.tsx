@@ -65,6 +65,7 @@ export function TaskScheduleCard({ task, canEdit }: { task: Task; canEdit: boole
           <FormRow
             icon="skip-next-outline"
             label={t('tasks.skipMissed')}
+            trailingIcon={null}
             onPress={() => skipMissedOccurrences(store, task)}
           />
         )}

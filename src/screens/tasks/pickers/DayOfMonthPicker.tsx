@@ -28,14 +28,16 @@ export function DayOfMonthPicker({ dayOfMonth, onChange }: DayOfMonthPickerProps
             aria-label={t('dates.monthlyOnDay', { day })}
             aria-checked={day === dayOfMonth}
             onPress={() => onChange(day)}
-            style={[styles.day, day === dayOfMonth && styles.selected]}
+            style={styles.day}
           >
-            <Text
-              color={day === dayOfMonth ? 'onPrimary' : 'text'}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
-              {day}
-            </Text>
+            <View style={[styles.circle, day === dayOfMonth && styles.selected]}>
+              <Text
+                color={day === dayOfMonth ? 'onPrimary' : 'text'}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
+                {day}
+              </Text>
+            </View>
           </Touchable>
         ))}
       </View>
@@ -46,9 +48,10 @@ export function DayOfMonthPicker({ dayOfMonth, onChange }: DayOfMonthPickerProps
 
 const useStyles = createStyles(palette => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  day: {
-    // Seven columns, with room for rounding.
-    width: '14.2%',
+  // Seven columns, with room for rounding.
+  day: { width: '14.2%', alignItems: 'center' },
+  circle: {
+    width: SIZES.touchTarget,
     height: SIZES.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

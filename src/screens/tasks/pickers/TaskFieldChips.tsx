@@ -62,7 +62,7 @@ export function TaskFieldChips({
       openPicker: pickers.pickRepeat,
     },
     project: {
-      icon: project ? 'folder-outline' : 'inbox-outline',
+      icon: project || labels?.noProject ? 'folder-outline' : 'inbox-outline',
       value: project?.title ?? labels?.noProject ?? t('projects.inbox'),
       openPicker: pickers.pickProject,
     },
