@@ -25,6 +25,13 @@ function isDerivedFromParent(record, fieldName) {
   return Boolean(record?.parentTaskId) && (fieldName === 'projectId' || isCompletion);
 }
 
+function hasWrittenValue(record, { fieldName, value }) {
+  // The server replaces a deletion's instant with the time of receipt.
+  return fieldName === 'deletedAt'
+    ? (record.deletedAt === null) === (value === null)
+    : isDeepStrictEqual(record[fieldName], value);
+}
+
 /** The fields in `recordsByKey` whose value is not that of their latest accepted write. */
 export function findLostWrites(recordsByKey, acceptedPushes) {
   const writesByField = groupByKey(
@@ -36,9 +43,7 @@ export function findLostWrites(recordsByKey, acceptedPushes) {
     const record = recordsByKey[recordKey];
     const latestStampMs = Math.max(...writes.map(write => write.minStampMs));
     const latestWrites = writes.filter(write => write.maxStampMs >= latestStampMs);
-    const isLatest = latestWrites.some(({ value }) =>
-      isDeepStrictEqual(value, record?.[fieldName]),
-    );
+    const isLatest = latestWrites.some(write => record && hasWrittenValue(record, write));
     return isLatest || isDerivedFromParent(record, fieldName) ? [] : [{ record, latestWrites }];
   });
 }
