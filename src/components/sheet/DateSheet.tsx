@@ -78,6 +78,7 @@ const useStyles = createStyles(palette => ({
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   shortcut: {
     flexGrow: 1,
+    minWidth: 64,
     alignItems: 'center',
     gap: 3,
     paddingHorizontal: 6,

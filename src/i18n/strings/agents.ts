@@ -192,7 +192,7 @@ export const agents = {
       'Un agente investiga una tarea en tus archivos, pregunta si tiene dudas y cita sus fuentes.',
     aiOff: 'La IA está desactivada, así que los agentes no aceptan tareas.',
     name: 'Nombre',
-    namePlaceholder: 'Por ejemplo, Investigador',
+    namePlaceholder: 'Por ejemplo, «Investigador»',
     nameRequired: 'Ponle un nombre al agente.',
     instructions: 'Instrucciones',
     instructionsPlaceholder: '¿Cómo debe trabajar? Por ejemplo: compara las opciones y sé breve.',
@@ -215,7 +215,7 @@ export const agents = {
     assignee: 'Responsable',
     me: 'Yo',
     consentMessage:
-      'Mientras el agente trabaja, Daykeel envía lo siguiente al modelo de IA configurado en tu servidor.',
+      'Mientras el agente trabaja, Daykeel envía esto al modelo de IA de tu servidor.',
     consentItems: {
       tasks: 'La tarea, tus instrucciones y tus respuestas',
       knowledge: 'Fragmentos de las bases adjuntas',

@@ -171,7 +171,7 @@ export const booking = {
     pausedHint: 'En pausa. Las reservas hechas se\u00a0mantienen.',
     share: 'Compartir',
     urlPending: 'Se necesita conexión. La dirección aparecerá cuando se sincronice el enlace.',
-    expiredNotice: 'Las fechas de este enlace ya han pasado, así que nadie puede reservar.',
+    expiredNotice: 'Las fechas de este enlace han pasado y ya no admite reservas.',
     changeDates: 'Cambiar fechas',
     upcoming: 'Próximas',
     past: 'Pasadas',

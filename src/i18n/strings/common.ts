@@ -117,6 +117,6 @@ export const common = {
     crashTitle: 'Hubo un problema en esta pantalla',
     crashMessage: 'Tus cambios están guardados. Intenta abrirla de nuevo.',
     missingTitle: 'Esto ya no está aquí',
-    missingMessage: 'Se ha eliminado o ya no se comparte contigo.',
+    missingMessage: 'Se ha eliminado o ya no se\u00a0comparte\u00a0contigo.',
   },
 };

@@ -143,9 +143,9 @@ export const dailyPlan = {
     accept: 'Aceptar',
     unscheduled: 'Fuera del plan',
     chooseTime: 'Elige tú la hora',
-    unscheduledNotice_one: '{{count}} tarea no cabe. La verás debajo del plan.',
-    unscheduledNotice_many: '{{count}} tareas no caben. Las verás debajo del plan.',
-    unscheduledNotice_other: '{{count}} tareas no caben. Las verás debajo del plan.',
+    unscheduledNotice_one: '{{count}} tarea no cabe. La verás abajo.',
+    unscheduledNotice_many: '{{count}} tareas no caben. Las\u00a0verás\u00a0abajo.',
+    unscheduledNotice_other: '{{count}} tareas no caben. Las\u00a0verás\u00a0abajo.',
     freeEvent: 'Libre',
     keptFree: 'Descanso',
     addBlock: 'Añadir un bloque',
@@ -166,14 +166,14 @@ export const dailyPlan = {
     conflicts_many: '{{count}} bloques coinciden con otra actividad. Toca uno para moverlo.',
     conflicts_other: '{{count}} bloques coinciden con otra actividad. Toca uno para moverlo.',
     consentMessage:
-      'Para planear tu día, Daykeel envía lo siguiente al modelo de IA configurado en tu servidor. Los eventos solo se envían si das acceso al calendario en Ajustes.',
+      'Para planear tu día, Daykeel envía esto al modelo de IA de tu servidor. Los eventos solo se envían si das acceso al calendario en Ajustes.',
     consentTasks: 'Títulos, fechas, prioridades y duraciones de las tareas pendientes',
     consentInstruction: 'Tu horario laboral y tus indicaciones',
     empty: {
       day_over: {
         title: 'Tu jornada ha terminado',
         message:
-          'Acaba a {{time, withSpanishArticle}}. Para seguir, añade un bloque a mano o cambia tu horario en Ajustes.',
+          'Acabó a {{time, withSpanishArticle}}. Añade un bloque a mano o cambia tu horario en Ajustes.',
       },
       no_free_time: {
         title: 'Hoy no queda tiempo libre',

@@ -59,7 +59,7 @@ export const dates = {
     today: 'Hoy',
     tomorrow: 'Mañana',
     yesterday: 'Ayer',
-    nextWeek: 'En una semana',
+    nextWeek: 'En 7 días',
     noDate: 'Sin fecha',
     time: 'Hora',
     addTime: 'Añadir hora',

@@ -47,7 +47,7 @@ export const google = {
     connecting: 'Conectando…',
     notConfigured: 'Google no está configurado en este servidor.',
     notSupported: 'Esta versión de la app no puede iniciar sesión en Google.',
-    lastSync: 'Actualizado',
+    lastSync: 'Sincronización',
     firstSync: 'Cargando tus eventos…',
     syncNow: 'Actualizar',
     notSyncing: 'Sin acceso a Google Calendar',

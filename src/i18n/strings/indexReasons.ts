@@ -165,7 +165,7 @@ export const indexReasons = {
     ai_consent_required: {
       summary: 'Necesita tu permiso',
       explanation:
-        'Para buscar en lo que se dice, permite que la IA lo transcriba. Mientras tanto se encuentra por su nombre.',
+        'Para buscar en lo que se dice, permite que la IA lo transcriba. Por ahora solo se busca por nombre.',
     },
     ai_disabled: {
       summary: 'Sin transcribir: la IA está desactivada',

@@ -173,7 +173,7 @@ export const knowledge = {
     linkCount_one: '{{count}} vínculo',
     linkCount_many: '{{count}} de vínculos',
     linkCount_other: '{{count}} vínculos',
-    attachTo: 'Adjuntar',
+    attachTo: 'Adjuntar a…',
     noTargets: 'Crea primero un proyecto o un agente y luego adjúntale esta base.',
     attachBase: 'Adjuntar una base',
     detach: 'Quitar',

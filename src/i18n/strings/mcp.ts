@@ -99,12 +99,12 @@ export const mcp = {
     emptyTitle: 'Aún no hay tokens',
     emptyMessage:
       'Con un token, una app de IA como Claude Code o Cursor puede trabajar con tus tareas y notas.',
-    offline: 'Se necesita conexión. Podrás crear y revocar tokens cuando vuelvas a tenerla.',
+    offline: 'Se necesita conexión para crear y revocar tokens.',
     lastUsed: 'Último uso: {{date}}, {{time}}',
     neverUsed: 'Aún sin usar',
     permissionsTitle: 'Una app con un token',
     permissions: {
-      read: 'Puede leer tus proyectos, tareas, notas, calendario y bases de conocimiento, y lo que compartan contigo',
+      read: 'Puede leer tus proyectos, tareas, notas, calendario y bases de conocimiento, y lo que compartan\u00a0contigo',
       write: 'Puede añadir tareas y notas, y cambiar o completar tareas',
       excluded: 'No puede eliminar elementos, invitar a nadie ni cambiar tus ajustes',
     },
@@ -117,14 +117,15 @@ export const mcp = {
     create: 'Crear token',
     tooManyTokens: 'Puedes tener hasta {{limit}} tokens. Revoca uno que ya no uses.',
     created: 'Token creado',
-    shownOnce: 'Copia el token ahora: no volverá a mostrarse. Guárdalo como una contraseña.',
+    shownOnce:
+      'Copia el token ahora: no volverá a mostrarse. Protégelo como si fuera una contraseña.',
     token: 'Tu token',
     copyToken: 'Copiar token',
     connect: 'Conecta una app',
     copyConfiguration: 'Copiar configuración',
     clients: { ...CLIENT_NAMES, other: 'Otra' },
     clientHints: {
-      claudeCode: 'Ejecuta esto en un terminal de tu equipo.',
+      claudeCode: 'Ejecuta esto en tu terminal.',
       cursor: 'Añade esto a ~/.cursor/mcp.json.',
       vsCode: 'Añade esto a .vscode/mcp.json y pega el token cuando VS Code lo pida.',
       other:

@@ -86,10 +86,10 @@ export const media = {
       position: 'Posición de reproducción',
       speed: 'Velocidad',
       speedValue: '{{speed, number}}×',
-      failed: 'No se pudo reproducir el archivo. Revisa la conexión e inténtalo de nuevo.',
+      failed: 'No se pudo reproducir. Revisa la conexión e inténtalo de nuevo.',
     },
     source: {
-      notUploaded: 'Todavía se está subiendo desde otro dispositivo',
+      notUploaded: 'Se está subiendo desde otro dispositivo',
       offline: 'Se necesita conexión. Se cargará cuando vuelvas a tenerla.',
       unavailable: 'Este archivo ya no está disponible',
       failed: 'No se pudo cargar el archivo',

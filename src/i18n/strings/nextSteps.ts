@@ -63,13 +63,12 @@ export const nextSteps = {
     stalled_many: '«{{title}}» lleva {{count}} días sin avanzar',
     stalled_other: '«{{title}}» lleva {{count}} días sin avanzar',
     partOf: 'Parte de «{{title}}»',
-    nextIn: 'La siguiente en «{{title}}»',
+    nextIn: 'Siguiente en «{{title}}»',
     nothingFits: 'Ninguna tarea cabe en ese tiempo. La más corta dura {{duration}}.',
     noTasks: 'Ahora no hay nada pendiente. Añade una tarea para ver sugerencias.',
     askAi: 'Que elija la IA',
     choosing: 'Eligiendo…',
-    consentMessage:
-      'Para elegir una tarea, Daykeel envía lo siguiente al modelo de IA configurado en tu servidor.',
+    consentMessage: 'Para elegir una tarea, Daykeel envía esto al modelo de IA de tu servidor.',
     consentTasks:
       'Los títulos, fechas, prioridades y duraciones de estas tareas, y tu tiempo libre',
   },

@@ -118,14 +118,14 @@ export const plans = {
       aiRequests:
         'Se renuevan el {{date}}. Todo lo demás sigue funcionando y no se ha enviado nada.',
       transcriptionMinutes:
-        'Los minutos se renuevan el {{date}}. Puedes seguir grabando y transcribir más tarde.',
+        'Los minutos se renuevan el {{date}}. Puedes grabar ahora y transcribir después.',
       storageMb:
         'Todo lo guardado sigue disponible. Elimina archivos o mejora tu plan para añadir más.',
     },
     extend: 'Renovar {{tier}}',
     upgradeTo: 'Pasar a {{tier}}',
     upgrade: 'Mejorar',
-    reset: 'reinicio el {{date}}',
+    reset: 'se reinicia el {{date}}',
     meterLabels: {
       aiRequests: 'Consultas de IA',
       transcriptionMinutes: 'Transcripción',

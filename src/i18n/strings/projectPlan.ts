@@ -49,8 +49,7 @@ export const projectPlan = {
     draft: 'Crear un plan',
     drafting: 'Creando el plan…',
     redraft: 'Cambiar el objetivo',
-    consentMessage:
-      'Para preparar el plan, Daykeel envía lo siguiente al modelo de IA configurado en tu servidor.',
+    consentMessage: 'Para preparar el plan, Daykeel envía esto al modelo de IA de tu servidor.',
     consentGoal: 'El objetivo que escribas',
     consentTasks: 'Las tareas de este proyecto',
     taskCount_one: '{{count}} tarea',

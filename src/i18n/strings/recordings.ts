@@ -177,7 +177,7 @@ export const recordings = {
     new: 'Grabar una reunión',
     untitled: 'Grabación',
     emptyTitle: 'Aún no hay grabaciones',
-    emptyMessage: 'Graba una reunión y obtén su transcripción, un resumen y las tareas pendientes.',
+    emptyMessage: 'Graba una reunión y obtén su transcripción, un resumen y las tareas.',
     emptyMessageWithoutAi: 'Graba una reunión o una idea para escucharla más tarde.',
     seconds: '{{seconds}}\u00a0s',
     sessionStatus: { idle: 'Nueva grabación', recording: 'Grabando', paused: 'En pausa' },
@@ -196,7 +196,7 @@ export const recordings = {
     minutesLeft_many: 'Te quedan {{count, number}} minutos de transcripción este mes',
     minutesLeft_other: 'Te quedan {{count, number}} minutos de transcripción este mes',
     notEnoughMinutes:
-      'No quedan suficientes minutos de transcripción este mes. El audio se conserva para transcribirlo más tarde.',
+      'No quedan suficientes minutos de transcripción este mes. El audio se conserva para más tarde.',
     microphoneDenied:
       'Daykeel no puede usar el micrófono. Para grabar, permítelo en los ajustes del sistema.',
     playbackBlocked: 'Pausa la grabación para reproducir audio.',
@@ -231,13 +231,12 @@ export const recordings = {
     uploadOffline: 'Guardada en este teléfono. Se subirá cuando vuelvas a tener conexión.',
     uploadFailed: '{{reason}}. El audio sigue en este teléfono.',
     transcribing: 'Transcribiendo…',
-    summarizing: 'Redactando el resumen…',
+    summarizing: 'Resumiendo…',
     processingHint: 'Puede tardar unos minutos. No hace falta que esperes aquí.',
     processingOffline: 'Se necesita conexión para ver el progreso. El servidor sigue trabajando.',
     offers: {
       allAudio: 'Obtén la transcripción, un resumen y las tareas de esta grabación.',
-      uploadedAudio:
-        'Transcribe lo que ya se ha subido ({{duration}}). Podrás añadir el resto más tarde.',
+      uploadedAudio: 'Transcribe lo ya subido ({{duration}}). Podrás añadir el resto más tarde.',
       newAudio: 'Ha llegado más audio ({{duration}}). Añádelo a la transcripción y al resumen.',
       summary: 'Obtén un resumen y las tareas de esta transcripción.',
     },

@@ -86,11 +86,10 @@ export const search = {
     clear: 'Borrar la búsqueda',
     promptTitle: '¿Qué buscas?',
     workspacePrompt:
-      'Busca en tareas, notas, proyectos, eventos, grabaciones y en el texto de tus archivos.',
-    basePrompt:
-      'Escribe una palabra o una frase para encontrar la página o el momento en que aparece.',
+      'Encuentra tareas, notas, proyectos, eventos, grabaciones y el texto de\u00a0tus\u00a0archivos.',
+    basePrompt: 'Escribe una palabra o una frase para ver en qué página o momento aparece.',
     noMatchesTitle: 'Sin resultados',
-    noMatchesMessage: 'Revisa la ortografía o prueba con otras palabras.',
+    noMatchesMessage: 'Revisa la ortografía o prueba con\u00a0otras\u00a0palabras.',
     indexingMessage:
       'Algunos elementos aún no están listos para la búsqueda. Los resultados se actualizarán solos.',
     offline: 'La búsqueda completa necesita conexión. Por ahora solo se busca en los títulos.',

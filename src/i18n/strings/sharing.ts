@@ -59,7 +59,7 @@ export const sharing = {
     share: 'Compartir',
     title: 'Compartir «{{title}}»',
     people: 'Personas con acceso',
-    offline: 'Se necesita conexión. Podrás cambiar el acceso cuando vuelvas a tenerla.',
+    offline: 'Se necesita conexión para invitar o cambiar el acceso.',
     email: 'Invitar por correo',
     inviteAs: 'Invitar como',
     send: 'Enviar invitación',

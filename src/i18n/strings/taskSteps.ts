@@ -35,7 +35,7 @@ export const taskSteps = {
     title: 'Ayúdame a empezar',
     review: 'Revisar los pasos sugeridos',
     sheetTitle: 'Pasos para empezar',
-    loading: 'Dividiendo la tarea en pasos pequeños…',
+    loading: 'Creando los pasos…',
     hint: 'Elige los pasos. Toca uno para editarlo.',
     step: 'Paso {{number}}',
     include: 'Conservar: {{title}}',
@@ -43,7 +43,7 @@ export const taskSteps = {
     add_many: 'Añadir {{count}} subtareas',
     add_other: 'Añadir {{count}} subtareas',
     consentMessage:
-      'Para sugerir los primeros pasos, Daykeel envía lo siguiente al modelo de IA configurado en tu servidor.',
+      'Para sugerir los primeros pasos, Daykeel envía esto al modelo de IA de tu servidor.',
     consentTask: 'El título, las notas y las subtareas',
     consentProject: 'El nombre de su proyecto',
   },

@@ -139,7 +139,7 @@ export const tasks = {
     openProject: 'Abrir proyecto',
     reorderSubtasks: 'Ordenar subtareas',
     delete: 'Eliminar tarea',
-    shortMonthHint: 'En los meses más cortos cae el último día.',
+    shortMonthHint: 'En meses más cortos se repite el último día.',
     completed: 'Tarea completada',
     completedWithNext: 'Hecha. Próxima: {{day}}',
     skipMissed: 'Omitir atrasadas',

@@ -16,7 +16,7 @@ export function useCaptureDraftItems(): ListItem[] {
       <ListRow
         leading={<IconTile icon="creation-outline" hue="violet" />}
         title={t('capture.review.pending', { count: drafts.length })}
-        meta={[{ text: drafts.map(draft => draft.title).join(', ') }]}
+        meta={drafts.map(draft => ({ text: draft.title }))}
         onPress={() => navigation.navigate('CaptureReview', { captureId: id })}
       />
     ),
