@@ -20,6 +20,8 @@ test('Today with data', async ({ device, createAccount, t, translateText, saveSc
   await saveScreenshot('today-complete-subtasks');
   await device.pressButton(t('tasks.completeAll'));
   await device.getButton(t('common.undo')).waitFor();
+  await device.page.mouse.move(180, 300);
+  await device.page.mouse.wheel(0, -1000);
   await saveScreenshot('today-offline');
 });
 
