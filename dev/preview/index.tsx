@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { AppRegistry } from 'react-native';
 import { App } from '../../App';
 import { createBrowserServices } from '../browser/createBrowserServices';
+import { reportLayoutOfMovedViews } from './reportLayoutOfMovedViews';
 import { suppressClickAfterGesture } from './suppressClickAfterGesture';
 
 declare const apiUrl: string;
@@ -11,6 +12,7 @@ Object.assign(HTMLTextAreaElement.prototype, {
   setSelection: HTMLTextAreaElement.prototype.setSelectionRange,
 });
 
+reportLayoutOfMovedViews();
 suppressClickAfterGesture();
 
 const services = createBrowserServices(apiUrl);
